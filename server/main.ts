@@ -1,0 +1,3 @@
+import { exitWithError, serve } from './serve';
+
+serve(process.env).catch(exitWithError);
