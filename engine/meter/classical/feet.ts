@@ -2,7 +2,6 @@ import { shape, type Slot } from '../table';
 import { VARIATIONS } from './variations';
 
 type VariationId = keyof typeof VARIATIONS;
-type Changes = VariationId | `${VariationId}+${string}`;
 
 function variation(id: VariationId) {
   const [name, explanation] = VARIATIONS[id];
@@ -10,7 +9,7 @@ function variation(id: VariationId) {
 }
 
 /** From a foot's names, keyed by the variations that make them, a way to pick its shapes. */
-function foot<Names extends { salim: string } & Partial<Record<Changes, string>>>(names: Names) {
+function foot<Names extends Record<string, string>>(names: Names) {
   const shapes = Object.entries(names).map(([key, name]) => {
     const ids = key === 'salim' ? [] : (key.split('+') as VariationId[]);
     return [key, shape(name, names.salim, ids.map(variation))] as const;
