@@ -49,7 +49,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
 ]);

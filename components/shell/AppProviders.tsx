@@ -1,0 +1,23 @@
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
+
+import { EnginesProvider } from '../../contexts/EnginesContext';
+import { RecordsProvider } from '../../contexts/RecordsContext';
+import { ThemeProvider } from '../../contexts/ThemeContext';
+import { WalletProvider } from '../../contexts/WalletContext';
+import { ToastProvider } from '../ui/ToastProvider';
+
+/** Outermost first: each may use the ones above it. */
+const PROVIDERS: ComponentType<PropsWithChildren>[] = [
+  RecordsProvider,
+  WalletProvider,
+  EnginesProvider,
+  ThemeProvider,
+  ToastProvider,
+];
+
+export function AppProviders({ children }: PropsWithChildren) {
+  return PROVIDERS.reduceRight<ReactNode>(
+    (inner, Provider) => <Provider>{inner}</Provider>,
+    children,
+  );
+}

@@ -1,0 +1,16 @@
+import { clipboard } from '../services/device/clipboard';
+import { crypto } from '../services/device/crypto';
+import { haptics } from '../services/device/haptics';
+import type { Services } from '../services/ports';
+import { readAsset } from './browser/readAsset';
+import { storage, vault } from './browser/storage';
+
+/** The real services where a browser has them, and stand-ins elsewhere. None may import Skia. */
+export const browserServices: Services = {
+  storage,
+  vault,
+  crypto,
+  haptics,
+  clipboard,
+  readAsset,
+};
