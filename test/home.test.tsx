@@ -1,0 +1,24 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { openApp } from './support/openApp';
+
+test('the badge leads through the Store to the first grant', async () => {
+  openApp();
+  fireEvent.press(await screen.findByText('٨٠ أمرًا'));
+  fireEvent.press(await screen.findByText('سجلّ الأوامر'));
+  expect(await screen.findByText('هدية البداية')).toBeTruthy();
+});
+
+test('a crash shows the error screen, and retrying recovers', async () => {
+  const calendar = jest.requireActual('date-fns/differenceInCalendarDays');
+  const fault = jest.spyOn(calendar, 'differenceInCalendarDays').mockImplementation(() => {
+    throw new Error('a fault while drawing Home');
+  });
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+  openApp();
+  expect(await screen.findByText('حدث خطأ غير متوقّع')).toBeTruthy();
+  fault.mockRestore();
+  log.mockRestore();
+  fireEvent.press(screen.getByText('أعد المحاولة'));
+  expect(await screen.findByText('٨٠ أمرًا')).toBeTruthy();
+});
