@@ -12,13 +12,16 @@ export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
+// A phone's multiline input grows with its text unasked; a browser's needs `fieldSizing`.
+const GROWING = { textAlignVertical: 'top', fieldSizing: 'content' } as const;
+
 /** A bare right-to-left text input, for a card that frames it. `Field` is the framed one. */
 export function Input({ label, variant = 'body', style, ...props }: InputProps) {
   const { colors, scheme } = useTheme();
   const { lineHeight, ...face } = TYPE[variant];
   // iOS sets a single line too low in its box when it is given a line height.
   const height = props.multiline
-    ? { lineHeight, textAlignVertical: 'top' as const }
+    ? { lineHeight, ...GROWING }
     : { minHeight: Math.max(lineHeight, TOUCH_TARGET) };
   return (
     <TextInput
