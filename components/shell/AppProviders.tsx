@@ -1,6 +1,7 @@
 import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 
 import { EnginesProvider } from '../../contexts/EnginesContext';
+import { PoemsProvider } from '../../contexts/PoemsContext';
 import { RecordsProvider } from '../../contexts/RecordsContext';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { WalletProvider } from '../../contexts/WalletContext';
@@ -11,6 +12,7 @@ const PROVIDERS: ComponentType<PropsWithChildren>[] = [
   RecordsProvider,
   WalletProvider,
   EnginesProvider,
+  PoemsProvider,
   ThemeProvider,
   ToastProvider,
 ];

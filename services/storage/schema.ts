@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { POEM_RECORDS } from '../poems/poemSchema';
 import { ledgerEntrySchema, walletSchema } from '../wallet/walletSchema';
 
 /** Raise this, with a migration and a fixture of the old format, when a released shape changes. */
@@ -9,6 +10,7 @@ const STORAGE_FORMAT = 1;
 const SCHEMA = {
   wallet: walletSchema,
   ledger: ledgerEntrySchema,
+  ...POEM_RECORDS,
   theme: z.enum(['automatic', 'light', 'dark']),
 };
 

@@ -1,0 +1,32 @@
+import type { HemistichScan, VerseScan } from '../meter/types';
+import { qafiyaOf } from '../rhyme/qafiya';
+
+export type HalfVerdict = 'sound' | 'broken' | 'unrecognised';
+
+/** What a poem keeps of one verse's scan. */
+export interface Verdict {
+  halves: HalfVerdict[];
+  /** The likeliest cause of the first break. */
+  brokenWord: string | null;
+  qafiya: string | null;
+}
+
+function halfVerdict({ isRecognised, brokenFootIndexes }: HemistichScan): HalfVerdict {
+  if (!isRecognised) return 'unrecognised';
+  return brokenFootIndexes.length > 0 ? 'broken' : 'sound';
+}
+
+export function verdictOf({ hemistichs }: VerseScan): Verdict {
+  const halves = hemistichs.map(halfVerdict);
+  const last = hemistichs[hemistichs.length - 1];
+  return {
+    halves,
+    brokenWord: hemistichs[halves.indexOf('broken')]?.breaks[0]?.word ?? null,
+    qafiya: last.isRecognised ? qafiyaOf(last) : null,
+  };
+}
+
+export const isSound = ({ halves }: Verdict) => halves.every((half) => half === 'sound');
+
+export const recognisedHalves = ({ halves }: Verdict) =>
+  halves.filter((half) => half !== 'unrecognised').length;

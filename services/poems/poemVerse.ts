@@ -1,0 +1,75 @@
+import type { VerseScan } from '../../engine/meter/types';
+import { recognisedHalves, verdictOf } from '../../engine/poem/verdict';
+import { cleanVerse, currentMark, currentSettlement } from './marks';
+import { changeVerse, shownVerse } from './poem';
+import { PoemMissingError, type Poems } from './poems';
+import type { Dialect, Mark, Poem, VerseText } from './poemSchema';
+
+export interface VerseAddress {
+  poemId: string;
+  verseId: string;
+}
+
+/** One verse of a poem, with what the Meter screen needs to judge it as the poem does. */
+export interface PoemVerse extends VerseText {
+  title: string;
+  dialect: Dialect;
+  meter: string | null;
+  form: string | null;
+  /** Whether this very text has been scanned already, so that showing it again is free. */
+  isPaid: boolean;
+}
+
+export interface PaidScan {
+  dialect: Dialect;
+  scan: VerseScan;
+}
+
+export async function readPoemVerse(
+  poems: Poems,
+  { poemId, verseId }: VerseAddress,
+): Promise<PoemVerse | null> {
+  const poem = await poems.read(poemId);
+  const verse = poem?.verses.find(({ id }) => id === verseId);
+  if (!poem || !verse) return null;
+  return {
+    ...shownVerse(verse),
+    title: poem.title,
+    dialect: poem.dialect,
+    meter: poem.meter,
+    form: currentSettlement(poem)?.form ?? null,
+    isPaid: currentMark(poem, verse) !== null,
+  };
+}
+
+function markOf(poem: Poem, { dialect, scan }: PaidScan): Mark | null {
+  const [sadr, ajuz = null] = scan.hemistichs.map(({ text }) => text);
+  const text = cleanVerse({ sadr, ajuz });
+  if (typeof text === 'string') return null;
+  const verdict = verdictOf(scan);
+  // A meter can be pinned by several ids, so its form's name is what tells it from others.
+  const isInSettledForm =
+    poem.settled?.dialect === dialect &&
+    poem.settled.form === scan.nearest.form &&
+    poem.settled.formName === scan.nearest.formName;
+  return {
+    of: text.fingerprint,
+    paid: recognisedHalves(verdict),
+    verdict: isInSettledForm ? verdict : null,
+  };
+}
+
+/** Puts a fix in the verse's place. With the scan of that fix, the verse stays paid and marked. */
+export function writePoemVerse(
+  poems: Poems,
+  { poemId, verseId }: VerseAddress,
+  { sadr, ajuz }: VerseText,
+  paidScan?: PaidScan,
+): Promise<void> {
+  return poems.update(poemId, (poem) => {
+    if (!poem.verses.some(({ id }) => id === verseId)) throw new PoemMissingError();
+    const mark = paidScan && markOf(poem, paidScan);
+    const marks = mark ? { ...poem.marks, [verseId]: mark } : poem.marks;
+    return changeVerse({ ...poem, marks }, verseId, { sadr, ajuz: ajuz || null });
+  });
+}
