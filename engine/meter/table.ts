@@ -36,6 +36,8 @@ export interface Meter<Id extends string = string> {
   name: string;
   /** Other ids by which a scan can be pinned to this meter. */
   aliases?: string[];
+  /** The meter that is named when a rhythm fits both. */
+  yieldsTo?: string;
   forms: Form[];
 }
 

@@ -22,8 +22,11 @@ function undivided(id: string, name: string, hashw: Slot[], lastFeet: Slot[]): F
   return { id, name, hashw, endings: lastFeet.map((last) => pair(last, last)), isUndivided: true };
 }
 
+/** One متفاعلن makes kāmil and one مفاعلَتن wāfir. Without it the rhythm is the plainer meter's. */
+const YIELDS_TO: Record<string, string> = { kamil: 'rajaz', wafir: 'hazaj' };
+
 function meter<Id extends string>(id: Id, name: string, forms: Form[]): Meter<Id> {
-  return { id, name, forms };
+  return { id, name, yieldsTo: YIELDS_TO[id], forms };
 }
 
 const FAULUN = faulun('salim', 'qabd');

@@ -1,0 +1,77 @@
+import type { Path } from './aligner';
+import { createMatcher } from './matcher';
+import type { Mode } from './mode';
+import type { Reading } from './reader';
+import { reportHemistichs, toPattern } from './report';
+import type { MeterMatch, Scanner, ScanRequest, VerseScan, WordReadingOption } from './types';
+import { choosePath, equalPaths, hasTadwir, hasTasri, recognisedHalves } from './verdict';
+import { vowelsOf } from './vowels';
+import type { Weights } from './weights';
+import { parseWord } from './words';
+import { fullyMarkedLetters } from './writing';
+
+const MAX_OTHER_READINGS = 5;
+/** Dearer readings than this are seldom words at all. */
+const OFFERED_COST = 6;
+
+function nameOf({ graph: { meter, form } }: Path): MeterMatch {
+  return { id: meter.id, name: meter.name, form: form.id, formName: form.name };
+}
+
+export function createScanner(mode: Mode, weights: Weights): Scanner {
+  const matcher = createMatcher(mode, weights);
+  const vowels = (reading: Reading) => vowelsOf(weights.vowels, reading);
+
+  function scan(request: ScanRequest): VerseScan {
+    const match = matcher.match(request);
+    const path = choosePath(match.paths);
+    const reports = reportHemistichs(match, path, vowels);
+    const recognised = recognisedHalves(
+      reports,
+      path.cost - match.freeCost,
+      request.meter ? Infinity : mode.recognitionLimit,
+    );
+    const isRecognised = recognised.includes(true);
+    return {
+      meter: isRecognised ? nameOf(path) : null,
+      nearest: nameOf(path),
+      alternatives: equalPaths(match.paths, path).map(nameOf),
+      hemistichs: reports.map((report, half) => ({ ...report, isRecognised: recognised[half] })),
+      hasTasri: isRecognised && match.layout === 'rhymed' && hasTasri(path, reports),
+      hasTadwir: isRecognised && hasTadwir(match, path),
+      costs: match.paths.map(({ graph, cost }) => ({
+        meter: graph.meter.id,
+        form: graph.form.id,
+        cost: cost - match.paths[0].cost,
+      })),
+    };
+  }
+
+  function otherReadings(
+    request: ScanRequest,
+    half: number,
+    wordIndex: number,
+  ): WordReadingOption[] {
+    const match = matcher.match(request);
+    const word = (half ? match.ajuz : match.sadr)[wordIndex];
+    const chosen = choosePath(match.paths)
+      .arcs.flatMap(({ readings }) => readings)
+      .find(({ place }) => place.word === word);
+    if (!chosen) return [];
+    const options = new Map<string, WordReadingOption>();
+    for (const reading of matcher.read({
+      ...chosen.place,
+      word: parseWord(word.bare),
+      marking: 0,
+    })) {
+      if (reading.beats === chosen.beats || reading.cost > OFFERED_COST) continue;
+      const spelling = fullyMarkedLetters(reading, vowels(reading)).join('');
+      const [forced] = matcher.read({ ...chosen.place, word: parseWord(spelling) });
+      if (forced.beats === reading.beats)
+        options.set(spelling, { spelling, pattern: toPattern(reading.beats) });
+    }
+    return [...options.values()].slice(0, MAX_OTHER_READINGS);
+  }
+
+  return { scan, otherReadings };
+}

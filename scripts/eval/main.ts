@@ -1,0 +1,3 @@
+import { runAreas } from '../runAreas';
+
+void runAreas({});

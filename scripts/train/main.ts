@@ -1,0 +1,7 @@
+import { runAreas } from '../runAreas';
+import { trainClassical } from './classical';
+
+// In order: a later area may learn from what an earlier one wrote.
+void runAreas({
+  classical: trainClassical,
+});
