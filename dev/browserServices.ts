@@ -4,12 +4,15 @@ import { haptics } from '../services/device/haptics';
 import type { Services } from '../services/ports';
 import { readAsset } from './browser/readAsset';
 import { storage, vault } from './browser/storage';
+import { testPayments } from './testPayments';
 
 /** The real services where a browser has them, and stand-ins elsewhere. None may import Skia. */
 export const browserServices: Services = {
   storage,
   vault,
   crypto,
+  // The browser tests share one build, so each gives its own server's address at run time.
+  ...testPayments(storage, sessionStorage.getItem('paymentServerUrl') ?? undefined),
   haptics,
   clipboard,
   readAsset,

@@ -3,10 +3,15 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';
 
 import { browserServices } from './browserServices';
+import { PaymentSheetHost } from './PaymentSheet';
 
 void LoadSkiaWeb({ locateFile: (file: string) => `/${file}` }).then(() => {
   // Skia binds CanvasKit when it is first imported, so the app must be required after this.
   // eslint-disable-next-line @typescript-eslint/no-require-imports
   const { App } = require('../App') as typeof import('../App');
-  registerRootComponent(() => <App services={browserServices} />);
+  registerRootComponent(() => (
+    <PaymentSheetHost>
+      <App services={browserServices} />
+    </PaymentSheetHost>
+  ));
 });

@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+
 import { sizeOfProduct } from '../services/purchases/catalogue';
 import type { ConfirmReply, ConfirmRequest } from '../services/purchases/confirmation';
 import type { Database } from './db/database';

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+
 import type { Config } from './config';
 import { StoreError } from './stores/verifier';
 

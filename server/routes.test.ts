@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { hash, randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
 import { startTestRig } from '../dev/server/testRig';
 
 let rig;

@@ -1,6 +1,7 @@
 import { json, Router, type ErrorRequestHandler, type Response } from 'express';
 import { rateLimit } from 'express-rate-limit';
 import type { Logger } from 'pino';
+
 import {
   CONFIRM_PATH,
   confirmRequestSchema,

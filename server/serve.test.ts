@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+
 import { startServerProcess } from '../dev/server/serverProcess';
 import { startTestRig } from '../dev/server/testRig';
 

@@ -1,3 +1,5 @@
+import type { Billing, Network, PaymentServer } from './purchases/ports';
+
 /** The part of AsyncStorage that the app uses. */
 export interface KeyValueStore {
   setItem(key: string, value: string): Promise<void>;
@@ -35,6 +37,9 @@ export interface Services {
   storage: KeyValueStore;
   vault: Vault;
   crypto: Crypto;
+  billing: Billing;
+  network: Network;
+  paymentServer: PaymentServer;
   haptics: Haptics;
   clipboard: Clipboard;
   readAsset: ReadAsset;

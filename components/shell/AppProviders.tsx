@@ -2,6 +2,7 @@ import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 
 import { EnginesProvider } from '../../contexts/EnginesContext';
 import { PoemsProvider } from '../../contexts/PoemsContext';
+import { PurchasesProvider } from '../../contexts/PurchasesContext';
 import { RecordsProvider } from '../../contexts/RecordsContext';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { WalletProvider } from '../../contexts/WalletContext';
@@ -15,6 +16,7 @@ const PROVIDERS: ComponentType<PropsWithChildren>[] = [
   PoemsProvider,
   ThemeProvider,
   ToastProvider,
+  PurchasesProvider,
 ];
 
 export function AppProviders({ children }: PropsWithChildren) {

@@ -1,24 +1,84 @@
-import { useRouter } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { arabicDigits } from '../../constants/strings/numbers';
-import { LEDGER } from '../../constants/strings/wallet';
-import { CENTRED } from '../../constants/theme';
-import { useBalance } from '../../hooks/useBalance';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
+import { STORE } from '../../constants/strings/store';
+import { usePurchases } from '../../contexts/PurchasesContext';
+import { useObserved } from '../../hooks/useObserved';
+import { planOrder, type Order } from '../../services/purchases/order';
+import { isOwed } from '../../services/purchases/purchases';
+import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
-import { Text } from '../ui/Text';
+import { BalanceCard } from './BalanceCard';
+import { OrderForm, type Choice } from './OrderForm';
+import { OrderReview } from './OrderReview';
+import { FEATURED_PACKS } from './PackChoices';
+import { PaymentRefused, PaymentWaiting } from './PaymentTrouble';
+import { PaymentUnderWay } from './PaymentUnderWay';
+import { PurchaseSuccess } from './PurchaseSuccess';
+import { usePacks } from './usePacks';
 
 export function StoreScreen() {
-  const router = useRouter();
-  const balance = useBalance();
+  const purchases = usePurchases();
+  const state = useObserved(purchases.state);
+  const { packs, status, reload } = usePacks();
+  const [choice, setChoice] = useState<Choice>({ pack: FEATURED_PACKS[1], typed: '' });
+  const [reviewed, setReviewed] = useState<Order | null>(null);
+
+  useEffect(() => () => purchases.dismiss(), [purchases]);
+
+  function choose(next: Choice) {
+    purchases.dismiss();
+    setChoice(next);
+  }
+
+  function review(quantity: number) {
+    Keyboard.dismiss();
+    const order = planOrder(quantity, packs);
+    if (order) setReviewed(order);
+    else reload();
+  }
+
+  function pay(order: Order) {
+    setReviewed(null);
+    void purchases.buy(order);
+  }
+
+  function currentView() {
+    const { progress, waiting, refused, credited, interruption } = state;
+    if (progress) return <PaymentUnderWay {...progress} />;
+    if (refused) return <PaymentRefused {...refused} />;
+    if (waiting && isOwed(waiting.reason)) return <PaymentWaiting {...waiting} />;
+    if (credited > 0) return <PurchaseSuccess {...state} onOrder={review} />;
+    if (status === 'notOnSale') {
+      return (
+        <Screen title={STORE.title}>
+          <BalanceCard label={STORE.balance} />
+          <EmptyState icon="shopping-bag" title={STORE.notOnSale} hint={STORE.notOnSaleHint} />
+        </Screen>
+      );
+    }
+    return (
+      <OrderForm
+        packs={packs}
+        isLoading={status === 'loading'}
+        interruption={status === 'offline' || status === 'unavailable' ? status : interruption}
+        choice={choice}
+        onChoose={choose}
+        onOrder={review}
+      />
+    );
+  }
+
   return (
-    <Screen title="المتجر">
-      <Card tone="hero" style={CENTRED}>
-        <Text>رصيدك</Text>
-        <Text variant="figure">{arabicDigits(balance ?? '…')}</Text>
-        <Button compact label={LEDGER.title} onPress={() => router.navigate('/ledger')} />
-      </Card>
-    </Screen>
+    <>
+      {currentView()}
+      {reviewed && (
+        <OrderReview
+          order={reviewed}
+          onPay={() => pay(reviewed)}
+          onClose={() => setReviewed(null)}
+        />
+      )}
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { Router, type RequestHandler } from 'express';
 import { jwtVerify, SignJWT } from 'jose';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+
 import { STAND_IN_APP_ID, type FindPurchase } from './storePurchase';
 
 const KEY_ID = 'STANDIN123';

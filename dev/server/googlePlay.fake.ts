@@ -1,6 +1,7 @@
 import { Router, urlencoded, type RequestHandler, type Response } from 'express';
 import { jwtVerify } from 'jose';
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+
 import { STAND_IN_APP_ID, type FindPurchase, type StorePurchase } from './storePurchase';
 
 const CLIENT_EMAIL = 'payments@watad.test';

@@ -1,4 +1,5 @@
 import cors from 'cors';
+
 import { exitWithError, serve } from '../../server/serve';
 import { findTestPurchase } from '../testCards';
 import { startStandInStores } from './standInStores';

@@ -1,6 +1,7 @@
 import express from 'express';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+
 import { fakeAppStore } from './appStore.fake';
 import { fakeGooglePlay } from './googlePlay.fake';
 import type { FindPurchase } from './storePurchase';

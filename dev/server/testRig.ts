@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+
 import { CONFIRM_PATH } from '../../services/purchases/confirmation';
 import { createScratchDatabase } from './scratchDatabase';
 import { startServerProcess } from './serverProcess';

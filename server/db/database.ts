@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { Pool } from 'pg';
 import type { Logger } from 'pino';
+
 import { payments, type PaymentRow } from './schema';
 
 const TIMEOUT_MS = 5000;

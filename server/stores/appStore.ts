@@ -1,5 +1,6 @@
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
+
 import type { Config } from '../config';
 import { askStore, type StoreAnswer } from './request';
 import { cacheToken } from './tokenCache';

@@ -1,5 +1,6 @@
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+
 import type { Refusal } from '../../services/purchases/confirmation';
 import type { Config } from '../config';
 import { askStore } from './request';

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+
 import { startStandInStores } from '../../dev/server/standInStores';
 import { readConfig } from '../config';
 import { createAppStoreVerifier } from './appStore';

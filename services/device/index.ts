@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../ports';
+import { billing } from './billing';
 import { clipboard } from './clipboard';
 import { crypto } from './crypto';
 import { haptics } from './haptics';
+import { network } from './network';
+import { PAYMENT_SERVER_URL, paymentServerAt } from './paymentServer';
 import { readAsset } from './readAsset';
 import { vault } from './vault';
 
@@ -11,6 +14,9 @@ export const deviceServices: Services = {
   storage: AsyncStorage,
   vault,
   crypto,
+  billing,
+  network,
+  paymentServer: paymentServerAt(PAYMENT_SERVER_URL),
   haptics,
   clipboard,
   readAsset,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { POEM_RECORDS } from '../poems/poemSchema';
+import { paymentSchema } from '../purchases/paymentSchema';
 import { ledgerEntrySchema, walletSchema } from '../wallet/walletSchema';
 
 /** Raise this, with a migration and a fixture of the old format, when a released shape changes. */
@@ -9,6 +10,7 @@ const STORAGE_FORMAT = 1;
 /** Every kind of record that the app stores, in AsyncStorage or in secure storage. */
 const SCHEMA = {
   wallet: walletSchema,
+  pendingPayment: paymentSchema,
   ledger: ledgerEntrySchema,
   ...POEM_RECORDS,
   theme: z.enum(['automatic', 'light', 'dark']),
