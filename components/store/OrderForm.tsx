@@ -3,10 +3,10 @@ import { useLocalSearchParams } from 'expo-router';
 import { formatPrice, QUANTITY_FAULTS, REVIEW, STORE } from '../../constants/strings/store';
 import { useBalance } from '../../hooks/useBalance';
 import { planOrder } from '../../services/purchases/order';
-import type { Pack } from '../../services/purchases/ports';
 import type { Interruption } from '../../services/purchases/purchases';
 import { parseQuantity } from '../../services/purchases/quantity';
 import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { Field } from '../ui/Field';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
@@ -15,6 +15,7 @@ import { Text } from '../ui/Text';
 import { BalanceCard } from './BalanceCard';
 import { InterruptionNotice, PendingNotice } from './notices';
 import { PackChoices } from './PackChoices';
+import type { Shelf } from './usePacks';
 
 /** Typed text, when there is any, takes the place of the pack. */
 export interface Choice {
@@ -23,29 +24,46 @@ export interface Choice {
 }
 
 interface Props {
-  packs: Pack[];
-  isLoading: boolean;
+  shelf: Shelf;
   interruption: Interruption | null;
   choice: Choice;
   onChoose(choice: Choice): void;
   onOrder(quantity: number): void;
 }
 
-export function OrderForm({ packs, isLoading, interruption, choice, onChoose, onOrder }: Props) {
+export function OrderForm({ shelf, interruption, choice, onChoose, onOrder }: Props) {
+  const { packs, status } = shelf;
   const needed = Number(useLocalSearchParams<{ needed?: string }>().needed);
   const balance = useBalance();
   const isCustom = choice.typed.trim() !== '';
   const { quantity, fault } = parseQuantity(isCustom ? choice.typed : String(choice.pack));
   const order = quantity ? planOrder(quantity, packs) : null;
+  const obstacle = status === 'offline' || status === 'unavailable' ? status : interruption;
+
+  const standing = (
+    <>
+      <PendingNotice />
+      {balance !== null && balance < needed && <Notice message={STORE.needed(needed)} />}
+      <BalanceCard label={STORE.balance} />
+    </>
+  );
+  if (status === 'notOnSale') {
+    return (
+      <Screen title={STORE.title}>
+        {standing}
+        <EmptyState icon="shopping-bag" title={STORE.notOnSale} hint={STORE.notOnSaleHint} />
+      </Screen>
+    );
+  }
 
   const footer = (
     <>
-      {interruption && <InterruptionNotice reason={interruption} />}
+      {obstacle && <InterruptionNotice reason={obstacle} />}
       <Button
         tone="primary"
         label={STORE.buy(quantity)}
         detail={order ? formatPrice(order) : undefined}
-        busy={isLoading}
+        busy={status === 'loading'}
         disabled={!quantity}
         onPress={() => quantity && onOrder(quantity)}
       />
@@ -54,9 +72,7 @@ export function OrderForm({ packs, isLoading, interruption, choice, onChoose, on
 
   return (
     <Screen title={STORE.title} footer={footer}>
-      <PendingNotice />
-      {balance !== null && balance < needed && <Notice message={STORE.needed(needed)} />}
-      <BalanceCard label={STORE.balance} />
+      {standing}
       <Section title={STORE.packs}>
         <PackChoices
           packs={packs}

@@ -1,14 +1,10 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { STORE } from '../../constants/strings/store';
 import { usePurchases } from '../../contexts/PurchasesContext';
 import { useObserved } from '../../hooks/useObserved';
 import { planOrder, type Order } from '../../services/purchases/order';
 import { isOwed } from '../../services/purchases/purchases';
-import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
-import { BalanceCard } from './BalanceCard';
 import { OrderForm, type Choice } from './OrderForm';
 import { OrderReview } from './OrderReview';
 import { FEATURED_PACKS } from './PackChoices';
@@ -20,7 +16,7 @@ import { usePacks } from './usePacks';
 export function StoreScreen() {
   const purchases = usePurchases();
   const state = useObserved(purchases.state);
-  const { packs, status, reload } = usePacks();
+  const { shelf, reload } = usePacks();
   const [choice, setChoice] = useState<Choice>({ pack: FEATURED_PACKS[1], typed: '' });
   const [reviewed, setReviewed] = useState<Order | null>(null);
 
@@ -33,7 +29,7 @@ export function StoreScreen() {
 
   function review(quantity: number) {
     Keyboard.dismiss();
-    const order = planOrder(quantity, packs);
+    const order = planOrder(quantity, shelf.packs);
     if (order) setReviewed(order);
     else reload();
   }
@@ -49,19 +45,10 @@ export function StoreScreen() {
     if (refused) return <PaymentRefused {...refused} />;
     if (waiting && isOwed(waiting.reason)) return <PaymentWaiting {...waiting} />;
     if (credited > 0) return <PurchaseSuccess {...state} onOrder={review} />;
-    if (status === 'notOnSale') {
-      return (
-        <Screen title={STORE.title}>
-          <BalanceCard label={STORE.balance} />
-          <EmptyState icon="shopping-bag" title={STORE.notOnSale} hint={STORE.notOnSaleHint} />
-        </Screen>
-      );
-    }
     return (
       <OrderForm
-        packs={packs}
-        isLoading={status === 'loading'}
-        interruption={status === 'offline' || status === 'unavailable' ? status : interruption}
+        shelf={shelf}
+        interruption={interruption}
         choice={choice}
         onChoose={choose}
         onOrder={review}

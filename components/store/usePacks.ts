@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Billing, Network, Pack } from '../../services/purchases/ports';
 
-interface Shelf {
+export interface Shelf {
   status: 'loading' | 'ready' | 'offline' | 'unavailable' | 'notOnSale';
   packs: Pack[];
 }
@@ -31,5 +31,5 @@ export function usePacks() {
     readShelf(billing, network).then(setShelf, () => setShelf(empty('unavailable')));
   }, [billing, network, status]);
 
-  return { ...shelf, reload: () => setShelf(empty('loading')) };
+  return { shelf, reload: () => setShelf(empty('loading')) };
 }
