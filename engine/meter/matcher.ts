@@ -32,7 +32,7 @@ const NO_TADWIR = { pause: 0, whole: Infinity, split: Infinity };
 
 function pinned(graphs: FormGraph[], request: ScanRequest): FormGraph[] {
   const id = request.meter;
-  if (!id) return graphs;
+  if (!id) return graphs.filter(({ meter }) => !meter.syllables);
   const ofMeter = graphs.filter(({ meter }) => meter.id === id || meter.aliases?.includes(id));
   if (!ofMeter.length) throw new RangeError(`Unknown meter: ${id}`);
   // An undivided form has no graph for two lines that do not rhyme.

@@ -3,7 +3,7 @@ import type { Arc } from './lattice';
 import type { Match } from './matcher';
 import type { Reading } from './reader';
 import { SILENT } from './sounds';
-import type { Break, FootScan, HemistichScan, WordScan } from './types';
+import type { Break, FootScan, HemistichScan, Variation, WordScan } from './types';
 import type { Vowel } from './vowels';
 import { fullyMarkedLetters, markedLetters, prosodicLetters } from './writing';
 
@@ -28,6 +28,16 @@ function sharedEnds(heard: string, expected: string): { head: number; tail: numb
 /** A word whose long vowel drops before waṣl is written joined to the next: فِلْهَوَى. */
 function joinsNext({ place, sounds }: Reading): boolean {
   return place.follower === 'still' && sounds[sounds.length - 1] === SILENT;
+}
+
+function licencesOf({ readings }: Arc): { licence: Variation; beat: number }[] {
+  const found = [];
+  let beat = 0;
+  for (const { licence, beats } of readings.flatMap(({ sounds }) => sounds)) {
+    if (licence) found.push({ licence, beat });
+    beat += beats.length;
+  }
+  return found;
 }
 
 /** One entry for a word, or two when it was typed split between the hemistichs. */
@@ -119,6 +129,10 @@ export function reportHemistichs(
       foot.text += letter;
       foot.pattern += heard[beat] === '1' ? '/' : '0';
     });
+    for (const { licence, beat } of licencesOf(arc)) {
+      const foot = feet[footOfBeat[placeOf(beat)] ?? feet.length - 1];
+      if (!foot.variations.includes(licence)) foot.variations = [...foot.variations, licence];
+    }
     if (arc.breakKind) noteBreak(arc, arc.breakKind, footOfBeat[faultAt], expected);
     start += arc.length;
   }

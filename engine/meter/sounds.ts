@@ -1,3 +1,5 @@
+import type { Variation } from './types';
+
 /** One way in which a written letter can sound. */
 export interface Sound {
   /** Its index among the learned weights: unique within a mode, and below `MAX_SOUNDS`. */
@@ -9,6 +11,8 @@ export interface Sound {
   isDoubled: boolean;
   /** The mark that shows it, after any shadda. */
   mark: 'none' | 'vowel' | 'tanwin' | 'sukun';
+  /** A liberty with the spelling, which the foot that holds this sound lists. */
+  licence?: Variation;
 }
 
 export const MAX_SOUNDS = 31;

@@ -7,6 +7,8 @@ export interface Shape {
   /** `1` for a moving letter and `0` for a still one. */
   beats: string;
   variations: Variation[];
+  /** Sightings that it is credited with before training, so that a rare meter has sane costs. */
+  priorCount?: number;
 }
 
 /** The shapes that alternate freely at one place of a poem's lines, the usual one first. */
@@ -36,6 +38,10 @@ export interface Meter<Id extends string = string> {
   name: string;
   /** Other ids by which a scan can be pinned to this meter. */
   aliases?: string[];
+  /** One Arabic line on its other names, and on what is disputed. */
+  note?: string;
+  /** The usual count of a meter that is counted in syllables. It is tried only when pinned. */
+  syllables?: number;
   /** The meter that is named when a rhythm fits both. */
   yieldsTo?: string;
   forms: Form[];
@@ -50,6 +56,7 @@ export function shape(name: string, baseName = name, variations: Variation[] = [
 }
 
 /** The vowelled feet of one hemistich as it usually sounds, for a meter picker. */
-export function usualFeet({ forms: [form] }: Meter): string[] {
+export function usualFeet({ forms: [form], syllables }: Meter): string[] {
+  if (syllables) return [];
   return [...form.hashw, form.endings[0].arud].map(([usual]) => usual.name);
 }

@@ -87,6 +87,8 @@ export interface HemistichScan {
   brokenWordIndexes: number[];
   breaks: Break[];
   words: WordScan[];
+  /** In a meter that is counted in syllables. There are then no feet and no breaks. */
+  syllables?: { count: number; usual: number };
 }
 
 /** How badly a form fits, in nats above the best fit. */

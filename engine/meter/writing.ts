@@ -45,7 +45,7 @@ export function markedLetters({ place, sounds }: Reading, vowels: Vowel[]): stri
   return sounds.map(({ mark, isDoubled }, index) => {
     const char = place.word.bare[index];
     const { quality, isSure } = vowels[index];
-    if (mark === 'none' || char === 'آ') return char;
+    if (mark === 'none' || char === 'آ') return isDoubled ? char + SHADDA : char;
     if (mark === 'sukun') return char + stillMark(char, vowels[index - 1]);
     const vowel = isSure ? (mark === 'tanwin' ? TANWIN_MARKS : VOWEL_MARKS)[quality] : '';
     const isHamza = char === 'ا' && (index > 0 || !place.opensLine);

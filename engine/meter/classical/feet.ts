@@ -1,9 +1,9 @@
 import { shape, type Slot } from '../table';
 import { VARIATIONS } from './variations';
 
-type VariationId = keyof typeof VARIATIONS;
+export type VariationId = keyof typeof VARIATIONS;
 
-function variation(id: VariationId) {
+export function variation(id: VariationId) {
   const [name, explanation] = VARIATIONS[id];
   return { id, name, explanation };
 }
