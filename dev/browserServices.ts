@@ -4,6 +4,7 @@ import { haptics } from '../services/device/haptics';
 import type { Services } from '../services/ports';
 import { readAsset } from './browser/readAsset';
 import { storage, vault } from './browser/storage';
+import { pickTextFile, textSharing } from './browser/textFiles';
 import { testPayments } from './testPayments';
 
 /** The real services where a browser has them, and stand-ins elsewhere. None may import Skia. */
@@ -15,5 +16,7 @@ export const browserServices: Services = {
   ...testPayments(storage, sessionStorage.getItem('paymentServerUrl') ?? undefined),
   haptics,
   clipboard,
+  textSharing,
+  pickTextFile,
   readAsset,
 };

@@ -30,6 +30,21 @@ export interface Clipboard {
   copy(text: string): Promise<void>;
 }
 
+/** The system's share sheet. Dismissing it is not a failure. */
+export interface TextSharing {
+  share(text: string): Promise<void>;
+  shareFile(name: string, text: string): Promise<void>;
+}
+
+export interface TextFile {
+  /** In bytes. */
+  size: number;
+  text(): Promise<string>;
+}
+
+/** Null if the user picks nothing. */
+export type PickTextFile = () => Promise<TextFile | null>;
+
 export type ReadAsset = (asset: number) => Promise<Uint8Array>;
 
 /** Everything the app asks of a device. An entry point hands in real services or stand-ins. */
@@ -42,5 +57,7 @@ export interface Services {
   paymentServer: PaymentServer;
   haptics: Haptics;
   clipboard: Clipboard;
+  textSharing: TextSharing;
+  pickTextFile: PickTextFile;
   readAsset: ReadAsset;
 }

@@ -13,7 +13,7 @@ import { Header } from './Header';
 import { Page } from './Page';
 
 /** Room under a focused field for its error and for the footer that rides on the keyboard. */
-const KEYBOARD_CLEARANCE = 132;
+export const KEYBOARD_CLEARANCE = 132;
 
 export type ScreenScroller = KeyboardAwareScrollViewRef;
 

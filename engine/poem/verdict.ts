@@ -30,3 +30,9 @@ export const isSound = ({ halves }: Verdict) => halves.every((half) => half === 
 
 export const recognisedHalves = ({ halves }: Verdict) =>
   halves.filter((half) => half !== 'unrecognised').length;
+
+/** One half that is not in the poem's meter at all breaks the verse. */
+export function overallVerdict(verdict: Verdict): HalfVerdict {
+  if (isSound(verdict)) return 'sound';
+  return recognisedHalves(verdict) > 0 ? 'broken' : 'unrecognised';
+}

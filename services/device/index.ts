@@ -7,7 +7,9 @@ import { crypto } from './crypto';
 import { haptics } from './haptics';
 import { network } from './network';
 import { PAYMENT_SERVER_URL, paymentServerAt } from './paymentServer';
+import { pickTextFile } from './pickTextFile';
 import { readAsset } from './readAsset';
+import { textSharing } from './textSharing';
 import { vault } from './vault';
 
 export const deviceServices: Services = {
@@ -19,5 +21,7 @@ export const deviceServices: Services = {
   paymentServer: paymentServerAt(PAYMENT_SERVER_URL),
   haptics,
   clipboard,
+  textSharing,
+  pickTextFile,
   readAsset,
 };

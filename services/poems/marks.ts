@@ -1,4 +1,5 @@
-import type { ScanRequest } from '../../engine/meter/types';
+import type { Line } from '../../engine/poem/scanPoem';
+import { endingsOf, type VerseEndings } from '../../engine/rhyme/poemRhyme';
 import { validateHemistich, type HemistichProblem } from '../../engine/text/hemistich';
 import { fingerprint } from './fingerprint';
 import { shownVerse } from './poem';
@@ -6,7 +7,8 @@ import type { Mark, Poem, Verse, VerseText } from './poemSchema';
 
 /** A verse as the scanner takes it. */
 export interface CleanVerse {
-  line: Pick<ScanRequest, 'sadr' | 'ajuz'>;
+  line: Line;
+  endings: VerseEndings;
   halfCount: number;
   /** Of the cleaned text, so that punctuation and tatweel can change without a new charge. */
   fingerprint: number;
@@ -19,8 +21,10 @@ function clean(verse: VerseText): CleanVerse | HemistichProblem {
     if (!check.ok) return check.cause;
     halves.push(check.text);
   }
+  const line = { sadr: halves[0], ajuz: halves[1] };
   return {
-    line: { sadr: halves[0], ajuz: halves[1] },
+    line,
+    endings: endingsOf(line),
     halfCount: halves.length,
     fingerprint: fingerprint(halves.join('\n')),
   };

@@ -69,6 +69,12 @@ export function moveVerse(poem: Poem, id: string, index: number): Poem {
   return placeVerses(removeVerse(poem, id), moved, index);
 }
 
+/** Each mode has its own meters. Going back to the mode of the last scan brings its marks back. */
+export function inDialect(poem: Poem, dialect: Poem['dialect']): Poem {
+  if (dialect === poem.dialect) return poem;
+  return { ...poem, dialect, meter: poem.settled?.dialect === dialect ? poem.settled.meter : null };
+}
+
 export function newPoem(id: string, { verses, ...details }: PoemContent): Poem {
   const now = new Date().toISOString();
   const poem: Poem = {

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { MODES } from '../../constants/meters';
+
 export const MAX_TITLE_LENGTH = 120;
 export const MAX_POET_LENGTH = 80;
 /** Room for 80 letters with all their marks, tatweel and punctuation. */
@@ -8,7 +10,7 @@ export const MAX_HALF_LENGTH = 400;
 export const MAX_VERSES = 2000;
 export const MAX_POEM_CHARACTERS = 300_000;
 
-const dialectSchema = z.enum(['classical', 'vernacular']);
+const dialectSchema = z.enum(MODES);
 
 const verseTextSchema = z.object({ sadr: z.string(), ajuz: z.string().nullable() });
 
@@ -69,4 +71,3 @@ export type PoemSummary = z.infer<typeof summarySchema>;
 export type Verse = Poem['verses'][number];
 export type VerseText = z.infer<typeof verseTextSchema>;
 export type Mark = z.infer<typeof markSchema>;
-export type Dialect = Poem['dialect'];

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { lazily } from '../lazily';
 import type { Records } from '../storage/records';
+import { batches } from './batches';
 import { fingerprint } from './fingerprint';
 import { summaryOf } from './poem';
 import type { Poem, PoemSummary } from './poemSchema';
@@ -12,11 +13,6 @@ const POEMS_PER_READ = 25;
 const WORDS_PER_READ = 200;
 
 const partOf = (id: string) => String(fingerprint(id) % INDEX_PARTS);
-
-function batches(ids: readonly string[], size: number): string[][] {
-  const count = Math.ceil(ids.length / size);
-  return Array.from({ length: count }, (_, n) => ids.slice(n * size, (n + 1) * size));
-}
 
 /**
  * Each poem is one record, written whole. The list's index and the search's words only repeat what

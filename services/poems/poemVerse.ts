@@ -1,9 +1,10 @@
+import type { Mode } from '../../constants/meters';
 import type { VerseScan } from '../../engine/meter/types';
 import { recognisedHalves, verdictOf } from '../../engine/poem/verdict';
 import { cleanVerse, currentMark, currentSettlement } from './marks';
-import { changeVerse, shownVerse } from './poem';
+import { addVerses, changeVerse, isWritten, shownVerse } from './poem';
 import { PoemMissingError, type Poems } from './poems';
-import type { Dialect, Mark, Poem, VerseText } from './poemSchema';
+import type { Mark, Poem, VerseText } from './poemSchema';
 
 export interface VerseAddress {
   poemId: string;
@@ -13,7 +14,7 @@ export interface VerseAddress {
 /** One verse of a poem, with what the Meter screen needs to judge it as the poem does. */
 export interface PoemVerse extends VerseText {
   title: string;
-  dialect: Dialect;
+  dialect: Mode;
   meter: string | null;
   form: string | null;
   /** Whether this very text has been scanned already, so that showing it again is free. */
@@ -21,7 +22,7 @@ export interface PoemVerse extends VerseText {
 }
 
 export interface PaidScan {
-  dialect: Dialect;
+  dialect: Mode;
   scan: VerseScan;
 }
 
@@ -59,6 +60,11 @@ function markOf(poem: Poem, { dialect, scan }: PaidScan): Mark | null {
   };
 }
 
+function withScan(poem: Poem, verseId: string, paidScan?: PaidScan): Poem {
+  const mark = paidScan && markOf(poem, paidScan);
+  return mark ? { ...poem, marks: { ...poem.marks, [verseId]: mark } } : poem;
+}
+
 /** Puts a fix in the verse's place. With the scan of that fix, the verse stays paid and marked. */
 export function writePoemVerse(
   poems: Poems,
@@ -68,8 +74,27 @@ export function writePoemVerse(
 ): Promise<void> {
   return poems.update(poemId, (poem) => {
     if (!poem.verses.some(({ id }) => id === verseId)) throw new PoemMissingError();
-    const mark = paidScan && markOf(poem, paidScan);
-    const marks = mark ? { ...poem.marks, [verseId]: mark } : poem.marks;
-    return changeVerse({ ...poem, marks }, verseId, { sadr, ajuz: ajuz || null });
+    return changeVerse(withScan(poem, verseId, paidScan), verseId, { sadr, ajuz: ajuz || null });
   });
+}
+
+export interface VerseToSave {
+  verse: VerseText;
+  meter: string | null;
+  dialect: Mode;
+  /** The paid scan of this verse, so that its poem does not charge for it again. */
+  scan?: VerseScan;
+}
+
+/** Adds a verse at the end of a poem, or starts a poem with it if there is no id. */
+export async function saveVerse(poems: Poems, poemId: string | null, saved: VerseToSave) {
+  const { verse, meter, dialect, scan } = saved;
+  const append = (poem: Poem) => {
+    const marked = withScan(poem, String(poem.nextVerseId), scan && { dialect, scan });
+    const tuned = poem.verses.some(isWritten) ? marked : { ...marked, meter, dialect };
+    return addVerses(tuned, [shownVerse(verse)]);
+  };
+  if (poemId === null) return (await poems.create({ verses: [] }, append)).id;
+  await poems.update(poemId, append);
+  return poemId;
 }

@@ -34,9 +34,9 @@ export interface Poems {
   /** The shelf's poems, once they are read. May be retried after a failure. */
   list(): Promise<readonly PoemSummary[]>;
   read(id: string): Promise<Poem | null>;
-  create(content: PoemContent): Promise<Poem>;
+  create(content: PoemContent, firstChange?: PoemChange): Promise<Poem>;
   /** Those before a failure stay saved. */
-  createMany(contents: readonly PoemContent[]): Promise<Poem[]>;
+  createMany(contents: readonly PoemContent[]): Promise<void>;
   /** Changes nothing if it fails. */
   update(id: string, change: PoemChange): Promise<void>;
   remove(id: string): Promise<void>;
@@ -83,15 +83,15 @@ export function createPoems({ crypto }: Pick<Services, 'crypto'>, records: Recor
 
   const current = async (id: string) => drafts.get(id)?.poem.get() ?? store.read(id);
 
-  async function createMany(contents: readonly PoemContent[]) {
-    const poems = contents.map((content) => finished(newPoem(crypto.randomId(), content)));
+  const start = (content: PoemContent) => newPoem(crypto.randomId(), content);
+
+  async function add(poems: readonly Poem[]) {
     await list();
     try {
       for (const poem of poems) await store.write(poem);
     } finally {
       publish();
     }
-    return poems;
   }
 
   function startDraft(id: string, stored: Poem | null) {
@@ -109,8 +109,12 @@ export function createPoems({ crypto }: Pick<Services, 'crypto'>, records: Recor
   return {
     shelf,
     list,
-    createMany,
-    create: async (content) => (await createMany([content]))[0],
+    async create(content, firstChange = (poem) => poem) {
+      const poem = finished(firstChange(start(content)));
+      await add([poem]);
+      return poem;
+    },
+    createMany: (contents) => add(contents.map(start).map(finished)),
     async read(id) {
       const poem = await current(id);
       return poem && finished(poem);
