@@ -49,6 +49,7 @@ const dark: Palette = {
 };
 
 export const PALETTES: Record<Scheme, Palette> = { light, dark };
+export const THEME_CHOICES = ['automatic', 'light', 'dark'] as const;
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 32 } as const;
 export const RADIUS = { control: 14, card: 22, hero: 28, full: 999 } as const;

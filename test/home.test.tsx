@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { HOME } from '../constants/strings/home';
 import { openApp } from './support/openApp';
 
 test('the badge leads through the Store to the first grant', async () => {
@@ -10,8 +11,7 @@ test('the badge leads through the Store to the first grant', async () => {
 });
 
 test('a crash shows the error screen, and retrying recovers', async () => {
-  const calendar = jest.requireActual('date-fns/differenceInCalendarDays');
-  const fault = jest.spyOn(calendar, 'differenceInCalendarDays').mockImplementation(() => {
+  const fault = jest.spyOn(HOME.poems, 'hint').mockImplementation(() => {
     throw new Error('a fault while drawing Home');
   });
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});

@@ -1,17 +1,26 @@
+import { useRouter } from 'expo-router';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ABOUT } from '../../constants/strings/about';
 import { HOME } from '../../constants/strings/home';
 import { ROW, SPACE } from '../../constants/theme';
+import { useEngines } from '../../contexts/EnginesContext';
+import { usePreload } from '../../hooks/usePreload';
+import { useShelf } from '../../hooks/useShelf';
+import { Chip } from '../ui/Chip';
 import { Page } from '../ui/Page';
+import { Wordmark } from '../ui/Wordmark';
 import { ACTION_ICONS } from '../wallet/actionIcons';
 import { BalanceBadge } from '../wallet/BalanceBadge';
 import { MeterTile } from './MeterTile';
 import { StorageNotices } from './StorageNotices';
 import { Tile } from './Tile';
 import { VerseOfTheDay } from './VerseOfTheDay';
-import { Wordmark } from './Wordmark';
 
 export function HomeScreen() {
+  const router = useRouter();
+  const poemCount = useShelf().poems.length;
+  usePreload(useEngines().scanners.classical);
   return (
     <Page>
       <ScrollView contentContainerStyle={styles.content}>
@@ -20,14 +29,20 @@ export function HomeScreen() {
           <BalanceBadge withNoun />
         </View>
         <StorageNotices />
-        <MeterTile onPress={() => {}} />
+        <MeterTile onPress={() => router.navigate('/meter')} />
         <View style={styles.tiles}>
           <Tile icon={ACTION_ICONS.morph} {...HOME.morphology} />
           <Tile icon={ACTION_ICONS.generate} {...HOME.versify} />
-          <Tile icon="book-open" {...HOME.poems} />
+          <Tile icon="book-open" title={HOME.poems.title} hint={HOME.poems.hint(poemCount)} />
           <Tile icon="monitor" {...HOME.display} />
         </View>
         <VerseOfTheDay />
+        <Chip
+          icon="info"
+          label={ABOUT.title}
+          onPress={() => router.navigate('/about')}
+          style={styles.about}
+        />
       </ScrollView>
     </Page>
   );
@@ -36,5 +51,6 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   content: { gap: SPACE.md, padding: SPACE.page, paddingTop: SPACE.lg },
   masthead: { ...ROW, justifyContent: 'space-between', marginBottom: SPACE.xs },
+  about: { alignSelf: 'center' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
 });

@@ -38,8 +38,8 @@ export function ListRow(props: Props) {
           </Text>
         )}
       </View>
-      {end}
       {selected && <Icon name="check" />}
+      {end}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

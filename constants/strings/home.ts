@@ -1,11 +1,13 @@
-import { arabicDigits } from './numbers';
+import { arabicDigits, counted, POEMS } from './numbers';
 
 export const HOME = {
-  about: 'عن وَتَد',
   meter: { title: 'وزن الشعر', hint: 'اكتب بيتك لتعرف بحره وموضع كسره' },
   morphology: { title: 'الصرف', hint: 'جذر الكلمة ووزنها' },
   versify: { title: 'نظم النثر', hint: 'من كلامك إلى بيت' },
-  poems: { title: 'قصائدي', hint: 'اكتب واحفظ ما تحب' },
+  poems: {
+    title: 'قصائدي',
+    hint: (count: number) => (count > 0 ? counted(count, POEMS) : 'اكتب واحفظ ما تحب'),
+  },
   display: { title: 'عرض الأبيات', hint: 'بيتًا بعد بيت' },
   verseOfTheDay: 'بيت اليوم',
   unreadableRecords: (count: number) =>

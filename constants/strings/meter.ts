@@ -41,8 +41,8 @@ export const METER = {
   introTitle: 'لا حاجة إلى التشكيل',
   introHint: 'اكتب كما تكتب عادةً، وما تضعه من حركات نلتزم به.',
   tryExample: 'جرّب هذا البيت',
-  recents: 'وزنتَها من قبل',
-  recentsAreFree: 'تُفتح مجانًا',
+  recents: 'آخر ما وزنت، ويُفتح مجانًا',
+  recentVerdict: (meter: string, isSound: boolean) => `${meter} · ${isSound ? 'موزون' : 'مكسور'}`,
 
   stale: 'النتيجة أدناه لما قبل التعديل. زِن البيت من جديد لتتحدّث.',
   suggestionApplied: 'وضعنا الاقتراح مكان الشطر. زِن البيت لتتحقّق منه.',
@@ -58,7 +58,6 @@ export const METER = {
   farFromPinned: (name: string) => `هذا الشطر بعيد عن وزن ${name}. جرّب بحرًا آخر، أو «تلقائي».`,
   notCharged: 'لا نخصم شيئًا عن شطر لم نعرف بحره.',
 
-  readings: 'قراءة الكلمات',
   readingsHint: 'المس كلمة لتختار لها قراءة أخرى',
   unusual: (words: string[]) => `استقام الوزن على قراءة ${words.map((w) => `«${w}»`).join(' و')}.`,
   readingsTitle: (word: string) => `قراءات «${word}»`,
@@ -74,4 +73,5 @@ export const METER = {
   saveToPoem: 'احفظ في قصيدة',
   writeBack: 'اعتمد التعديل في القصيدة',
   writtenBack: 'عُدِّل البيت في القصيدة',
+  verseMissing: 'لم نجد هذا البيت في القصيدة',
 };

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { THEME_CHOICES } from '../../constants/theme';
 import { POEM_RECORDS } from '../poems/poemSchema';
 import { paymentSchema } from '../purchases/paymentSchema';
+import { recentScanSchema } from '../scanning/scanSchema';
 import { ledgerEntrySchema, walletSchema } from '../wallet/walletSchema';
 
 /** Raise this, with a migration and a fixture of the old format, when a released shape changes. */
@@ -13,7 +15,8 @@ const SCHEMA = {
   pendingPayment: paymentSchema,
   ledger: ledgerEntrySchema,
   ...POEM_RECORDS,
-  theme: z.enum(['automatic', 'light', 'dark']),
+  scans: z.array(recentScanSchema),
+  theme: z.enum(THEME_CHOICES),
 };
 
 export type RecordKind = keyof typeof SCHEMA;

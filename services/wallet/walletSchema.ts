@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
+export const PAID_ACTIONS = ['scan', 'morph', 'generate', 'render'] as const;
+
 export const ledgerEntrySchema = z.object({
   id: z.string(),
   type: z.enum(['grant', 'spend', 'purchase']),
   amount: z.int().positive(),
-  action: z.enum(['scan', 'morph', 'generate', 'render']).nullable(),
+  action: z.enum(PAID_ACTIONS).nullable(),
   paymentRef: z.string().nullable(),
   /** Tells payments apart even where `paymentRef` had to be cut short. */
   paymentHash: z.string().nullable(),
@@ -22,7 +24,7 @@ export const walletSchema = z.object({
 });
 
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
-export type PaidAction = NonNullable<LedgerEntry['action']>;
+export type PaidAction = (typeof PAID_ACTIONS)[number];
 export type WalletState = z.infer<typeof walletSchema>;
 
 export function balanceChange({ type, amount }: LedgerEntry): number {

@@ -1,0 +1,67 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { COMMON } from '../../constants/strings/common';
+import { METER } from '../../constants/strings/meter';
+import { usePoems } from '../../contexts/PoemsContext';
+import { useToast } from '../../contexts/ToastContext';
+import {
+  readPoemVerse,
+  writePoemVerse,
+  type PoemVerse,
+  type VerseAddress,
+} from '../../services/poems/poemVerse';
+import type { ScanOutcome } from '../../services/scanning/scanVerse';
+import { HALVES, type TypedVerse } from '../../services/scanning/typedVerse';
+import type { ScanSession } from './useScanSession';
+
+/** Ties the screen to the poem's verse that it was opened with, if any. */
+export function usePoemLink(session: ScanSession) {
+  const { poemId, verseId } = useLocalSearchParams<{ poemId?: string; verseId?: string }>();
+  const poems = usePoems();
+  const toast = useToast();
+  const [link, setLink] = useState<{ address: VerseAddress; verse: TypedVerse } | null>(null);
+
+  const open = useEffectEvent((address: VerseAddress, found: PoemVerse | null) => {
+    if (!found) return toast(METER.verseMissing);
+    const verse = { sadr: found.sadr, ajuz: found.ajuz ?? '' };
+    const { dialect, meter, form, isPaid } = found;
+    setLink({ address, verse });
+    const fill = isPaid ? session.reopen : session.edit;
+    fill({ ...verse, mode: dialect, meter: meter ?? undefined, form: form ?? undefined });
+  });
+
+  useEffect(() => {
+    if (!poemId || !verseId) return;
+    const address = { poemId, verseId };
+    readPoemVerse(poems, address)
+      .catch(() => null)
+      .then((found) => open(address, found));
+  }, [poems, poemId, verseId]);
+
+  if (!link) return null;
+
+  const verse = { sadr: session.form.sadr, ajuz: session.form.ajuz };
+  const isChanged = HALVES.some((half) => verse[half] !== link.verse[half]);
+
+  const write = (outcome: ScanOutcome | null, onWritten?: () => void) =>
+    writePoemVerse(
+      poems,
+      link.address,
+      verse,
+      outcome ? { dialect: outcome.query.mode, scan: outcome.scan } : undefined,
+    ).then(onWritten, () => toast(COMMON.saveFailed));
+
+  return {
+    canWriteBack: isChanged && session.isValid,
+    /** Tells the poem that its verse has been paid for, so that it is never charged again. */
+    noteScan(outcome: ScanOutcome) {
+      if (!isChanged) void write(outcome);
+    },
+    writeBack: () =>
+      write(session.isCurrent ? session.shown : null, () => {
+        setLink({ ...link, verse });
+        toast(METER.writtenBack);
+      }),
+  };
+}

@@ -1,0 +1,107 @@
+import { useState } from 'react';
+
+import type { Mode } from '../../constants/meters';
+import { COMMON } from '../../constants/strings/common';
+import { useEngines } from '../../contexts/EnginesContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useToast } from '../../contexts/ToastContext';
+import { stripMarks } from '../../engine/text/marks';
+import { usePaidAction } from '../../hooks/usePaidAction';
+import { useRecents } from '../../hooks/useRecents';
+import type { RecentScan, ScanQuery } from '../../services/scanning/scanSchema';
+import {
+  isSameQuery,
+  recognisedCount,
+  scanVerse,
+  toRecent,
+  type ScanOutcome,
+} from '../../services/scanning/scanVerse';
+import {
+  checkVerse,
+  filledHalves,
+  spreadVerse,
+  type VerseProblems,
+} from '../../services/scanning/typedVerse';
+
+const identifyScan = ({ query }: RecentScan) => stripMarks(`${query.sadr}|${query.ajuz}`);
+
+/** The Meter screen's form, the result under it, and what each change to them costs. */
+export function useScanSession() {
+  const engines = useEngines();
+  const { haptics } = useServices();
+  const toast = useToast();
+  const { pay, isBusy, hasFailed } = usePaidAction('scan');
+  const { recents, remember } = useRecents('scans', identifyScan);
+  const [form, setForm] = useState<ScanQuery>({ sadr: '', ajuz: '', mode: 'classical' });
+  const [problems, setProblems] = useState<VerseProblems>({});
+  const [shown, setShown] = useState<(ScanOutcome & { isPaid: boolean }) | null>(null);
+
+  const typed = spreadVerse(form);
+  const check = checkVerse(typed);
+  const query = check.verse && { ...form, ...check.verse };
+  const isCurrent = Boolean(shown && query && isSameQuery(shown.query, query));
+  const cost = Math.max(1, filledHalves(query ?? typed).length);
+
+  function edit(change: Partial<ScanQuery>) {
+    setForm((last) => ({ ...last, ...change }));
+    setProblems({});
+  }
+
+  function show(outcome: ScanOutcome, isPaid: boolean) {
+    setShown({ ...outcome, isPaid });
+    if (outcome.scan.meter) void remember(toRecent(outcome));
+  }
+
+  async function scan(onScanned?: (outcome: ScanOutcome) => void) {
+    haptics.tap();
+    edit(typed);
+    if (!query) return setProblems(check.problems);
+    const outcome = await pay(cost, async () => {
+      const result = await scanVerse(engines, query);
+      return { result, charge: recognisedCount(result.scan) };
+    });
+    if (!outcome) return;
+    show(outcome, outcome.scan.meter !== null);
+    if (outcome.scan.hemistichs.some(({ confidence }) => confidence < 1)) haptics.warning();
+    onScanned?.(outcome);
+  }
+
+  /** Shows, without a charge, a verse that has been paid for. */
+  function reopen(paidQuery: ScanQuery) {
+    return scanVerse(engines, paidQuery).then(
+      (outcome) => {
+        setForm(paidQuery);
+        setProblems({});
+        show(outcome, true);
+      },
+      () => toast(COMMON.actionFailed),
+    );
+  }
+
+  function rejudge(mode: Mode, meter?: string) {
+    const change = { mode, meter, form: undefined };
+    if (shown?.isPaid && isCurrent) void reopen({ ...shown.query, ...change });
+    else edit(change);
+  }
+
+  return {
+    form,
+    problems,
+    shown,
+    recents,
+    cost,
+    isValid: query !== null,
+    isCurrent,
+    isBusy,
+    hasFailed,
+    edit,
+    scan,
+    reopen,
+    pinMeter: (meter: string | null) => rejudge(form.mode, meter ?? undefined),
+    switchMode(mode: Mode) {
+      if (mode !== form.mode) rejudge(mode);
+    },
+  };
+}
+
+export type ScanSession = ReturnType<typeof useScanSession>;

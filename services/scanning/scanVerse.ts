@@ -1,0 +1,43 @@
+import type { ScanRequest, VerseScan } from '../../engine/meter/types';
+import type { Engines } from '../engines';
+import type { RecentScan, ScanQuery } from './scanSchema';
+import { filledHalves, type Half } from './typedVerse';
+
+export interface ScanOutcome {
+  query: ScanQuery;
+  scan: VerseScan;
+}
+
+/** A lone hemistich goes to the engine as a ṣadr, whichever field it was typed in. */
+export function toRequest(query: ScanQuery): ScanRequest {
+  const [sadr, ajuz] = filledHalves(query).map((half) => query[half]);
+  return { sadr, ajuz, meter: query.meter, form: query.form };
+}
+
+export async function scanVerse(engines: Engines, query: ScanQuery): Promise<ScanOutcome> {
+  const scanner = await engines.scanners[query.mode]();
+  return { query, scan: scanner.scan(toRequest(query)) };
+}
+
+const QUERY_FIELDS = ['sadr', 'ajuz', 'mode', 'meter', 'form'] as const;
+
+export const isSameQuery = (one: ScanQuery, other: ScanQuery) =>
+  QUERY_FIELDS.every((field) => one[field] === other[field]);
+
+export function withSpelling(query: ScanQuery, half: Half, wordIndex: number, spelling: string) {
+  const words = query[half].split(' ');
+  words[wordIndex] = spelling;
+  return { ...query, [half]: words.join(' ') };
+}
+
+export const recognisedCount = ({ hemistichs }: VerseScan) =>
+  hemistichs.filter(({ isRecognised }) => isRecognised).length;
+
+export function toRecent({ query, scan }: ScanOutcome): RecentScan {
+  return {
+    query,
+    meterName: scan.nearest.formName,
+    isSound: scan.hemistichs.every(({ confidence }) => confidence === 1),
+    createdAt: new Date().toISOString(),
+  };
+}
