@@ -2,9 +2,11 @@ import { createInterface } from 'node:readline';
 
 import type { Op } from './protocol';
 import { scanOp } from './scan';
+import { analyseOp } from './words';
 
 const OPS: Record<string, Op> = {
   scan: scanOp,
+  analyse: analyseOp,
 };
 
 async function answer(line: string): Promise<unknown> {

@@ -1,7 +1,9 @@
 import { runAreas } from '../runAreas';
 import { trainClassical } from './classical';
+import { trainWords } from './words';
 
 // In order: a later area may learn from what an earlier one wrote.
 void runAreas({
   classical: trainClassical,
+  words: trainWords,
 });

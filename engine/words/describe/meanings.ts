@@ -1,0 +1,79 @@
+import { lemmaKey } from '../lemmaKey';
+import type { Lexicon } from '../lexicon';
+import { Trait } from '../types';
+import { type Kin, kinOf, type Relative } from './kin';
+import { NOUN_TYPES } from './nounTypes';
+import { quote, spaceOut } from './quote';
+import { rowsWithKey } from './sortedLines';
+
+/** The files of assets/lexicon, as bytes. */
+export interface MeaningFiles {
+  rootSenses: Uint8Array;
+  verbGlosses: Uint8Array;
+  nounGlosses: Uint8Array;
+}
+
+export interface Meaning {
+  /** Empty when neither the word nor its root has a written meaning. */
+  text: string;
+  /** Put together from the meanings of its root or verb and its pattern. */
+  isApproximate: boolean;
+}
+
+export class Meanings {
+  constructor(
+    private readonly files: MeaningFiles,
+    private readonly lexicon: Lexicon,
+  ) {}
+
+  of(kin: Kin): Meaning {
+    const { self, base, source, type } = kin;
+    const relation = type === 'plural' ? 'جمع' : 'مؤنث';
+    const baseGloss = base && this.gloss(base);
+    if (baseGloss)
+      return { text: `${relation} ${quote(base.shown)}: ${baseGloss}.`, isApproximate: false };
+    const gloss = this.gloss(self);
+    if (gloss && (!base || !this.hasSingularTwin(self))) {
+      const isVerb = self.lexeme.pattern?.kind === 'verb';
+      return {
+        text: isVerb ? `${quote(self.shown)}: ${gloss}.` : `${gloss}.`,
+        isApproximate: false,
+      };
+    }
+    if (base) {
+      const { text } = this.of(kinOf(base.lexeme, this.lexicon));
+      return { text: text && `${relation} ${quote(base.shown)}، وهو ${text}`, isApproximate: true };
+    }
+    const sourceGloss = source && this.gloss(source);
+    if (!sourceGloss) return { text: this.fromRoot(kin), isApproximate: true };
+    const explained = `${quote(source.shown)}: ${sourceGloss}.`;
+    if (type === 'nisba')
+      return { text: `منسوب إلى ${explained}`, isApproximate: !self.lexeme.listed };
+    if (type === 'verbalNoun') return { text: `مصدر ${explained}`, isApproximate: true };
+    return { text: `${NOUN_TYPES[type].sense} ${explained}`, isApproximate: true };
+  }
+
+  private gloss({ lexeme, citation }: Relative): string | undefined {
+    if (lexeme.listed) return lexeme.traits & Trait.nisba ? undefined : lexeme.listed.meaning;
+    const file = lexeme.pattern?.kind === 'verb' ? this.files.verbGlosses : this.files.nounGlosses;
+    const key = lemmaKey(citation);
+    return rowsWithKey(file, lexeme.root).find(([lemma]) => lemmaKey(lemma) === key)?.[1];
+  }
+
+  /** A gloss filed under these letters belongs to the singular that is spelled alike, if any. */
+  private hasSingularTwin({ lexeme }: Relative): boolean {
+    return this.lexicon.model
+      .family(lexeme.root)
+      .some((other) => other.baseId < 0 && other.pattern?.template === lexeme.pattern?.template);
+  }
+
+  private fromRoot({ self: { lexeme }, type }: Kin): string {
+    const rootSense = rowsWithKey(this.files.rootSenses, lexeme.root)[0]?.[0];
+    if (!rootSense) return '';
+    const origin = `من مادة ${quote(spaceOut(lexeme.root))}، ومعناها: ${rootSense}`;
+    const { pattern } = lexeme;
+    if (pattern?.kind === 'verb') return `فعل ${origin}. وتفيد صيغته ${pattern.sense}.`;
+    const { sense } = NOUN_TYPES[type];
+    return `${type === 'name' ? 'اسم علم' : 'اسم'} ${origin}.${sense && ` وتدل صيغته على ${sense}.`}`;
+  }
+}

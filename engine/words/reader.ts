@@ -1,0 +1,127 @@
+/** Analysis by synthesis: cut the word, look its stem up, build each candidate and compare. */
+import { FrameIndex, type PricedFrame } from './frames';
+import { buildWord, type BuiltWord, lettersOf } from './grammar/build';
+import { hasSlot } from './grammar/declension';
+import type { Letter } from './grammar/spelling';
+import type { Lexicon, StemMatch } from './lexicon';
+import { keyOfLetters, mismatchCost, stemKey } from './typedWord';
+import type { Lexeme } from './types';
+
+interface Candidate {
+  lexeme: Lexeme;
+  frame: PricedFrame;
+  cost: number;
+}
+
+export interface Parse extends Candidate {
+  word: BuiltWord;
+  letters: Letter[];
+  /** The part of `cost` that is owed to how the word was typed. */
+  typingCost: number;
+}
+
+const LONGEST_OPENING = 6;
+const LONGEST_CLOSING = 8;
+/** A word whose best known reading costs more than this may well be one the corpora lack. */
+const DOUBTFUL_COST = 21;
+
+const byCost = (a: Candidate, b: Candidate) => a.cost - b.cost;
+
+export class Reader {
+  readonly frames: FrameIndex;
+
+  constructor(readonly lexicon: Lexicon) {
+    this.frames = new FrameIndex((choice) => lexicon.model.choiceCost(choice));
+  }
+
+  /** The parses that cost at most `beam` more than the best, cheapest first. */
+  parse(typed: Letter[], beam: number): Parse[] {
+    const known = this.parseKnown(typed, beam);
+    const best = known[0]?.cost ?? Infinity;
+    if (best <= DOUBTFUL_COST) return known;
+    const isNew = ({ lexeme }: Parse) =>
+      !known.some(
+        (old) => old.lexeme.root === lexeme.root && old.lexeme.pattern === lexeme.pattern,
+      );
+    const all = known.concat(this.parseGuessed(typed, beam).filter(isNew)).sort(byCost);
+    return all.filter(({ cost }) => cost <= all[0].cost + beam);
+  }
+
+  parseKnown(typed: Letter[], beam: number): Parse[] {
+    return this.confirm(
+      this.candidates(typed, (key) => this.lexicon.known(key)),
+      typed,
+      beam,
+    );
+  }
+
+  parseGuessed(typed: Letter[], beam: number): Parse[] {
+    return this.confirm(
+      this.candidates(typed, (key) => this.lexicon.guessed(key)),
+      typed,
+      beam,
+    );
+  }
+
+  costOf(lexeme: Lexeme, frame: PricedFrame): number {
+    const usage = this.lexicon.model.usageCost(lexeme.id, frame.inflection.slot, frame.attachment);
+    return lexeme.cost + frame.cost + usage;
+  }
+
+  private candidates(typed: Letter[], findStems: (key: string) => StemMatch[]): Candidate[] {
+    const key = keyOfLetters(typed);
+    const stemEnds: number[] = [];
+    for (let end = key.length; end > 0 && key.length - end <= LONGEST_CLOSING; end--) {
+      if (this.frames.closes(key.slice(end))) stemEnds.push(end);
+    }
+    const candidates: Candidate[] = [];
+    for (let start = 0; start < key.length && start <= LONGEST_OPENING; start++) {
+      const opening = key.slice(0, start);
+      if (!this.frames.opens(opening)) continue;
+      const stemsTo: StemMatch[][] = [];
+      const find = (end: number) => (stemsTo[end] ??= findStems(stemKey(key.slice(start, end))));
+      for (const end of stemEnds) {
+        if (end <= start) break;
+        const closing = key.slice(end);
+        let stems = find(end);
+        // One letter with a shadda may end the stem and start the ending: كُنَّا، بِتُّ، عَلَيَّ.
+        if (closing === 'ي' || closing[0] === 'ن' || closing[0] === 'ت') {
+          const isNew = (match: StemMatch) => !stems.some((other) => isSameStem(match, other));
+          stems = stems.concat(find(end + 1).filter(isNew));
+        }
+        for (const { lexeme, kindIndex } of stems) {
+          for (const frame of this.frames.between(opening, closing, kindIndex)) {
+            const { kind, slot } = frame.inflection;
+            if (kind === 'noun' && !hasSlot(lexeme, slot)) continue;
+            candidates.push({ lexeme, frame, cost: this.costOf(lexeme, frame) });
+          }
+        }
+      }
+    }
+    return candidates;
+  }
+
+  private confirm(candidates: Candidate[], typed: Letter[], beam: number): Parse[] {
+    const parses: Parse[] = [];
+    let limit = Infinity;
+    for (const { lexeme, frame, cost } of candidates.sort(byCost)) {
+      if (cost > limit) break;
+      const word = buildWord(lexeme, frame);
+      if (!word) continue;
+      const letters = lettersOf(word);
+      const typingCost = mismatchCost(typed, letters);
+      if (typingCost === Infinity) continue;
+      if (parses.some((other) => other.lexeme === lexeme && isSameFrame(other.frame, frame)))
+        continue;
+      parses.push({ lexeme, frame, cost: cost + typingCost, word, letters, typingCost });
+      limit = Math.min(limit, cost + typingCost + beam);
+    }
+    return parses.filter(({ cost }) => cost <= limit).sort(byCost);
+  }
+}
+
+const isSameStem = (a: StemMatch, b: StemMatch) =>
+  a.lexeme === b.lexeme && a.kindIndex === b.kindIndex;
+
+const isSameFrame = (a: PricedFrame, b: PricedFrame) =>
+  a.inflection === b.inflection && a.proclitics === b.proclitics && a.enclitics === b.enclitics;
