@@ -31,7 +31,11 @@ export function HomeScreen() {
         <StorageNotices />
         <MeterTile onPress={() => router.navigate('/meter')} />
         <View style={styles.tiles}>
-          <Tile icon={ACTION_ICONS.morph} {...HOME.morphology} />
+          <Tile
+            icon={ACTION_ICONS.morph}
+            {...HOME.morphology}
+            onPress={() => router.navigate('/morphology')}
+          />
           <Tile icon={ACTION_ICONS.generate} {...HOME.versify} />
           <Tile icon="book-open" title={HOME.poems.title} hint={HOME.poems.hint(poemCount)} />
           <Tile icon="monitor" {...HOME.display} />

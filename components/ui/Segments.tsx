@@ -12,12 +12,18 @@ interface Props<Value> {
   onChange(value: Value): void;
   /** Set where the segments switch what is shown rather than a setting. */
   asTabs?: boolean;
+  /** Sizes each segment by its label and lets them run onto more rows. */
+  wraps?: boolean;
 }
 
-export function Segments<Value>({ label, options, value, onChange, asTabs }: Props<Value>) {
+export function Segments<Value>({ label, options, value, onChange, asTabs, wraps }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View role={asTabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <View
+      role={asTabs ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.track, wraps && styles.wrapping]}
+    >
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -26,7 +32,7 @@ export function Segments<Value>({ label, options, value, onChange, asTabs }: Pro
             role={asTabs ? 'tab' : 'radio'}
             {...(asTabs ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, wraps && styles.fitted, isChosen && styles.chosen]}
           >
             <Text variant="label" color={isChosen ? 'ink' : 'muted'} centred>
               {option.label}
@@ -47,6 +53,15 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control + INSET,
     backgroundColor: colors.band,
   },
-  segment: { ...CENTRED, flex: 1, paddingHorizontal: SPACE.xs, borderRadius: RADIUS.control },
+  segment: {
+    ...CENTRED,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: RADIUS.control,
+  },
+  wrapping: { flexWrap: 'wrap' },
+  fitted: { flexBasis: 'auto', paddingHorizontal: SPACE.md },
   chosen: { backgroundColor: colors.raised, boxShadow: SHADOW },
 }));

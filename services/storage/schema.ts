@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { THEME_CHOICES } from '../../constants/theme';
+import { morphResultSchema } from '../morphology/morphResult';
 import { POEM_RECORDS } from '../poems/poemSchema';
 import { paymentSchema } from '../purchases/paymentSchema';
 import { recentScanSchema } from '../scanning/scanSchema';
@@ -15,6 +16,7 @@ const SCHEMA = {
   pendingPayment: paymentSchema,
   ledger: ledgerEntrySchema,
   ...POEM_RECORDS,
+  morphResults: z.array(morphResultSchema),
   scans: z.array(recentScanSchema),
   theme: z.enum(THEME_CHOICES),
 };

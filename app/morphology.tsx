@@ -1,0 +1,1 @@
+export { MorphologyScreen as default } from '../components/morphology/MorphologyScreen';
