@@ -31,11 +31,11 @@ export function OrderReview({ order, onPay, onClose }: Props) {
           <ListRow
             key={pack.quantity}
             title={REVIEW.part(pack.quantity, count)}
-            titleVariant="body"
-            end={<Text color="muted">{formatPrice({ ...pack, price: pack.price * count })}</Text>}
+            titleVariant={isSplit ? 'body' : 'strong'}
+            end={<Text>{formatPrice({ ...pack, price: pack.price * count })}</Text>}
           />
         ))}
-        <ListRow title={REVIEW.total} end={<Text variant="strong">{total}</Text>} />
+        {isSplit && <ListRow title={REVIEW.total} end={<Text variant="strong">{total}</Text>} />}
       </RowGroup>
     </Sheet>
   );

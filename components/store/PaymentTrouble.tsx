@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Medallion } from '../ui/Medallion';
 import { Notice } from '../ui/Notice';
 import { Announcement } from './Announcement';
+import { CheckAgainButton } from './CheckAgainButton';
 
 /** What the order's earlier payments brought, and this one's reference. */
 function Particulars({ paymentRef }: { paymentRef: string }) {
@@ -31,13 +32,11 @@ function Particulars({ paymentRef }: { paymentRef: string }) {
 }
 
 export function PaymentWaiting({ reason, paymentRef }: NonNullable<PurchaseState['waiting']>) {
-  const { state, resume } = usePurchases();
-  const { isResuming } = useObserved(state);
   return (
     <Announcement
       emblem={<Medallion icon="clock" size={72} ground="goldTint" />}
       {...WAITS[reason]}
-      footer={<Button tone="primary" label={OUTCOME.checkNow} busy={isResuming} onPress={resume} />}
+      footer={<CheckAgainButton />}
     >
       <Particulars paymentRef={paymentRef} />
     </Announcement>

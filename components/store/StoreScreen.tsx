@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { usePurchases } from '../../contexts/PurchasesContext';
+import { useServices } from '../../contexts/ServicesContext';
 import { useObserved } from '../../hooks/useObserved';
 import { planOrder, type Order } from '../../services/purchases/order';
 import { isOwed } from '../../services/purchases/purchases';
@@ -14,6 +15,7 @@ import { PurchaseSuccess } from './PurchaseSuccess';
 import { usePacks } from './usePacks';
 
 export function StoreScreen() {
+  const { network } = useServices();
   const purchases = usePurchases();
   const state = useObserved(purchases.state);
   const { shelf, reload } = usePacks();
@@ -21,6 +23,9 @@ export function StoreScreen() {
   const [reviewed, setReviewed] = useState<Order | null>(null);
 
   useEffect(() => () => purchases.dismiss(), [purchases]);
+  useEffect(() => {
+    if (state.interruption === 'offline') return network.onOnline(purchases.dismiss);
+  }, [network, purchases, state.interruption]);
 
   function choose(next: Choice) {
     purchases.dismiss();

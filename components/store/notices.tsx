@@ -1,10 +1,10 @@
-import { INTERRUPTIONS, OUTCOME, WAITS } from '../../constants/strings/store';
+import { INTERRUPTIONS, WAITS } from '../../constants/strings/store';
 import { usePurchases } from '../../contexts/PurchasesContext';
 import { useObserved } from '../../hooks/useObserved';
 import type { Interruption } from '../../services/purchases/purchases';
-import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+import { CheckAgainButton } from './CheckAgainButton';
 
 const LOOKS: Partial<Record<Interruption, { tone: 'info' | 'error'; icon: IconName }>> = {
   offline: { tone: 'error', icon: 'wifi-off' },
@@ -18,13 +18,12 @@ export function InterruptionNotice({ reason }: { reason: Interruption }) {
 
 /** A payment that the store has not collected yet, which may take days. */
 export function PendingNotice() {
-  const purchases = usePurchases();
-  const { waiting, isResuming } = useObserved(purchases.state);
+  const { waiting } = useObserved(usePurchases().state);
   if (!waiting) return null;
   const { title, hint } = WAITS[waiting.reason];
   return (
     <Notice icon="clock" title={title} message={hint}>
-      <Button compact label={OUTCOME.checkNow} busy={isResuming} onPress={purchases.resume} />
+      <CheckAgainButton compact />
     </Notice>
   );
 }

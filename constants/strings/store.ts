@@ -91,6 +91,7 @@ export const OUTCOME = {
   buyRest: (count: number) => `اشترِ الباقي: ${counted(count, COMMANDS)}`,
   done: 'تمّ',
   checkNow: 'تحقّق الآن',
+  stillWaiting: 'لا جديد بعد، ودفعتك محفوظة',
   refused: 'لم تُقبل الدفعة',
   refusedAdvice: 'إن خُصم منك ثمنها ولم يُردّ، فاطلب استرداده من متجر التطبيقات.',
   copyReference: 'انسخ رقم العملية',

@@ -17,7 +17,7 @@ interface StoreFailure {
   body?: object;
 }
 
-export type StoreEntry = StorePurchase | StoreFailure | undefined;
+type StoreEntry = StorePurchase | StoreFailure | undefined;
 
 /** Finds a purchase by its transaction id or token. The store hangs while the promise does. */
 export type FindPurchase = (id: string) => StoreEntry | Promise<StoreEntry>;

@@ -26,6 +26,7 @@ export const scenes = {
   success: inStore((page) => buy(page, '٣٧', TEST_CARD), 'تمّ الشراء'),
   partial: inStore((page) => buy(page, '١٣٧', TEST_CARD, 'إلغاء'), 'تمّ جزء من طلبك'),
   cancelled: inStore((page) => buy(page, '١٣٧', 'إلغاء'), 'ألغيت الدفعة'),
+  declined: inStore((page) => buy(page, '٣٧', 'بطاقة مرفوضة'), 'جرّب وسيلة أخرى'),
   refused: inStore((page) => buy(page, '٣٧', REFUSED_CARD), 'لم تُقبل الدفعة'),
   pending: inStore((page) => buy(page, '٣٧', PENDING_CARD), 'لديك دفعة لم تكتمل'),
   waiting: inStore(async (page) => {
@@ -34,6 +35,15 @@ export const scenes = {
     await page.context().setOffline(true);
     await button(page, TEST_CARD).click();
   }, 'دفعتك في انتظار التأكيد'),
+  unsaved: inStore(async (page) => {
+    await buy(page, '٣٧');
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('The disk is full');
+      };
+    });
+    await button(page, TEST_CARD).click();
+  }, 'تعذّر حفظ رصيدك الجديد'),
   async 'low-balance'(page) {
     await seedBalance(page, 0);
     await page.goto('/store?needed=2');

@@ -4,7 +4,7 @@ import type { Wallet } from '../wallet/wallet';
 import { isRefusal, type ConfirmReply, type ConfirmRequest, type Refusal } from './confirmation';
 import type { Payment } from './paymentSchema';
 
-export const CONFIRM_TIMEOUT_MS = 10_000;
+const CONFIRM_TIMEOUT_MS = 10_000;
 
 const VAULT_KEY = 'pendingPayment';
 
