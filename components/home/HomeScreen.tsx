@@ -37,7 +37,12 @@ export function HomeScreen() {
             onPress={() => router.navigate('/morphology')}
           />
           <Tile icon={ACTION_ICONS.generate} {...HOME.versify} />
-          <Tile icon="book-open" title={HOME.poems.title} hint={HOME.poems.hint(poemCount)} />
+          <Tile
+            icon="book-open"
+            title={HOME.poems.title}
+            hint={HOME.poems.hint(poemCount)}
+            onPress={() => router.navigate('/poems')}
+          />
           <Tile icon="monitor" {...HOME.display} />
         </View>
         <VerseOfTheDay />

@@ -1,4 +1,6 @@
+import { arabicDigits } from '../../constants/strings/numbers';
 import { finished, newPoem } from '../../services/poems/poem';
+import { button, expect } from './app';
 import { seedRecords } from './seed';
 
 const verses = (...lines) => lines.map(([sadr, ajuz]) => ({ sadr, ajuz }));
@@ -30,3 +32,43 @@ export function poemRecords(contents) {
 }
 
 export const seedPoems = (page, contents) => seedRecords(page, poemRecords(contents));
+
+/** Imruʾ al-Qays's opening with a word added to its third verse, then a verse of Ṭarafa's. */
+export const FLAWED = {
+  title: 'قفا نبك',
+  poet: 'امرؤ القيس',
+  verses: verses(
+    ['قفا نبك من ذكرى حبيب ومنزل', 'بسقط اللوى بين الدخول فحومل'],
+    ['مكر مفر مقبل مدبر معا', 'كجلمود صخر حطه السيل من عل'],
+    ['وليل كموج البحر أرخى سدوله', 'علي بأنواع الهموم كلها ليبتلي'],
+    ['ستبدي لك الأيام ما كنت جاهلا', 'ويأتيك بالأخبار من لم تزود'],
+  ),
+};
+
+const half = (page, name, number) =>
+  page.getByRole('textbox', { name: `${name} البيت ${arabicDigits(number)}`, exact: true });
+export const sadr = (page, number) => half(page, 'صدر', number);
+export const ajuz = (page, number) => half(page, 'عجز', number);
+
+export async function scanWholePoem(page) {
+  await button(page, 'زِن القصيدة').click();
+  await button(page, 'ابدأ').click();
+  await expect(page.getByTestId('scan-summary')).toBeVisible();
+}
+
+/** Makes the browser's storage refuse writes, as a full disk does, or take them again. */
+export const setDiskFull = (page, isFull) =>
+  page.evaluate((isFull) => {
+    window.workingPut ??= IDBObjectStore.prototype.put;
+    const refuse = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+    IDBObjectStore.prototype.put = isFull ? refuse : window.workingPut;
+  }, isFull);
+
+export async function importFile(page, content) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'استورد قصائد').click();
+  const file = { name: 'diwan.txt', mimeType: 'text/plain', buffer: Buffer.from(content) };
+  await (await choosing).setFiles(file);
+}

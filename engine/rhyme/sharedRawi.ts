@@ -1,80 +1,53 @@
 import type { Ending } from './rawi';
 
-export interface LineRhyme {
-  rawi: string;
-  /** It leaves the rawī that the other lines keep. */
-  strays: boolean;
-}
-
-export interface SharedRawi {
-  /** Null where the lines keep no single rawī, as in couplets and quatrains. */
-  rawi: string | null;
-  lines: LineRhyme[];
-}
-
-/** Gives one letter for all those that rhyme with each other. */
-export type SoundOf = (letter: string) => string;
-
-/** A letter that this share of the lines keeps is the poet's choice and no accident. */
-const PLAIN_SHARE = 0.8;
-const LEAST_SHARE = 2 / 3;
-/** This many lines in a row on another rawī are a new section, not a slip. */
-const SECTION_LENGTH = 3;
-
 interface Tally {
-  sound: string;
   letter: string;
-  lineCount: number;
+  /** Of the lines that could rest on it. */
+  share: number;
   /** Counts a line for less where the letter is not its likeliest rawī. */
   weight: number;
 }
 
-function tally(endings: readonly Ending[], soundOf: SoundOf): Tally[] {
-  const tallies = new Map<string, Tally>();
+const LEAST_SHARE = 0.65;
+const PLAIN_SHARE = 0.75;
+const MAQSURA_SHARE = 0.9;
+
+function tally(endings: readonly Ending[]): Tally[] {
+  const counts = new Map<string, { lines: number; weight: number }>();
   for (const { rawis } of endings) {
-    rawis.map(soundOf).forEach((sound, rank, sounds) => {
-      if (sounds.indexOf(sound) < rank) return;
-      const entry = tallies.get(sound) ?? { sound, letter: rawis[rank], lineCount: 0, weight: 0 };
-      entry.lineCount += 1;
-      entry.weight += 1 / (rank + 1);
-      tallies.set(sound, entry);
+    rawis.forEach((letter, rank) => {
+      const { lines, weight } = counts.get(letter) ?? { lines: 0, weight: 0 };
+      counts.set(letter, { lines: lines + 1, weight: weight + 1 / (rank + 1) });
     });
   }
-  return [...tallies.values()].sort((a, b) => b.weight - a.weight);
+  return [...counts]
+    .map(([letter, { lines, weight }]) => ({ letter, share: lines / endings.length, weight }))
+    .sort((a, b) => b.weight - a.weight);
 }
 
-function chooseRawi(endings: readonly Ending[], soundOf: SoundOf): Tally | null {
-  const tallies = tally(endings, soundOf);
+/**
+ * Every line in ـبا or ـبها ends alike even if one loses its bāʾ. This is the share of lines below
+ * which such a bāʾ is taken for chance, and the letter that they all end in for the rawī.
+ */
+function chanceShare(lastLetter: string, endings: readonly Ending[]): number {
+  if (lastLetter === 'ا') {
+    const maqsurCount = endings.filter(({ isMaqsur }) => isMaqsur).length;
+    if (maqsurCount * 2 > endings.length) return MAQSURA_SHARE;
+    return maqsurCount > 0 ? PLAIN_SHARE : LEAST_SHARE;
+  }
+  const isOnlyWasl = lastLetter === 'ه' && !endings.some(({ rawis }) => rawis[0] === 'ه');
+  return isOnlyWasl ? LEAST_SHARE : PLAIN_SHARE;
+}
+
+/** The rawī that most of the lines rest on. Null if they keep no single one. */
+export function sharedRawi(endings: readonly Ending[]): string | null {
+  const tallies = tally(endings);
   const [likeliest] = tallies;
   if (!likeliest) return null;
-  if (likeliest.lineCount >= endings.length * PLAIN_SHARE) return likeliest;
-  // Every line of a poem in ـبا ends in alif, but only a maqṣūra rhymes on it.
-  const isMaqsura = endings.filter(({ isMaqsur }) => isMaqsur).length * 3 >= endings.length;
-  const [widest] = tallies
-    .filter(({ sound }) => sound !== 'ا' || isMaqsura)
-    .sort((a, b) => b.lineCount - a.lineCount);
-  return widest && widest.lineCount >= endings.length * LEAST_SHARE ? widest : null;
-}
-
-function isInSection(sounds: string[][], index: number): boolean {
-  return sounds[index].some((sound) => {
-    let [first, last] = [index, index];
-    while (index - first < SECTION_LENGTH && sounds[first - 1]?.includes(sound)) first--;
-    while (last - index < SECTION_LENGTH && sounds[last + 1]?.includes(sound)) last++;
-    return last - first + 1 >= SECTION_LENGTH;
-  });
-}
-
-/** The rawī that a run of lines rests on, and the lines that leave it. */
-export function sharedRawi(endings: readonly Ending[], soundOf: SoundOf): SharedRawi {
-  const chosen = chooseRawi(endings, soundOf);
-  const kept = endings.map(({ rawis }) => rawis.find((rawi) => soundOf(rawi) === chosen?.sound));
-  const otherSounds = endings.map(({ rawis }, index) => (kept[index] ? [] : rawis.map(soundOf)));
-  return {
-    rawi: chosen?.letter ?? null,
-    lines: endings.map(({ rawis }, index) => ({
-      rawi: kept[index] ?? rawis[0],
-      strays: chosen !== null && !kept[index] && !isInSection(otherSounds, index),
-    })),
-  };
+  const inAll = tallies.find(
+    ({ letter, share }) => share === 1 && likeliest.share < chanceShare(letter, endings),
+  );
+  if (inAll) return inAll.letter;
+  if (likeliest.share >= LEAST_SHARE) return likeliest.letter;
+  return tallies.find(({ share }) => share >= PLAIN_SHARE)?.letter ?? null;
 }

@@ -1,5 +1,4 @@
 import type { Line } from '../../engine/poem/scanPoem';
-import { endingsOf, type VerseEndings } from '../../engine/rhyme/poemRhyme';
 import { validateHemistich, type HemistichProblem } from '../../engine/text/hemistich';
 import { fingerprint } from './fingerprint';
 import { shownVerse } from './poem';
@@ -8,7 +7,6 @@ import type { Mark, Poem, Verse, VerseText } from './poemSchema';
 /** A verse as the scanner takes it. */
 export interface CleanVerse {
   line: Line;
-  endings: VerseEndings;
   halfCount: number;
   /** Of the cleaned text, so that punctuation and tatweel can change without a new charge. */
   fingerprint: number;
@@ -21,10 +19,8 @@ function clean(verse: VerseText): CleanVerse | HemistichProblem {
     if (!check.ok) return check.cause;
     halves.push(check.text);
   }
-  const line = { sadr: halves[0], ajuz: halves[1] };
   return {
-    line,
-    endings: endingsOf(line),
+    line: { sadr: halves[0], ajuz: halves[1] },
     halfCount: halves.length,
     fingerprint: fingerprint(halves.join('\n')),
   };

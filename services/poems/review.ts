@@ -51,10 +51,10 @@ export function reviewPoem(poem: Poem): PoemReview | null {
     }
     const verdict = currentMark(poem, verse)?.verdict;
     places[verdict ? overallVerdict(verdict) : 'waiting'].push(place);
-    return verdict ? { id: verse.id, place, verdict, endings: text.endings } : [];
+    return verdict ? { id: verse.id, place, verdict, line: text.line } : [];
   });
 
-  const rhymes = RHYMES[poem.dialect](judged.map(({ endings }) => endings));
+  const rhymes = RHYMES[poem.dialect](judged.map(({ line }) => line));
   judged.forEach(({ id, place, verdict }, index) => {
     const rhyme = rhymes.verses[index];
     verses.set(id, { verdict, rhyme });

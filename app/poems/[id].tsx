@@ -1,0 +1,1 @@
+export { PoemScreen as default } from '../../components/poems/editor/PoemScreen';

@@ -1,0 +1,1 @@
+export { PoemsScreen as default } from '../../components/poems/list/PoemsScreen';

@@ -1,0 +1,106 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { EDITOR } from '../../../constants/strings/poems';
+import { SPACE } from '../../../constants/theme';
+import type { Draft } from '../../../services/poems/draft';
+import { reviewPoem } from '../../../services/poems/review';
+import { KEYBOARD_CLEARANCE, Screen } from '../../ui/Screen';
+import { Section } from '../../ui/Section';
+import { Text } from '../../ui/Text';
+import { BalanceBadge } from '../../wallet/BalanceBadge';
+import { EditorFooter } from './EditorFooter';
+import { PoemDetails } from './PoemDetails';
+import { PoemTools } from './PoemTools';
+import { ScanSummary } from './ScanSummary';
+import { useOutline } from './useOutline';
+import { useVerseActions } from './useVerseActions';
+import { VerseRow } from './VerseRow';
+import { VerseSheet } from './VerseSheet';
+
+const renderScroller = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />
+);
+
+export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: number }) {
+  const list = useRef<FlashListRef<string>>(null);
+  const actions = useVerseActions(draft, list);
+  const [optionsPlace, setOptionsPlace] = useState<number | null>(null);
+  const outline = useOutline(draft);
+  const review = reviewPoem(outline);
+  const verseIds = outline.verses.map(({ id }) => id);
+
+  const header = (
+    <View style={styles.header}>
+      <PoemDetails draft={draft} />
+      <PoemTools draft={draft} />
+      {review && (
+        <ScanSummary review={review} dialect={outline.dialect} onShowVerse={actions.show} />
+      )}
+      <Section
+        title={EDITOR.verses}
+        aside={
+          <Text variant="caption" color="muted">
+            {verseIds.length > 0 ? EDITOR.autosave : EDITOR.noVerses}
+          </Text>
+        }
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      holdsList
+      title={EDITOR.title}
+      headerEnd={<BalanceBadge />}
+      footer={
+        <EditorFooter
+          draft={draft}
+          hasChanges={Boolean(review?.places.waiting.length)}
+          onAddVerse={() => actions.add(verseIds.length)}
+          onSettled={() =>
+            list.current?.scrollToIndex({ index: 0, viewPosition: 1, animated: true })
+          }
+        />
+      }
+    >
+      <FlashList
+        ref={list}
+        data={verseIds}
+        keyExtractor={(id) => id}
+        renderItem={({ item, index }) => (
+          <VerseRow
+            draft={draft}
+            id={item}
+            place={index}
+            review={review}
+            actions={actions}
+            onOptions={setOptionsPlace}
+          />
+        )}
+        ListHeaderComponent={header}
+        renderScrollComponent={renderScroller}
+        // Holding the first row in place would scroll the page whenever that verse is moved.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onLoad={() => firstPlace > 0 && actions.show(firstPlace)}
+        contentContainerStyle={styles.list}
+      />
+      {optionsPlace !== null && (
+        <VerseSheet
+          draft={draft}
+          place={optionsPlace}
+          actions={actions}
+          onClose={() => setOptionsPlace(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACE.page, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+  header: { gap: SPACE.md, paddingBottom: SPACE.sm },
+});
