@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { THEME_CHOICES } from '../../constants/theme';
 import { morphResultSchema } from '../morphology/morphResult';
+import { designSchema } from '../designs/design';
+import { displaySettingsSchema } from '../display/displaySettings';
+import { wardrobeSchema } from '../looks/wardrobe';
 import { POEM_RECORDS } from '../poems/poemSchema';
 import { paymentSchema } from '../purchases/paymentSchema';
 import { recentScanSchema } from '../scanning/scanSchema';
@@ -19,6 +22,9 @@ const SCHEMA = {
   morphResults: z.array(morphResultSchema),
   scans: z.array(recentScanSchema),
   theme: z.enum(THEME_CHOICES),
+  display: displaySettingsSchema,
+  wardrobe: wardrobeSchema,
+  design: designSchema,
 };
 
 export type RecordKind = keyof typeof SCHEMA;

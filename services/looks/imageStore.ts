@@ -1,0 +1,54 @@
+import { Mutex } from 'async-mutex';
+
+import type { Services } from '../ports';
+import type { Autosaves } from '../storage/autosaves';
+import type { Records } from '../storage/records';
+import { photoOf } from './look';
+
+const NAMES_IMAGES = /^(display|wardrobe|design:.*)$/;
+
+/** Keeps picked photos and paid cards for as long as some record names them. */
+export function createImageStore(
+  { imageFiles, crypto }: Pick<Services, 'imageFiles' | 'crypto'>,
+  records: Records,
+  autosaves: Autosaves,
+) {
+  const sweeps = new Mutex();
+
+  /** Null where that cannot be known, because a record is unsaved or unreadable. */
+  async function filesInUse() {
+    if (!(await autosaves.saveAll())) return null;
+    const display = await records.read('display');
+    const wardrobe = await records.read('wardrobe');
+    const designs = await records.readMany('design', await records.ids('design'));
+    if (records.unreadableKeys.get().some((key) => NAMES_IMAGES.test(key))) return null;
+    const dressed = [...(display ? [display] : []), ...(wardrobe?.looks ?? []), ...designs];
+    return new Set([
+      ...dressed.map(({ look }) => photoOf(look)?.file),
+      ...designs.map(({ rendered }) => rendered?.file),
+    ]);
+  }
+
+  async function removeUnused() {
+    const files = await imageFiles.list();
+    const used = files.length > 0 ? await filesInUse() : null;
+    if (used)
+      await Promise.all(
+        files.filter((file) => !used.has(file)).map((file) => imageFiles.remove(file)),
+      );
+  }
+
+  return {
+    /** Call it within `withoutSweeping`, and name the file in a record before that ends. */
+    async add(base64: string, extension: 'jpg' | 'png') {
+      const file = `watad-${crypto.randomId()}.${extension}`;
+      await imageFiles.write(file, base64);
+      return file;
+    },
+    withoutSweeping: <Result>(work: () => Promise<Result>) => sweeps.runExclusive(work),
+    /** What a failed sweep leaves, the next one removes. */
+    sweep: () => sweeps.runExclusive(removeUnused).catch(() => {}),
+  };
+}
+
+export type ImageStore = ReturnType<typeof createImageStore>;
