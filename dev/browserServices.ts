@@ -1,7 +1,11 @@
+import { captureView } from '../services/device/captureView';
 import { clipboard } from '../services/device/clipboard';
 import { crypto } from '../services/device/crypto';
 import { haptics } from '../services/device/haptics';
+import { keepAwake } from '../services/device/keepAwake';
 import type { Services } from '../services/ports';
+import { gallery } from './browser/gallery';
+import { imageFiles } from './browser/imageFiles';
 import { readAsset } from './browser/readAsset';
 import { storage, vault } from './browser/storage';
 import { pickTextFile, textSharing } from './browser/textFiles';
@@ -19,4 +23,8 @@ export const browserServices: Services = {
   textSharing,
   pickTextFile,
   readAsset,
+  imageFiles,
+  gallery,
+  captureView,
+  keepAwake,
 };

@@ -1,3 +1,5 @@
+import type { View } from 'react-native';
+
 import type { Billing, Network, PaymentServer } from './purchases/ports';
 
 /** The part of AsyncStorage that the app uses. */
@@ -45,6 +47,32 @@ export interface TextFile {
 /** Null if the user picks nothing. */
 export type PickTextFile = () => Promise<TextFile | null>;
 
+/** Pictures kept in the app's own storage, by name. */
+export interface ImageFiles {
+  write(name: string, base64: string): Promise<void>;
+  read(name: string): Promise<Uint8Array>;
+  list(): Promise<string[]>;
+  remove(name: string): Promise<void>;
+  /** Opens the system's share sheet on a PNG. */
+  share(name: string): Promise<void>;
+}
+
+/** The user's own photos. */
+export interface Gallery {
+  askToRead(): Promise<boolean>;
+  askToWrite(): Promise<boolean>;
+  /** An upright JPEG in base64, no longer on either side than this. Null if none was chosen. */
+  pickPhoto(longestSide: number): Promise<string | null>;
+  /** Adds one of the app's image files. */
+  add(name: string): Promise<void>;
+}
+
+/** A PNG in base64 of a mounted view, at the screen's density. */
+export type CaptureView = (view: View) => Promise<string>;
+
+/** Keeps the screen on until the function that it returns is called. */
+export type KeepAwake = () => () => void;
+
 export type ReadAsset = (asset: number) => Promise<Uint8Array>;
 
 /** Everything the app asks of a device. An entry point hands in real services or stand-ins. */
@@ -60,4 +88,8 @@ export interface Services {
   textSharing: TextSharing;
   pickTextFile: PickTextFile;
   readAsset: ReadAsset;
+  imageFiles: ImageFiles;
+  gallery: Gallery;
+  captureView: CaptureView;
+  keepAwake: KeepAwake;
 }

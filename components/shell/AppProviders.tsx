@@ -4,6 +4,7 @@ import { EnginesProvider } from '../../contexts/EnginesContext';
 import { PoemsProvider } from '../../contexts/PoemsContext';
 import { PurchasesProvider } from '../../contexts/PurchasesContext';
 import { RecordsProvider } from '../../contexts/RecordsContext';
+import { StudioProvider } from '../../contexts/StudioContext';
 import { ThemeProvider } from '../../contexts/ThemeContext';
 import { WalletProvider } from '../../contexts/WalletContext';
 import { ToastProvider } from '../ui/ToastProvider';
@@ -14,6 +15,7 @@ const PROVIDERS: ComponentType<PropsWithChildren>[] = [
   WalletProvider,
   EnginesProvider,
   PoemsProvider,
+  StudioProvider,
   ThemeProvider,
   ToastProvider,
   PurchasesProvider,

@@ -2,9 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../ports';
 import { billing } from './billing';
+import { captureView } from './captureView';
 import { clipboard } from './clipboard';
 import { crypto } from './crypto';
+import { gallery } from './gallery';
 import { haptics } from './haptics';
+import { imageFiles } from './imageFiles';
+import { keepAwake } from './keepAwake';
 import { network } from './network';
 import { PAYMENT_SERVER_URL, paymentServerAt } from './paymentServer';
 import { pickTextFile } from './pickTextFile';
@@ -24,4 +28,8 @@ export const deviceServices: Services = {
   textSharing,
   pickTextFile,
   readAsset,
+  imageFiles,
+  gallery,
+  captureView,
+  keepAwake,
 };

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
 import { THEME_CHOICES } from '../../constants/theme';
-import { morphResultSchema } from '../morphology/morphResult';
 import { designSchema } from '../designs/design';
 import { displaySettingsSchema } from '../display/displaySettings';
 import { wardrobeSchema } from '../looks/wardrobe';
+import { morphResultSchema } from '../morphology/morphResult';
 import { POEM_RECORDS } from '../poems/poemSchema';
 import { paymentSchema } from '../purchases/paymentSchema';
 import { recentScanSchema } from '../scanning/scanSchema';
