@@ -3,14 +3,18 @@ import { createClassicalScanner } from '../engine/meter/classical/scanner';
 import { lazily } from './lazily';
 import { wordEngines } from './morphology/loadWords';
 import type { ReadAsset } from './ports';
+import { rewordingEngines } from './rewording/loadRewording';
 
 /** The engine's parts, each built from its bundled data when it is first needed. */
 export function createEngines(readAsset: ReadAsset) {
   const classical = lazily(async () => createClassicalScanner(await readAsset(classicalWeights)));
   const vernacular = classical;
+  const scanners = { classical, vernacular };
+  const words = wordEngines(readAsset);
   return {
-    scanners: { classical, vernacular },
-    ...wordEngines(readAsset),
+    scanners,
+    ...words,
+    ...rewordingEngines(readAsset, scanners, words.morphology),
   };
 }
 

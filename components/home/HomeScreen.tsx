@@ -36,7 +36,11 @@ export function HomeScreen() {
             {...HOME.morphology}
             onPress={() => router.navigate('/morphology')}
           />
-          <Tile icon={ACTION_ICONS.generate} {...HOME.versify} />
+          <Tile
+            icon={ACTION_ICONS.generate}
+            {...HOME.versify}
+            onPress={() => router.navigate('/versify')}
+          />
           <Tile
             icon="book-open"
             title={HOME.poems.title}

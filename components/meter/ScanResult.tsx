@@ -2,6 +2,7 @@ import { METER } from '../../constants/strings/meter';
 import type { ScanQuery } from '../../services/scanning/scanSchema';
 import { withSpelling, type ScanOutcome } from '../../services/scanning/scanVerse';
 import { filledHalves, type Half } from '../../services/scanning/typedVerse';
+import { Suggestions } from '../repairs/Suggestions';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -15,7 +16,7 @@ interface Props {
   onReplace(half: Half, text: string): void;
 }
 
-export function ScanResult({ outcome, onRejudge }: Props) {
+export function ScanResult({ outcome, onRejudge, onReplace }: Props) {
   const { query, scan } = outcome;
   const traits = [scan.hasTasri && METER.tasri, scan.hasTadwir && METER.tadwir].filter(Boolean);
   return (
@@ -27,7 +28,15 @@ export function ScanResult({ outcome, onRejudge }: Props) {
           half={half}
           index={index}
           onRespell={(word, spelling) => onRejudge(withSpelling(query, half, word, spelling))}
-        />
+        >
+          {scan.hemistichs[index].breaks.length > 0 && (
+            <Suggestions
+              outcome={outcome}
+              index={index}
+              onApply={(text) => onReplace(half, text)}
+            />
+          )}
+        </HemistichCard>
       ))}
       {scan.alternatives.length > 0 && (
         <Notice icon="shuffle" message={METER.alsoFits}>

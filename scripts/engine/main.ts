@@ -1,12 +1,13 @@
 import { createInterface } from 'node:readline';
 
 import type { Op } from './protocol';
-import { scanOp } from './scan';
+import { suggestingScanOp, versifyOp } from './rewording';
 import { analyseOp } from './words';
 
 const OPS: Record<string, Op> = {
-  scan: scanOp,
+  scan: suggestingScanOp,
   analyse: analyseOp,
+  versify: versifyOp,
 };
 
 async function answer(line: string): Promise<unknown> {

@@ -7,6 +7,7 @@ import { wardrobeSchema } from '../looks/wardrobe';
 import { morphResultSchema } from '../morphology/morphResult';
 import { POEM_RECORDS } from '../poems/poemSchema';
 import { paymentSchema } from '../purchases/paymentSchema';
+import { generationSchema } from '../rewording/generation';
 import { recentScanSchema } from '../scanning/scanSchema';
 import { ledgerEntrySchema, walletSchema } from '../wallet/walletSchema';
 
@@ -20,6 +21,7 @@ const SCHEMA = {
   ledger: ledgerEntrySchema,
   ...POEM_RECORDS,
   morphResults: z.array(morphResultSchema),
+  generations: z.array(generationSchema),
   scans: z.array(recentScanSchema),
   theme: z.enum(THEME_CHOICES),
   display: displaySettingsSchema,

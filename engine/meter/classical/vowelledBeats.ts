@@ -36,25 +36,17 @@ function cheapestSounds(place: Place): Sound[] {
 }
 
 /**
- * The rhythms of a fully vowelled word, as `1` and `0`, by rule alone. There are two when its
- * pronoun may be short or long (لَهُ and لَهُو). A rhythm that opens with `0` has a hamzat al-waṣl,
- * and needs the word before it read with the follower `still`.
+ * The rhythm of a fully vowelled word in mid-line before a moving letter, as `1` and `0`, by rule
+ * alone. One that opens with `0` has a hamzat al-waṣl.
  */
-export function vowelledBeats(
-  text: string,
-  { opensLine, follower }: Pick<Place, 'opensLine' | 'follower'>,
-): string[] {
-  const word = parseWord(text);
+export function vowelledBeats(text: string): string {
   const sounds = cheapestSounds({
-    word,
+    word: parseWord(text),
     before: undefined,
     after: undefined,
-    opensLine,
-    follower,
+    opensLine: false,
+    follower: 'moving',
     marking: 4,
   });
-  const beats = sounds.map((sound) => sound.beats).join('');
-  const mayLengthen =
-    follower === 'caesura' || (follower === 'moving' && /(?:ه|[هكت]م)$/.test(word.bare));
-  return mayLengthen && beats.endsWith('1') ? [beats, `${beats}0`] : [beats];
+  return sounds.map((sound) => sound.beats).join('');
 }

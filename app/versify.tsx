@@ -1,0 +1,1 @@
+export { VersifyScreen as default } from '../components/versify/VersifyScreen';

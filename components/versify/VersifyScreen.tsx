@@ -1,0 +1,84 @@
+import { useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { dayName } from '../../constants/strings/dates';
+import { VERSIFY } from '../../constants/strings/rewording';
+import { SPACE } from '../../constants/theme';
+import { Chip } from '../ui/Chip';
+import { Cluster } from '../ui/Cluster';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { ListRow, RowGroup } from '../ui/ListRow';
+import { Screen, type ScreenScroller } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { ACTION_ICONS } from '../wallet/actionIcons';
+import { BalanceBadge } from '../wallet/BalanceBadge';
+import { ProseForm } from './ProseForm';
+import { useVersifying } from './useVersifying';
+import { Versions } from './Versions';
+
+/** The verse starts no lower than this share of the window. */
+const RESULT_TOP = 0.35;
+
+export function VersifyScreen() {
+  const scroller = useRef<ScreenScroller>(null);
+  const formHeight = useRef(0);
+  const { height } = useWindowDimensions();
+  const versifying = useVersifying(() =>
+    requestAnimationFrame(() =>
+      scroller.current?.scrollTo({ y: Math.max(0, formHeight.current - height * RESULT_TOP) }),
+    ),
+  );
+  const { shown, commission } = versifying;
+  const others = versifying.recents.filter(({ id }) => id !== shown?.id);
+
+  return (
+    <Screen title={VERSIFY.title} headerEnd={<BalanceBadge />} scrollRef={scroller}>
+      <View
+        style={styles.form}
+        onLayout={({ nativeEvent }) => (formHeight.current = nativeEvent.layout.height)}
+      >
+        <ProseForm versifying={versifying} />
+      </View>
+      {shown && <Versions key={shown.id} versions={shown.versions} />}
+      {others.length > 0 && (
+        <Section title={VERSIFY.recents}>
+          <RowGroup>
+            {others.map((recent) => (
+              <ListRow
+                key={recent.id}
+                title={recent.outputVerses[0]}
+                titleVariant="verseSmall"
+                hint={`${recent.versions[0].formName} · ${dayName(recent.createdAt)}`}
+                end={<Icon name="chevron-left" size={18} color="muted" />}
+                onPress={() => versifying.reopen(recent)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      {!shown && others.length === 0 && !commission.inputText && (
+        <EmptyState
+          icon={ACTION_ICONS.generate}
+          title={VERSIFY.emptyTitle}
+          hint={VERSIFY.emptyHint}
+        >
+          <Cluster style={styles.examples}>
+            {VERSIFY.examples.map((inputText) => (
+              <Chip
+                key={inputText}
+                label={inputText}
+                onPress={() => versifying.edit({ inputText })}
+              />
+            ))}
+          </Cluster>
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.md },
+  examples: { justifyContent: 'center' },
+});

@@ -1,0 +1,130 @@
+/** Other words, and other forms of a word, in its own inflection and with its own clitics. */
+import { foldSpelling } from '../../text/fold';
+import type { Morphology } from '../../words/morphology';
+import type { Form, Lexeme, Reading } from '../../words/types';
+import { remembering } from '../work';
+import type { Entry, Member, Thesaurus } from './thesaurus';
+import { keyOf } from './wordSet';
+
+export interface Swap {
+  reading: Reading;
+  cost: number;
+}
+
+export interface Synonyms {
+  swapsOf(reading: Reading, isAdjective: boolean): Swap[];
+  /** The same word with some of its form changed, if it has that form. */
+  reinflect(reading: Reading, changes: Partial<Form>): Reading | undefined;
+}
+
+const OTHER_FORM_COST = 0.9;
+const SYNONYM_COST = 1.7;
+const COST_PER_RANK = 0.2;
+/** For a word whose commonest sense is another. */
+const SIDE_SENSE_COST = 0.7;
+/** A word rarer than this, in nats, is felt as far-fetched. */
+const FAMILIAR_COST = 10;
+const SOUND_PLURAL = /(?:ات|ون)$/;
+
+const stemKey = (citation: string) => keyOf(citation).replace(/َ(ّ?)$/, '$1');
+
+export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Synonyms {
+  const nouns = remembering((citation: string) => morphology.lookUp(citation, 'noun'));
+  const verbs = remembering((forms: string) => {
+    const [past, present] = forms.split(',');
+    const form: Form = { proclitics: [], enclitics: [], features: { tense: 'present' } };
+    return morphology
+      .lookUp(past, 'verb')
+      .filter(
+        (lexeme) =>
+          !present || keyOf(morphology.inflect(lexeme, form)[0]?.text ?? '') === keyOf(present),
+      );
+  });
+
+  /** A stem's own form, and not that of another plural of its word. */
+  const ownForm = (lexeme: Lexeme, form: Form) =>
+    morphology.inflect(lexeme, form).find((made) => made.lexeme.id === lexeme.id);
+
+  function reinflect(reading: Reading, changes: Partial<Form>): Reading | undefined {
+    const features = { ...reading.features, ...changes.features };
+    const form = { ...reading, ...changes, features };
+    const keepsStem =
+      features.number === reading.features.number && features.gender === reading.features.gender;
+    const made = keepsStem
+      ? ownForm(reading.lexeme, form)
+      : morphology.inflect(reading.lexeme, form)[0];
+    return reading.wordClass === 'verb' || made?.features.gender === features.gender
+      ? made
+      : undefined;
+  }
+
+  function inflected({ forms }: Member, setClass: string, reading: Reading): Reading[] {
+    const first = (lexemes: Lexeme[], make: (lexeme: Lexeme) => Reading | undefined) =>
+      lexemes.flatMap((lexeme) => make(lexeme) ?? []).slice(0, 1);
+    const { number, gender } = reading.features;
+    if (setClass === 'verb')
+      return first(verbs(forms.join()), (lexeme) => ownForm(lexeme, reading));
+    if (number === 'plural')
+      return forms.slice(1).flatMap((plural) =>
+        first(
+          [...nouns(plural), ...(SOUND_PLURAL.test(plural) ? nouns(forms[0]) : [])],
+          (lexeme) => {
+            const made = ownForm(lexeme, reading);
+            const stem = foldSpelling(plural).replace(/(?:ون|[هيء])$/, '');
+            return made && foldSpelling(made.text).includes(stem) ? made : undefined;
+          },
+        ),
+      );
+    return first(nouns(forms[0]), (lexeme) =>
+      morphology
+        .inflect(lexeme, reading)
+        .find((made) => setClass === 'noun' || made.features.gender === gender),
+    );
+  }
+
+  function entriesOf({ lemma, wordClass, features, text }: Reading, isAdjective: boolean): Entry[] {
+    const entries = thesaurus(lemma).filter(
+      ({ setClass, member, formIndex }) =>
+        setClass !== 'fixed' &&
+        (setClass === 'verb') === (wordClass === 'verb') &&
+        stemKey(member.forms[formIndex]) === stemKey(lemma) &&
+        (!formIndex || features.number === 'plural'),
+    );
+    const fitting = entries.filter(({ setClass }) => (setClass === 'adj') === isAdjective);
+    // A plural that the set does not list belongs to another sense: بيوت and أبيات.
+    const listsPlural = ({ member }: Entry) =>
+      member.forms
+        .slice(1)
+        .some((plural) =>
+          foldSpelling(text).includes(foldSpelling(plural).slice(0, -1).replace(/و$/, '')),
+        );
+    const isPlural = wordClass !== 'verb' && features.number === 'plural';
+    return (fitting.length || isAdjective ? fitting : entries).filter(
+      (entry) => !isPlural || listsPlural(entry),
+    );
+  }
+
+  function swapsOf(reading: Reading, isAdjective: boolean): Swap[] {
+    if (reading.wordClass === 'particle' || reading.wordClass === 'name') return [];
+    const swaps = new Map<string, Swap>();
+    for (const { setClass, member, others } of entriesOf(reading, isAdjective)) {
+      for (const [rank, other] of [member, ...(member.isReplaceable ? others : [])].entries()) {
+        for (const made of inflected(other, setClass, reading)) {
+          const isNoun = setClass === 'noun' && rank > 0;
+          const gender = other.isFeminine ? 'feminine' : 'masculine';
+          const distance =
+            made.root === reading.root ? OTHER_FORM_COST : SYNONYM_COST + rank * COST_PER_RANK;
+          const rarity = 0.35 * Math.min(4, Math.max(0, made.lexeme.cost - FAMILIAR_COST));
+          if (made.text === reading.text || swaps.has(made.text)) continue;
+          swaps.set(made.text, {
+            reading: isNoun ? { ...made, features: { ...made.features, gender } } : made,
+            cost: distance + rarity + (other.isReplaceable || !rank ? 0 : SIDE_SENSE_COST),
+          });
+        }
+      }
+    }
+    return [...swaps.values()];
+  }
+
+  return { swapsOf, reinflect };
+}

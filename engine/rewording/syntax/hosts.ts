@@ -1,0 +1,53 @@
+/** The clauses in which the next word may start a phrase. */
+import { closingCost, endingCost, isBlank, openClause } from './state';
+import type { Clause, Joint, State } from './state';
+import { isSaying } from './wordClasses';
+
+export interface Host {
+  clause: Clause;
+  cost: number;
+  /** The clause that a new one is joined to, whose subject it tends to keep. */
+  sibling?: Clause;
+}
+
+const CROSSING_A_COMMA = 2.5;
+const UNMARKED_SENTENCE = 5;
+
+export function hostsOf(state: State, joint: Joint, index: number): Host[] {
+  const { clause, mentioned } = state;
+  const isJoined = joint === 'wa' || joint === 'fa';
+  if (isBlank(clause))
+    return [{ clause, cost: isJoined && state.role === 'lead' && index ? 5 : 0 }];
+
+  const isQuoted = !!clause.verb && isSaying(clause.verb.reading.lemma);
+  const isMarked = joint !== 'none' || isQuoted || state.role === 'calling';
+  const hosts: Host[] = [];
+  let cost = joint === 'comma' ? CROSSING_A_COMMA : 0;
+  let outermost = clause;
+  for (let open: Clause | undefined = clause; open; open = open.outer) {
+    outermost = open;
+    if (joint === 'stop') continue;
+    // A clause that waits for its main part takes it after a comma, or after the ف of an answer.
+    const isWaiting = !open.verb && !open.hasPredicate && (open !== clause || open.standsAlone);
+    if (!isJoined || (joint === 'fa' && isWaiting))
+      hosts.push({
+        clause: open,
+        cost: cost - (isWaiting && joint === 'comma' ? CROSSING_A_COMMA : 0),
+      });
+    cost += closingCost(open, mentioned);
+    if (isJoined && open.outer) {
+      const next = {
+        ...openClause(index, open.link, open.outer, open.antecedent),
+        mood: open.mood,
+      };
+      hosts.push({ clause: next, cost: cost + (joint === 'fa' ? 1.5 : -0.3), sibling: open });
+    }
+    cost += 0.3;
+  }
+  hosts.push({
+    clause: openClause(index, 'main'),
+    cost: endingCost(clause, mentioned) + (isMarked ? 0 : UNMARKED_SENTENCE),
+    sibling: outermost,
+  });
+  return hosts;
+}

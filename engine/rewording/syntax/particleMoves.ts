@@ -1,0 +1,118 @@
+/** What each kind of particle does to the clause, and asks of the next word. */
+import { wordSet } from '../lexicon/wordSet';
+import type { Host } from './hosts';
+import type { Sense } from './senses';
+import { hasCopula, isBlank, openClause, type Clause, type Move, type State } from './state';
+
+const isJussiveCondition = wordSet('إِن مَهْمَا أَيْنَمَا حَيْثُمَا');
+
+/** The clause once an أنْ or أنّ clause has filled its first gap, and the cost of that. */
+function filled(clause: Clause): { outer: Clause; cost: number } {
+  const { verb, topic, subject, objects } = clause;
+  if (!verb)
+    return {
+      outer: { ...clause, hasPredicate: true, standsAlone: true },
+      cost: isBlank(clause) ? 4 : 0,
+    };
+  const isSubject =
+    verb.agreement === '3ms' && !subject && !topic && (objects > 0 || verb.transitivity < 0.5);
+  if (isSubject) return { outer: { ...clause, subject: verb }, cost: 0 };
+  return { outer: { ...clause, objects: objects + 1, hasPredicate: hasCopula(clause) }, cost: 0 };
+}
+
+/** إنّ and her sisters take an attached pronoun as their topic. */
+function withInna(clause: Clause, particle: Sense): Clause {
+  const agreement = particle.pronoun ?? (particle.reading.lemma.endsWith('ا') ? '1p' : undefined);
+  const topic: Sense | undefined = agreement && { ...particle, job: 'pronoun', agreement };
+  return { ...clause, hasInna: true, topic };
+}
+
+function subordinate(outer: Clause, particle: Sense, index: number, isGoverned: boolean): Move {
+  const { job, reading } = particle;
+  const isArgument = (job === 'an' || job === 'anna') && !isGoverned && !particle.hasPreposition;
+  const host = isArgument ? filled(outer) : { outer, cost: 0 };
+  const clause = openClause(index, isArgument ? 'complement' : 'adverbial', host.outer);
+  const lead: Move = { role: 'lead', cost: host.cost, clause };
+  if (job === 'anna') return { ...lead, clause: withInna(clause, particle) };
+  if (job !== 'condition')
+    return { ...lead, clause: { ...clause, mood: 'subjunctive' }, awaits: 'verb' };
+  if (!isJussiveCondition(reading.lemma)) return lead;
+  return { ...lead, clause: { ...clause, mood: 'jussive' }, awaits: 'verb' };
+}
+
+function movesIn(clause: Clause, particle: Sense, index: number): Move[] {
+  const { job, pronoun, reading } = particle;
+  const isFresh = !clause.verb && !clause.topic && !clause.hasInna;
+  const adjunct: Move = { role: 'adjunct', cost: 0, clause: { ...clause, hasAdjunct: true } };
+  const lead: Move = { role: 'lead', cost: 0, clause };
+  switch (job) {
+    case 'preposition':
+      return [{ ...adjunct, awaits: pronoun ? undefined : 'genitive' }];
+    case 'fusedRelative':
+      return [{ ...lead, clause: openClause(index, 'relative', adjunct.clause, particle) }];
+    case 'adverb':
+      return [adjunct];
+    case 'calling':
+      return [
+        { role: 'calling', cost: 0, clause: { ...clause, standsAlone: true }, awaits: 'called' },
+      ];
+    case 'except':
+      return [lead];
+    case 'an':
+    case 'anna':
+    case 'purpose':
+    case 'condition':
+      return [subordinate(clause, particle, index, false)];
+    case 'denial':
+      if (particle.hasPreposition) return [{ ...adjunct, awaits: 'genitive' }];
+      return clause.verb || clause.hasPredicate ? [] : [{ ...lead, cost: 1, awaits: 'denied' }];
+    case 'inna':
+      return isFresh ? [{ ...lead, cost: -1, clause: withInna(clause, particle) }] : [];
+    case 'wonder':
+      return isFresh ? [{ ...lead, awaits: 'admired' }] : [];
+    case 'question': {
+      const objects = Number(reading.lemma === 'مَاذَا' && !particle.hasPreposition);
+      const asked = isFresh ? clause : openClause(index, 'complement', filled(clause).outer);
+      const cost = reading.lemma === 'مَا' || reading.lemma === 'مَن' ? (isFresh ? 2.5 : 6) : 0;
+      return [{ ...lead, cost, clause: { ...asked, hasAdjunct: true, objects } }];
+    }
+    default:
+      return isFresh ? [lead] : [];
+  }
+}
+
+/** What may follow a preposition, a construct or يا in place of a noun. */
+function awaitedMoves({ awaits, clause, sense }: State, particle: Sense, index: number): Move[] {
+  const { job } = particle;
+  if (particle.conjunction || particle.hasPreposition) return [];
+  if (awaits === 'called' && job === 'calling')
+    return [{ role: 'governed', cost: 0, clause, awaits }];
+  if (awaits === 'called' && job === 'inna') return movesIn(clause, particle, index);
+  if (awaits !== 'genitive') return [];
+  if (job === 'adverb' && !sense?.isOpen) return [{ role: 'governed', cost: 0, clause }];
+  return job === 'an' || job === 'anna' ? [subordinate(clause, particle, index, true)] : [];
+}
+
+export function particleMoves(state: State, particle: Sense, hosts: Host[], index: number): Move[] {
+  const { clause, nouns, awaits } = state;
+  const { job, conjunction } = particle;
+  if (job === 'preverb') {
+    const isFree = !particle.hasPreposition && (!awaits || (awaits === 'verb' && !conjunction));
+    return isFree ? [{ role: 'preverb', cost: 0, clause, nouns, awaits: 'verb' }] : [];
+  }
+  if (awaits) return awaitedMoves(state, particle, index);
+  const moves = hosts.flatMap((host) =>
+    movesIn(host.clause, particle, index).map((move) => ({ ...move, cost: move.cost + host.cost })),
+  );
+  const joinsNouns = job === 'conjunction' || (job === 'denial' && conjunction === 'wa');
+  if (joinsNouns && nouns.length)
+    moves.push({ role: 'conjunct', cost: 0, clause, nouns, awaits: 'conjunct' });
+  if (job === 'preposition' && conjunction === 'wa' && clause.hasAdjunct)
+    moves.push({
+      role: 'conjunct',
+      cost: 0.7,
+      clause,
+      awaits: particle.pronoun ? undefined : 'genitive',
+    });
+  return moves;
+}

@@ -1,0 +1,134 @@
+/** A word's readings, with what the parser has to know about each. */
+import { byCost } from '../../meter/reader';
+import { DAMMA, FATHA, KASRA, stripMarks } from '../../text/marks';
+import { hasPreposition, type Enclitic } from '../../words/grammar/clitics';
+import type { Morphology } from '../../words/morphology';
+import { Trait, type Case, type Features, type Lexeme, type Reading } from '../../words/types';
+import { remembering } from '../work';
+import { usesOf, type Agreement, type Job } from './functionWords';
+import { proseCost } from './proseCost';
+import { isIntransitive, isPerson, isTransitive } from './wordClasses';
+
+export interface Sense {
+  reading: Reading;
+  job: Job | 'verb' | 'noun';
+  cost: number;
+  /** What agrees with a noun, or what a verb agrees with. */
+  agreement: Agreement;
+  /** That of its attached pronoun. */
+  pronoun: Agreement | undefined;
+  case: Case | undefined;
+  conjunction: 'wa' | 'fa' | undefined;
+  hasPreposition: boolean;
+  isDefinite: boolean;
+  /** A construct noun whose genitive is still to come. */
+  isOpen: boolean;
+  isPerson: boolean;
+  /** The cost of taking a noun as an adjective. */
+  adjectiveCost: number;
+  /** The chance that a verb takes an object. */
+  transitivity: number;
+  /** It holds the place of an unknown word, whose text is empty unless the user vowelled it. */
+  isStandIn?: boolean;
+}
+
+const READING_BEAM = 11;
+const MOST_SENSES = 28;
+const CASE_VOWELS: Record<Case, string> = { nominative: DAMMA, accusative: FATHA, genitive: KASRA };
+const CASES = Object.keys(CASE_VOWELS) as Case[];
+const DECLINING_UNSEEN: Sense['job'][] = ['demonstrative', 'relative', 'whoever'];
+const DESCRIBING_PATTERNS = /Participle|intensive|elative/;
+
+const PRONOUNS: Partial<Record<Enclitic, Agreement>> = {
+  ...{ i: '1s', ni: '1s', na: '1p', ka: '2ms', ki: '2fs', kuma: '2d', kum: '2mp', kunna: '2fp' },
+  ...{ hu: '3ms', ha: '3fs', huma: '3d', hum: '3mp', hunna: '3fp' },
+};
+
+export const isGod = ({ lemma }: Reading) => stripMarks(lemma) === 'الله';
+
+function agreementOf({ person = 3, gender = 'masculine', number = 'singular' }: Features) {
+  const sex = person === 1 || number === 'dual' ? '' : gender[0];
+  return `${person}${sex}${number[0]}` as Agreement;
+}
+
+function adjectiveCostOf({ wordClass, lexeme, pattern, enclitics }: Reading): number {
+  if (wordClass === 'verb' || wordClass === 'particle' || enclitics.length) return Infinity;
+  if (wordClass === 'adjective' || lexeme.traits & Trait.nisba) return 0;
+  return DESCRIBING_PATTERNS.test(lexeme.pattern?.kind ?? '') || pattern === 'فَعِيل' ? 1.5 : 5;
+}
+
+/** The name of God and أيّ are listed without their case. */
+export function declined(reading: Reading, nounCase: Case): Reading {
+  const text = reading.text.replace(/[َُِْ]?(ّ?)$/, `${CASE_VOWELS[nounCase]}$1`);
+  const state = isGod(reading) ? 'definite' : 'construct';
+  return { ...reading, text, features: { case: nounCase, state } };
+}
+
+export function createSenses(morphology: Morphology): (word: string) => Sense[] {
+  /** A verb that often bears a pronoun takes objects. */
+  const pronounShare = remembering((lexeme: Lexeme) => {
+    const costWith = (enclitics: Enclitic[]) =>
+      morphology.inflect(lexeme, { proclitics: [], features: {}, enclitics })[0]?.cost ?? 0;
+    return Math.exp(costWith([]) - costWith(['hu']));
+  });
+
+  function transitivityOf({ wordClass, lemma, lexeme, features }: Reading): number {
+    if (wordClass !== 'verb') return 0;
+    if (features.voice === 'passive' || isIntransitive(lemma)) return 0.01;
+    return isTransitive(lemma) ? 0.93 : Math.max(0.03, Math.min(0.85, 9 * pronounShare(lexeme)));
+  }
+
+  function senseOf(reading: Reading): Sense {
+    const { wordClass, proclitics, enclitics, features, lexeme, lemma } = reading;
+    const isHuman =
+      !!(lexeme.traits & (Trait.human | Trait.name)) || isPerson(lemma) || isGod(reading);
+    const isThings = wordClass === 'noun' && features.number === 'plural' && !isHuman;
+    return {
+      reading,
+      job: wordClass === 'verb' ? 'verb' : 'noun',
+      cost: reading.cost + proseCost(reading),
+      agreement: isThings && !/[وي]نَ$/.test(reading.text) ? '3fs' : agreementOf(features),
+      pronoun: PRONOUNS[enclitics[0]],
+      case: features.case,
+      conjunction: proclitics.find((each) => each === 'wa' || each === 'fa'),
+      hasPreposition: hasPreposition(proclitics),
+      isDefinite: features.state === 'definite' || enclitics.length > 0 || wordClass === 'name',
+      isOpen: features.state === 'construct' && !enclitics.length,
+      isPerson: isHuman,
+      adjectiveCost: adjectiveCostOf(reading),
+      transitivity: transitivityOf(reading),
+    };
+  }
+
+  function sensesOf(reading: Reading): Sense[] {
+    if (reading.wordClass !== 'particle') return [senseOf(reading)];
+    if (isGod(reading) || reading.lemma === 'أَيّ')
+      return CASES.map((nounCase) => senseOf(declined(reading, nounCase)));
+    return usesOf(reading.lemma).flatMap(({ job, agreement }): Sense[] => {
+      const isHuman = job === 'pronoun' || reading.lemma === 'مَن';
+      const sense = { ...senseOf(reading), job, agreement, isDefinite: true, isPerson: isHuman };
+      if (job === 'pronoun') return [{ ...sense, case: 'nominative' }];
+      if (!DECLINING_UNSEEN.includes(job)) return [sense];
+      return (sense.hasPreposition ? CASES.slice(2) : CASES).map((each) => ({
+        ...sense,
+        case: each,
+      }));
+    });
+  }
+
+  return remembering((word) =>
+    morphology.read(word, READING_BEAM).flatMap(sensesOf).sort(byCost).slice(0, MOST_SENSES),
+  );
+}
+
+/** A name or a count holds the place of a word that cannot be read, so that the rest still parses. */
+export function standInSenses(
+  sensesOf: (word: string) => Sense[],
+  text: string,
+  models = ['يوسف', 'مريم'],
+): Sense[] {
+  return [...models, 'يوسف']
+    .flatMap(sensesOf)
+    .filter(({ job }) => job === 'noun')
+    .map((sense) => ({ ...sense, isStandIn: true, reading: { ...sense.reading, text } }));
+}

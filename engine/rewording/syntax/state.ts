@@ -1,0 +1,141 @@
+/** What the parser knows after each word. Costs are in nats, like those of the readings. */
+import type { Mood } from '../../words/types';
+import type { Agreement } from './functionWords';
+import type { Sense } from './senses';
+import { isCollective, isCopula, isQuantifier } from './wordClasses';
+
+/** A word that opens a phrase gives the phrase its role. */
+export type PhraseRole =
+  'lead' | 'verb' | 'subject' | 'topic' | 'predicate' | 'object' | 'state' | 'adjunct' | 'calling';
+/** A `preverb` joins the phrase of its verb, and the others that of the word before them. */
+export type InnerRole = 'preverb' | 'governed' | 'adjective' | 'apposition' | 'conjunct';
+export type Role = PhraseRole | InnerRole;
+
+export interface Clause {
+  /** The index of the word at which it opened. */
+  id: number;
+  link: 'main' | 'relative' | 'describing' | 'complement' | 'adverbial';
+  outer: Clause | undefined;
+  /** The mood that its conjunction puts its verb in. */
+  mood: Mood;
+  /** The noun that a relative or describing clause speaks of. */
+  antecedent: Sense | undefined;
+  topic: Sense | undefined;
+  verb: Sense | undefined;
+  subject: Sense | undefined;
+  objects: number;
+  /** It opens with إنّ or a sister, so that its topic is accusative. */
+  hasInna: boolean;
+  hasPredicate: boolean;
+  hasAdjunct: boolean;
+  /** A call or a greeting, which is whole without a verb or a topic. */
+  standsAlone: boolean;
+}
+
+/** What the next word has to be. */
+export type Awaited =
+  'genitive' | 'called' | 'denied' | 'admired' | 'conjunct' | 'verb' | undefined;
+
+/** How a word is joined to the one before it. */
+export type Joint = 'none' | 'comma' | 'stop' | 'wa' | 'fa';
+
+export interface State {
+  cost: number;
+  sense: Sense | undefined;
+  role: Role;
+  clause: Clause;
+  awaits: Awaited;
+  /** The nouns of the current phrase that an adjective could describe, the last one first. */
+  nouns: Sense[];
+  /** The agreements of all that has been mentioned, run together. */
+  mentioned: string;
+  /** Before a verb, the joint of the first of its particles. */
+  joint: Joint;
+  earlier: State | undefined;
+}
+
+/** One way for a word to go on from a state. */
+export interface Move {
+  role: Role;
+  cost: number;
+  clause: Clause;
+  awaits?: Awaited;
+  nouns?: Sense[];
+}
+
+export function openClause(
+  id: number,
+  link: Clause['link'],
+  outer?: Clause,
+  antecedent?: Sense,
+): Clause {
+  return {
+    id,
+    link,
+    outer,
+    mood: 'indicative',
+    antecedent,
+    topic: undefined,
+    verb: undefined,
+    subject: undefined,
+    objects: 0,
+    hasInna: false,
+    hasPredicate: false,
+    hasAdjunct: false,
+    standsAlone: false,
+  };
+}
+
+export const isBlank = (clause: Clause) =>
+  !clause.verb && !clause.topic && !clause.hasAdjunct && !clause.hasInna && !clause.standsAlone;
+
+export const hasCopula = ({ verb }: Clause) => !!verb && isCopula(verb.reading.lemma);
+
+/** The cost of a noun being spoken of with this agreement. */
+export function agreementCost(noun: Sense, agreement: Agreement): number {
+  if (noun.agreement === agreement) return 0;
+  if (noun.agreement[0] !== '3' || agreement[0] !== '3') return Infinity;
+  const { lemma, features } = noun.reading;
+  if (isQuantifier(lemma) || (isCollective(lemma) && agreement === '3mp')) return 0;
+  if (noun.job === 'whoever') return 2.5;
+  if (features.number === 'plural') return agreement === '3ms' ? 7 : 2.5;
+  // The lexicon misses the gender of some nouns that lack ة.
+  return noun.job === 'noun' && noun.agreement === '3ms' && agreement === '3fs' ? 7 : Infinity;
+}
+
+function hiddenSubjectCost(
+  { verb, topic, subject, antecedent }: Clause,
+  mentioned: string,
+): number {
+  if (!verb || subject) return 0;
+  const { agreement, pronoun, reading } = verb;
+  if (topic) return Math.min(agreementCost(topic, agreement), pronoun === topic.agreement ? 3 : 8);
+  if (agreement[0] === '1' || reading.features.tense === 'imperative') return 0;
+  if (antecedent && !agreementCost(antecedent, agreement)) return 0;
+  if (mentioned.includes(agreement)) return 0.7;
+  if (agreement[0] === '3') return agreement === '3mp' ? 1.5 : 4.5;
+  return reading.features.mood === 'jussive' ? 0.5 : 2;
+}
+
+/** The cost of a clause ending as it stands. */
+export function closingCost(clause: Clause, mentioned: string): number {
+  const { verb, topic, hasPredicate, hasAdjunct } = clause;
+  if (!verb) {
+    if (topic) return hasPredicate ? 0 : hasAdjunct ? 0.8 : clause.hasInna ? 8 : 5;
+    if (clause.hasInna) return 9;
+    return clause.standsAlone || (hasAdjunct && clause.link === 'relative')
+      ? 0
+      : hasAdjunct
+        ? 4
+        : 7;
+  }
+  const cost = hiddenSubjectCost(clause, mentioned);
+  if (hasCopula(clause)) return cost + (hasPredicate ? 0 : hasAdjunct ? 0.7 : 3.5);
+  // The object of a relative clause's verb may be its unspoken antecedent.
+  const isSatisfied = clause.objects || hasPredicate || clause.link === 'relative';
+  return cost + (isSatisfied ? 0 : -Math.log(1 - verb.transitivity) * (hasAdjunct ? 0.7 : 1));
+}
+
+/** The cost of a clause ending together with all those around it. */
+export const endingCost = (clause: Clause | undefined, mentioned: string): number =>
+  clause ? closingCost(clause, mentioned) + endingCost(clause.outer, mentioned) : 0;

@@ -1,0 +1,68 @@
+/** Model-written: the nouns and verbs whose place in a sentence their form does not tell. */
+import { skeletonSet, wordSet } from '../lexicon/wordSet';
+
+/** Adverbs of place and time that govern a genitive, as a preposition does. */
+export const isLocative = wordSet(`
+  عِنْد بَعْد قَبْل بَيْن فَوْق تَحْت أَمَام خَلْف وَرَاء دُون حَوْل نَحْو خِلَال طَوَال طِوَال طِيلَة رَغْم
+  أَثْنَاء تُجَاه صَوْب قُرْب عَبْر ضِدّ وَسْط وَسَط دَاخِل خَارِج عَقِب إِثْر قُبَيْل وَحْد جَنْب ضِمْن`);
+
+export const isTime = wordSet(`
+  يَوْم لَيْل لَيْلَة نَهَار صَبَاح مَسَاء صُبْح فَجْر ظُهْر عَصْر غَد أَمْس آن عَام سَنَة شَهْر أُسْبُوع سَاعَة
+  دَقِيقَة لَحْظَة حِين وَقْت مَرَّة زَمَن زَمَان دَهْر بَارِحَة بَارِح صَيْف شِتَاء مُدَّة فَتْرَة عَشِيَّة`);
+
+export const isPlace = wordSet(`
+  بَيْت دَار مَنْزِل غُرْفَة مَدْرَسَة جَامِعَة مَسْجِد سُوق شَارِع طَرِيق دَرْب حَدِيقَة بُسْتَان حَقْل مَزْرَعَة قَرْيَة
+  مَدِينَة بَلَد بَلْدَة وَطَن أَرْض سَمَاء بَحْر نَهْر وَادِي صَحْرَاء غَابَة مَكَان حَيّ مَكْتَب مَكْتَبَة مَطَار مَحَطَّة
+  مَطْبَخ مَقْهَى مَلْعَب سَاحَة قَلْب صَدْر دُنْيَا عَالَم أُفُق مُسْتَشْفَى`);
+
+/** Nouns that take their gender and their part in the sentence from their genitive. */
+export const isQuantifier = wordSet('كُلّ بَعْض جَمِيع مُعْظَم أَيّ أَغْلَب نِصْف طُول ذَات آخِر أَوَّل');
+
+/** Nouns that never stand without a genitive, and stay indefinite before one. */
+export const isComparer = wordSet('مِثْل غَيْر سِوَى');
+
+/** In the indefinite accusative these are adverbs or whole sentences. */
+export const isAdverbial = wordSet(`
+  جِدّ أَيْض دَائِم دَوْم أَبَد كَثِير قَلِيل حَقّ فِعْل طَبْع أَخِير أَوَّل جَمِيع سَرِيع بَاكِر مُبَكِّر طَوِيل
+  قَرِيب بَعِيد فَجْأَة جَيِّد تَمَام غَالِب عَادَة خُصُوص فَوْر مُجَدَّد قَدِيم حَتْم صُدْفَة سَوِيّ مُطْلَق`);
+
+export const isGreeting = wordSet('شُكْر عَفْو عُذْر أَهْل سَهْل مَرْحَب وَدَاع هَنِيء مَهْل صَبْر حَمْد رَجَاء');
+
+/** Counts after which the counted noun is a singular accusative. */
+export const isTens = (word: string) => /(?:عشر|ثلاث|أربع|خمس|ست|سبع|ثمان|تسع)[وي]ن$/.test(word);
+
+/** People, where the lexicon does not say so. */
+export const isPerson = wordSet(`
+  نَاس إِنْسَان قَوْم أَهْل اِبْن اِبْنَة بِنْت أُخْت أَخ أَب أُمّ جَدّ جَدَّة عَمّ خَال زَوْج زَوْجَة وَلَد طِفْل رَجُل
+  اِمْرَأَة مَرْأَة مَرْء نِسَاء صَدِيق صَاحِب جَار ضَيْف حَبِيب طَالِب مُعَلِّم أُسْتَاذ طَبِيب شَيْخ شَابّ فَتَى فَتَاة
+  عَامِل فَلَّاح شَاعِر أَحَد رَبّ وَالِد وَالِدَة تِلْمِيذ زَمِيل مُدِير جُنْدِيّ صَيَّاد عَدُوّ بَشَر رَفِيق`);
+
+/** Singulars that name many people, and so may agree as plurals. */
+export const isCollective = wordSet('نَاس قَوْم أَهْل بَشَر شَبَاب جَمِيع نِسَاء');
+
+/** كان and her sisters. */
+export const isCopula = skeletonSet('كان ليس صار أصبح أمسى أضحى بات ظلّ زال دام بقي بدا');
+
+/** Verbs that a present verb completes: بدأ يكتب. */
+export const isAuxiliary = skeletonSet('بدأ أخذ راح كاد جعل عاد شرع مضى جلس وقف');
+
+export const isSaying = skeletonSet('قال سأل صاح نادى همس أجاب');
+
+export const takesTwoObjects = skeletonSet(`
+  أعطى منح وهب أهدى علّم جعل ظنّ حسب وجد سمّى رزق سقى أطعم كسا زاد جزى سأل اعتبر أرى ألهم أسكن بلّغ`);
+
+export const isIntransitive = skeletonSet(`
+  ذهب خرج جلس نام قام وقف سافر عاد رجع مشى جرى ركض طار غاب طلع أشرق غرب نزل هطل سقط مات ضحك ابتسم
+  بكى فرح حزن غضب تعب مرض نجح فشل اشتاق استيقظ انتهى انكسر انقطع تفتّح تأخّر تغيّر تعطّل اجتمع اقترب
+  ابتعد ارتفع اشتدّ هبّ مرّ مضى رحل ضاع كبر طال سار صبر فكّر نظر استمع تحدّث اتّصل شعر بحث حصل فاز
+  اجتهد سكت صمت هدأ ذبل نما لمع تساقط اختفى توقّف ازداد امتلأ انطفأ احترق ضاق حنّ هرب لعب عاش سهر`);
+
+export const isTransitive = skeletonSet(`
+  أحبّ أراد شرب أكل قرأ كتب اشترى باع رأى سمع وجد فتح أغلق زار نسي تذكّر أخذ أعطى طلب حمل زرع حصد
+  بنى صنع طبخ غسل لبس ركب فقد ترك نال حقّق ساعد شاهد قابل انتظر أرسل رسم حفظ فهم عرف استطاع تمنّى
+  رحم جمع ملأ وضع قضى أنهى أعدّ شكر كره احترم ملك أضاع ضيّع قطف سقى أطعم تناول ودّع استقبل بذل`);
+
+/** What a thing, and not only a person, commonly does to something. */
+export const suitsThings = skeletonSet(`
+  ملأ جعل أضاء أنار غطّى حمل أسعد أحزن أتعب أعجب رفع بنى هدم قتل علّم زاد جمع فرّق شفى غيّر فتح منح
+  أعطى ذكّر حرّك سقى روى أيقظ أشبه غسل قطع أراح جلب صنع أخذ أصاب غمر زيّن داوى آلم`);

@@ -1,0 +1,134 @@
+/** A parsed text as runs of phrases, and the orders in which grammar lets those stand. */
+import { Trait } from '../../words/types';
+import type { ParsedWord } from '../syntax/parse';
+import type { PhraseRole, Role } from '../syntax/state';
+import { isAdverbial } from '../syntax/wordClasses';
+import { toneOf, type Tone } from '../wording/lightWords';
+
+export interface Phrase {
+  role: PhraseRole;
+  words: ParsedWord[];
+}
+
+/** The neighbouring words of one clause. A clause that another interrupts makes two runs. */
+export interface Run {
+  phrases: Phrase[];
+  words: ParsedWord[];
+  tone: Tone;
+  opensClause: boolean;
+  /** The next run hangs on its last phrase, as a relative clause does. */
+  isHeld: boolean;
+  /** Nothing before or after it belongs to its clause. */
+  isWhole: boolean;
+}
+
+const INNER_ROLES: Role[] = ['governed', 'adjective', 'apposition', 'conjunct'];
+/** Longer runs are cut, since their orders grow too many. */
+const MOST_PHRASES = 5;
+
+function continuesPhrase(word: ParsedWord, before: ParsedWord): boolean {
+  if (INNER_ROLES.includes(word.role) || before.role === 'preverb') return true;
+  if (before.sense.job === 'except') return true;
+  if (word.role !== 'adjunct' || before.sense.job !== 'noun') return false;
+  const { lemma } = word.sense.reading;
+  const isElative = !!(before.sense.reading.lexeme.traits & Trait.elative);
+  if (lemma === 'مِن')
+    return (
+      isElative ||
+      (!before.sense.isDefinite && before.role !== 'adjunct') ||
+      isAdverbial(before.sense.reading.lemma)
+    );
+  return lemma === 'جِدّ';
+}
+
+function phrasesOf(words: ParsedWord[]): Phrase[] {
+  const phrases: Phrase[] = [];
+  words.forEach((word, at) => {
+    if (at && continuesPhrase(word, words[at - 1])) phrases[phrases.length - 1].words.push(word);
+    else {
+      const role =
+        word.role === 'preverb' ? 'verb' : INNER_ROLES.includes(word.role) ? 'lead' : word.role;
+      phrases.push({ role: role as PhraseRole, words: [word] });
+    }
+  });
+  return phrases;
+}
+
+export function runsOf(all: ParsedWord[]): Run[] {
+  const stretches: ParsedWord[][] = [];
+  for (const word of all) {
+    if (word.clause.id === all[word.index - 1]?.clause.id)
+      stretches[stretches.length - 1].push(word);
+    else stretches.push([word]);
+  }
+  return stretches.flatMap((stretch) => {
+    const clause = all.filter((word) => word.clause.id === stretch[0].clause.id);
+    const tone = toneOf(clause, all);
+    const phrases = phrasesOf(stretch);
+    const runs: Run[] = [];
+    while (phrases.length) {
+      const own = phrases.splice(0, MOST_PHRASES);
+      const words = own.flatMap((phrase) => phrase.words);
+      const last = words[words.length - 1];
+      const next: ParsedWord | undefined = all[last.index + 1];
+      const isOuter = next?.clause.outer?.id === last.clause.id;
+      runs.push({
+        phrases: own,
+        words,
+        tone,
+        opensClause: words[0] === clause[0],
+        isHeld: last.leansOnNext || (isOuter && next.clause.link === 'describing'),
+        isWhole: words.length === clause.length && !isOuter,
+      });
+    }
+    return runs;
+  });
+}
+
+const hasThirdPerson = ({ words }: Phrase) => words.some(({ sense }) => sense.pronoun?.[0] === '3');
+const isDefinite = ({ words }: Phrase) =>
+  !!words.find(({ sense }) => !sense.isOpen)?.sense.isDefinite;
+const showsCase = ({ words: [{ sense }] }: Phrase) =>
+  sense.job === 'noun' && sense.pronoun !== '1s' && !/[ىي]$/.test(sense.reading.lemma);
+
+/** The cost of saying a phrase before one that came before it in the user's text. */
+export function overtakingCost(mover: Phrase, passed: Phrase, { tone, opensClause }: Run): number {
+  if (mover.role === 'lead' || passed.role === 'lead' || mover.words[0].sense.conjunction)
+    return Infinity;
+  const { link, hasInna } = mover.words[0].clause;
+  const isFree = opensClause && tone.isMain && !tone.hasLead;
+  const mayPrecedeVerb =
+    isFree || hasInna || tone.hasTopic || (link !== 'adverbial' && !tone.hasLead);
+  // A pronoun should not come before the noun that it stands for.
+  if (hasThirdPerson(mover) && passed.role !== 'verb' && passed.role !== 'subject') return Infinity;
+  if (passed.role === 'calling') return 0.4;
+  switch (`${mover.role} ${passed.role}`) {
+    case 'subject verb':
+      return isFree && isDefinite(mover) ? 0.8 : Infinity;
+    case 'verb topic':
+      return isFree && passed.words[0].sense.job === 'noun' ? 0.6 : Infinity;
+    case 'predicate topic':
+      return isFree && !isDefinite(mover) && isDefinite(passed) ? 1.6 : Infinity;
+    case 'predicate subject':
+    case 'object subject':
+      return showsCase(mover) || showsCase(passed) ? 1.5 : Infinity;
+    case 'calling verb':
+    case 'adjunct verb':
+    case 'state verb':
+      return mayPrecedeVerb ? (mover.role === 'calling' ? 0.5 : 1.2) : Infinity;
+    case 'adjunct topic':
+    case 'calling topic':
+      return hasInna && tone.verb ? Infinity : 1.3;
+    case 'topic adjunct':
+      return isDefinite(mover) ? 0.8 : Infinity;
+    case 'object object':
+    case 'object verb':
+    case 'object topic':
+    case 'state topic':
+    case 'subject topic':
+    case 'predicate verb':
+      return Infinity;
+    default:
+      return 0.6;
+  }
+}

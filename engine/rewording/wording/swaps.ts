@@ -1,0 +1,116 @@
+/** Synonyms and set phrases, where nothing else in the sentence depends on the old word. */
+import { stripMarks } from '../../text/marks';
+import type { Reading } from '../../words/types';
+import type { Swap } from '../lexicon/synonyms';
+import { keyOf } from '../lexicon/wordSet';
+import type { ParsedWord } from '../syntax/parse';
+import { isCopula, isLocative, isQuantifier } from '../syntax/wordClasses';
+import { conjunctionOf, spoken, withoutConjunction } from './paraphrase';
+import type { Paraphrase, Rule, Spot } from './paraphrase';
+
+const LONGEST_PHRASE = 3;
+const SET_PHRASE_COST = 1.1;
+
+const describes = ({ role, sense }: ParsedWord) =>
+  role === 'adjective' ||
+  (['predicate', 'state', 'conjunct'].includes(role) && sense.adjectiveCost < 1);
+
+/** The word itself at no cost, and then its synonyms. */
+export function withSwaps({ word, language }: Spot, reading: Reading | undefined): Swap[] {
+  if (!reading) return [];
+  const { lemma, wordClass } = reading;
+  const isGrammatical =
+    wordClass === 'verb'
+      ? isCopula(lemma) && /^(?:كان|ليس|زال|دام)$/.test(stripMarks(lemma))
+      : isLocative(lemma) ||
+        isQuantifier(lemma) ||
+        (['adjunct', 'lead'].includes(word.role) && !word.sense.hasPreposition);
+  const swaps =
+    isGrammatical || word.sense.isStandIn ? [] : language.swapsOf(reading, describes(word));
+  return [{ reading, cost: 0 }, ...swaps];
+}
+
+export const kindOfSwap = (old: Reading, made: Reading) =>
+  old.root === made.root ? 'form' : 'synonym';
+
+/** Whether a verb, a predicate, a number or a pronoun agrees with this noun. */
+export function isAgreedWith({ word, words }: Spot): boolean {
+  const { index, role, sense } = word;
+  if (['subject', 'topic', 'apposition'].includes(role) || sense.isPerson) return true;
+  if (
+    /^(?:ثلاث|أربع|خمس|ست|سبع|ثماني|تسع|عشر|أحد|إحدى)ة?$/.test(
+      stripMarks(words[index - 1]?.sense.reading.lemma ?? ''),
+    )
+  )
+    return true;
+  return words
+    .slice(index + 1, index + 9)
+    .some(
+      (later) =>
+        later.sense.pronoun === sense.agreement ||
+        (['relative', 'pronoun'].includes(later.sense.job) &&
+          later.sense.agreement === sense.agreement) ||
+        later.clause.antecedent?.reading === sense.reading,
+    );
+}
+
+/** A noun with another gender or number takes its one adjective along. */
+export function withAgreement(spot: Spot, made: Reading, cost: number): Paraphrase[] {
+  const { word, words, language } = spot;
+  const { reading, agreement, isPerson } = word.sense;
+  const paraphrase: Paraphrase = {
+    kind: kindOfSwap(reading, made),
+    span: 1,
+    cost,
+    ...spoken(made),
+  };
+  const { number, gender } = made.features;
+  const isFeminine = number === 'plural' && !isPerson ? true : gender === 'feminine';
+  const wasFeminine =
+    number === 'dual' ? reading.features.gender === 'feminine' : agreement.includes('f');
+  if (made.wordClass === 'verb' || describes(word) || isFeminine === wasFeminine)
+    return [paraphrase];
+  if (isAgreedWith(spot)) return [];
+  const [next, afterNext] = words.slice(word.index + 1);
+  const isDescribed = (later?: ParsedWord) =>
+    later?.role === 'adjective' || (later?.role === 'conjunct' && describes(later));
+  if (next?.role !== 'adjective')
+    return word.sense.isOpen && isDescribed(afterNext) ? [] : [paraphrase];
+  const features = { gender: isFeminine ? 'feminine' : 'masculine' } as const;
+  const adjective = language.reinflect(next.sense.reading, { features });
+  if (!adjective || isDescribed(afterNext)) return [];
+  return [{ ...paraphrase, span: 2, text: `${made.text} ${adjective.text}`, pronoun: undefined }];
+}
+
+export const synonyms: Rule = (spot) =>
+  withSwaps(spot, spot.word.sense.reading)
+    .slice(1)
+    .flatMap(({ reading, cost }) => withAgreement(spot, reading, cost));
+
+const phraseKey = (phrase: string) => phrase.split(' ').map(keyOf).join(' ');
+
+export const setPhrases: Rule = ({ word, words, language }) => {
+  const conjunction = conjunctionOf(word);
+  const paraphrases: Paraphrase[] = [];
+  let phrase = conjunction ? withoutConjunction(word.sense.reading.text) : word.sense.reading.text;
+  for (let span = 1; span <= LONGEST_PHRASE; span++) {
+    const next: ParsedWord | undefined = words[word.index + span];
+    const isWhole = !next || !['adjective', 'conjunct'].includes(next.role);
+    for (const { setClass, member, others } of isWhole ? language.thesaurus(phrase) : []) {
+      if (
+        setClass !== 'fixed' ||
+        !member.isReplaceable ||
+        phraseKey(member.forms[0]) !== phraseKey(phrase)
+      )
+        continue;
+      for (const [rank, { forms, isReplaceable }] of others.entries()) {
+        const cost = SET_PHRASE_COST + 0.2 * rank + (isReplaceable ? 0 : 0.6);
+        const pronoun = /ه[ُِ]$/.test(forms[0]) && !forms[0].includes('الل') ? 'his' : undefined;
+        paraphrases.push({ kind: 'synonym', span, text: conjunction + forms[0], cost, pronoun });
+      }
+    }
+    if (next?.pause !== 'none') break;
+    phrase += ` ${next.sense.reading.text}`;
+  }
+  return paraphrases;
+};
