@@ -19,6 +19,7 @@ const SCHEMA = {
   wallet: walletSchema,
   pendingPayment: paymentSchema,
   ledger: ledgerEntrySchema,
+  purchaseRow: z.int().positive(),
   ...POEM_RECORDS,
   morphResults: z.array(morphResultSchema),
   generations: z.array(generationSchema),

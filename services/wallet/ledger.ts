@@ -34,8 +34,3 @@ export async function readLedger(records: Records, wallet: WalletState): Promise
 
   return readPage(0, wallet.balance);
 }
-
-export async function holdsPayment(page: LedgerPage, paymentHash: string): Promise<boolean> {
-  if (page.entries.some((entry) => entry.paymentHash === paymentHash)) return true;
-  return page.older !== null && holdsPayment(await page.older(), paymentHash);
-}

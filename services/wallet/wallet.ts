@@ -4,7 +4,7 @@ import { createObservable, type Observable } from '../observable';
 import type { Services } from '../ports';
 import type { Records } from '../storage/records';
 import { decodeRecord, encodeRecord } from '../storage/schema';
-import { holdsPayment, ledgerRowId, readLedger, type LedgerPage } from './ledger';
+import { ledgerRowId, readLedger, type LedgerPage } from './ledger';
 import { balanceChange, type LedgerEntry, type PaidAction, type WalletState } from './walletSchema';
 
 export const INITIAL_GRANT = 80;
@@ -29,6 +29,8 @@ export interface Wallet {
   credit(paymentRef: string, amount: number): Promise<void>;
   ledger(): Promise<LedgerPage>;
 }
+
+const purchaseId = (deviceId: string, paymentHash: string) => `${deviceId}:${paymentHash}`;
 
 function withEntry(state: WalletState, entry: LedgerEntry): WalletState {
   const refs = entry.paymentHash ? [...state.recentRefs, entry.paymentHash] : state.recentRefs;
@@ -58,8 +60,12 @@ export function createWallet(
     ...fields,
   });
 
-  const writeLastRow = ({ lastEntry, deviceId, seq }: WalletState) =>
-    records.write('ledger', lastEntry, ledgerRowId(deviceId, seq));
+  async function writeLastRow({ lastEntry, deviceId, seq }: WalletState) {
+    await records.write('ledger', lastEntry, ledgerRowId(deviceId, seq));
+    if (lastEntry.paymentHash) {
+      await records.write('purchaseRow', seq, purchaseId(deviceId, lastEntry.paymentHash));
+    }
+  }
 
   async function adopt(state: WalletState) {
     current = state;
@@ -127,7 +133,7 @@ export function createWallet(
       inTurn(async (state) => {
         const paymentHash = (await crypto.sha256(ref)).slice(0, HASH_LENGTH);
         if (state.recentRefs.includes(paymentHash)) return;
-        if (await holdsPayment(await readLedger(records, state), paymentHash)) return;
+        if (await records.read('purchaseRow', purchaseId(state.deviceId, paymentHash))) return;
         const paymentRef = ref.slice(0, MAX_REF_LENGTH);
         await append(state, newEntry({ type: 'purchase', amount, paymentRef, paymentHash }));
       }),
