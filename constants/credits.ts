@@ -1,3 +1,5 @@
+import { FACES } from './faces';
+
 export interface CreditGroup {
   title: string;
   /** Works under one licence. Their names keep their own script. */
@@ -41,7 +43,14 @@ export const CREDITS: CreditGroup[] = [
   },
   {
     title: 'الخطوط',
-    entries: [{ works: 'IBM Plex Sans Arabic, Amiri', licence: 'SIL Open Font License 1.1' }],
+    entries: [
+      {
+        works: Object.values(FACES)
+          .map(({ family }) => family)
+          .join(', '),
+        licence: 'SIL Open Font License 1.1',
+      },
+    ],
   },
   {
     title: 'البرمجيات',

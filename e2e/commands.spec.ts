@@ -1,5 +1,5 @@
 import { button, expect, expectBalance, shown, test } from './support/app';
-import { seedLedger } from './support/seed';
+import { seedLongLedger } from './support/seed';
 
 test('acceptance 1: a fresh install has 80 commands from one grant', async ({ page }) => {
   await page.goto('/');
@@ -11,8 +11,7 @@ test('acceptance 1: a fresh install has 80 commands from one grant', async ({ pa
 });
 
 test('a long ledger scrolls back to its grant', async ({ page }) => {
-  const spends = Array(450).fill({ type: 'spend', action: 'scan', amount: 1 });
-  await seedLedger(page, [{ type: 'purchase', amount: 500, paymentRef: 'apple:1' }, ...spends]);
+  await seedLongLedger(page, 450);
   await page.goto('/ledger');
   await page.getByTestId('ledger-entry').first().hover();
   await expect(async () => {

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { ABOUT } from '../../constants/strings/about';
 import { CENTRED } from '../../constants/theme';
+import { ArchiveSection } from '../poems/ArchiveSection';
 import { Card } from '../ui/Card';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -21,6 +22,7 @@ export function AboutScreen() {
         </Text>
       </View>
       <ThemeSwitch />
+      <ArchiveSection />
       <Costs />
       <Section title={ABOUT.privacy}>
         <Card>

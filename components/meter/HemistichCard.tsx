@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { HALF_NAMES, METER } from '../../constants/strings/meter';
 import { SPACE } from '../../constants/theme';
 import { describeBreak } from '../../engine/meter/describeBreak';
+import type { HemistichScan } from '../../engine/meter/types';
 import type { ScanOutcome } from '../../services/scanning/scanVerse';
 import type { Half } from '../../services/scanning/typedVerse';
 import { Card } from '../ui/Card';
@@ -21,6 +22,14 @@ interface Props extends PropsWithChildren {
   onRespell(wordIndex: number, spelling: string): void;
 }
 
+function whyNoFeet({ query, scan }: ScanOutcome, { isRecognised, syllables }: HemistichScan) {
+  if (!isRecognised) {
+    const describe = query.meter ? METER.farFromPinned : METER.nearest;
+    return { finding: describe(scan.nearest.formName), note: METER.notCharged };
+  }
+  return syllables && { finding: METER.syllables(syllables), note: METER.syllablesNote };
+}
+
 export function HemistichCard({ outcome, half, index, onRespell, children }: Props) {
   const [openWord, setOpenWord] = useState<number | null>(null);
   const hemistich = outcome.scan.hemistichs[index];
@@ -31,13 +40,14 @@ export function HemistichCard({ outcome, half, index, onRespell, children }: Pro
     </Text>
   );
 
-  if (!hemistich.isRecognised) {
+  const inPlaceOfFeet = whyNoFeet(outcome, hemistich);
+  if (inPlaceOfFeet) {
     return (
       <Card testID={`${half}-result`} style={styles.card}>
         {heading}
-        <Text>{(outcome.query.meter ? METER.farFromPinned : METER.nearest)(formName)}</Text>
+        <Text>{inPlaceOfFeet.finding}</Text>
         <Text variant="caption" color="muted">
-          {METER.notCharged}
+          {inPlaceOfFeet.note}
         </Text>
       </Card>
     );

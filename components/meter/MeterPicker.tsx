@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { findMeter, METERS, type Mode } from '../../constants/meters';
 import { METER } from '../../constants/strings/meter';
 import { ROW, SPACE } from '../../constants/theme';
-import { usualFeet } from '../../engine/meter/table';
+import { usualFeet, type Meter } from '../../engine/meter/table';
 import { stripMarks } from '../../engine/text/marks';
 import { Icon } from '../ui/Icon';
 import { ListRow, RowGroup } from '../ui/ListRow';
@@ -18,6 +18,9 @@ interface Props {
   value: string | null;
   onChange(meterId: string | null): void;
 }
+
+const describe = (meter: Meter) =>
+  [stripMarks(usualFeet(meter).join('  ')), meter.note].filter(Boolean).join('\n');
 
 /** A row for a card, which opens the mode's meters with their feet. */
 export function MeterPicker({ mode, value, onChange }: Props) {
@@ -53,7 +56,7 @@ export function MeterPicker({ mode, value, onChange }: Props) {
               <ListRow
                 key={meter.id}
                 title={meter.name}
-                hint={stripMarks(usualFeet(meter).join('  '))}
+                hint={describe(meter)}
                 selected={meter === chosen}
                 onPress={() => choose(meter.id)}
               />

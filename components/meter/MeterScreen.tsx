@@ -13,6 +13,7 @@ import { Screen, type ScreenScroller } from '../ui/Screen';
 import { BalanceBadge } from '../wallet/BalanceBadge';
 import { Invitation } from './Invitation';
 import { RecentScans } from './RecentScans';
+import { SaveToPoem } from './SaveToPoem';
 import { ScanForm } from './ScanForm';
 import { ScanResult } from './ScanResult';
 import { usePoemLink } from './usePoemLink';
@@ -71,6 +72,7 @@ export function MeterScreen() {
         <Button icon="check" label={METER.writeBack} onPress={poemLink.writeBack} />
       )}
       {shown && <ScanResult outcome={shown} onRejudge={session.reopen} onReplace={replace} />}
+      {shown && session.isCurrent && !poemLink && <SaveToPoem verse={form} outcome={shown} />}
       {!shown && !poemLink && !form.sadr && !form.ajuz && <Invitation onTry={session.edit} />}
       {!poemLink && recents.length > 0 && (
         <RecentScans

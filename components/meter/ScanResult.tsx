@@ -5,8 +5,8 @@ import { filledHalves, type Half } from '../../services/scanning/typedVerse';
 import { Suggestions } from '../repairs/Suggestions';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
 import { HemistichCard } from './HemistichCard';
+import { VerseNotes } from './VerseNotes';
 
 interface Props {
   outcome: ScanOutcome;
@@ -18,7 +18,6 @@ interface Props {
 
 export function ScanResult({ outcome, onRejudge, onReplace }: Props) {
   const { query, scan } = outcome;
-  const traits = [scan.hasTasri && METER.tasri, scan.hasTadwir && METER.tadwir].filter(Boolean);
   return (
     <>
       {filledHalves(query).map((half, index) => (
@@ -49,11 +48,7 @@ export function ScanResult({ outcome, onRejudge, onReplace }: Props) {
           ))}
         </Notice>
       )}
-      {scan.meter && (
-        <Text variant="caption" color="muted" centred>
-          {[...traits, METER.readingsHint].join(' · ')}
-        </Text>
-      )}
+      {scan.meter && <VerseNotes outcome={outcome} />}
     </>
   );
 }

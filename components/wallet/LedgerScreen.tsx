@@ -24,6 +24,7 @@ function LedgerList() {
   if (!lines) return <Spinner />;
   return (
     <FlashList
+      testID="ledger"
       data={lines}
       tabIndex={0}
       getItemType={(line) => line.kind}

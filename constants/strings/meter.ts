@@ -56,14 +56,18 @@ export const METER = {
   unrecognised: 'لم نتعرّف على البحر',
   nearest: (name: string) => `أقرب البحور إليه: ${name}. راجع كلماته، أو ضع حركات تبيّن نطقك.`,
   farFromPinned: (name: string) => `هذا الشطر بعيد عن وزن ${name}. جرّب بحرًا آخر، أو «تلقائي».`,
+  syllables: ({ count, usual }: { count: number; usual: number }) =>
+    `عدد مقاطعه ${arabicDigits(count)}، والمعتاد ${arabicDigits(usual)}.`,
+  syllablesNote: 'يُعدّ هذا الفن بالمقاطع ويضبطه الغناء، فلا نحكم فيه بكسر.',
   notCharged: 'لا نخصم شيئًا عن شطر لم نعرف بحره.',
 
-  readingsHint: 'المس كلمة لتختار لها قراءة أخرى',
+  tapHint: 'المس كلمة لتغيّر قراءتها، أو تفعيلة لتعرف ما دخلها.',
   unusual: (words: string[]) => `استقام الوزن على قراءة ${words.map((w) => `«${w}»`).join(' و')}.`,
   readingsTitle: (word: string) => `قراءات «${word}»`,
   readingsAreFree: 'اختر ما تنطقه لنعيد الوزن عليه مجانًا.',
   noOtherReadings: 'لا نعرف لهذه الكلمة قراءة أخرى تغيّر وزنها.',
 
+  qafiya: (qafiya: string) => `القافية «${qafiya}»`,
   tasri: 'بيت مصرَّع',
   tadwir: 'بيت مدوَّر',
   alsoFits: 'يستقيم على غير هذا البحر أيضًا، والتبديل مجاني:',

@@ -56,3 +56,10 @@ export function seedBalance(page, balance) {
       : { type: 'purchase', amount: balance - 80, paymentRef: 'apple:1' },
   ]);
 }
+
+export function seedLongLedger(page, spends) {
+  return seedLedger(page, [
+    { type: 'purchase', amount: spends, paymentRef: 'apple:1' },
+    ...Array(spends).fill({ type: 'spend', action: 'scan', amount: 1 }),
+  ]);
+}
