@@ -1,11 +1,13 @@
 import { createClassicalScanner } from '../../engine/meter/classical/scanner';
 import type { Scanner, ScanRequest } from '../../engine/meter/types';
 import { validateHemistich } from '../../engine/text/hemistich';
+import { createVernacularScanner } from '../../engine/vernacular/scanner';
 import { readAsset } from '../dataFiles';
 import { lazy } from './protocol';
 
 const SCANNERS: Record<string, () => Scanner> = {
   classical: lazy(() => createClassicalScanner(readAsset('engine/classical.bin'))),
+  vernacular: lazy(() => createVernacularScanner(readAsset('engine/vernacular.bin'))),
 };
 
 export function scanOp({ mode = 'classical', ...request }: ScanRequest & { mode?: string }) {

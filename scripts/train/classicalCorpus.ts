@@ -13,7 +13,7 @@ const DEVELOPMENT_SETS = ['meter', 'forms', 'broken', 'writing'];
 /** One labelled verse in this many is never trained on, so that costs can be tuned on it. */
 const HELD_OUT_SHARE = 25;
 
-const keyOf = (cleaned: string) => foldSpelling(cleaned).replace(/[ ء]/g, '');
+export const keyOf = (cleaned: string) => foldSpelling(cleaned).replace(/[ ء]/g, '');
 
 function developmentKeys(dataDir: string): Set<string> {
   const rows = DEVELOPMENT_SETS.flatMap((name) =>

@@ -32,7 +32,7 @@ function gatesOf(gate: Gate, found = new Set<Gate>()): Set<Gate> {
 export function createFootCounter(meters: Meter[]) {
   const counts = new Map<string, number>();
   const add = (key: string) => counts.set(key, (counts.get(key) ?? 0) + 1);
-  const countOf = (key: string) => (counts.get(key) ?? 0) + SMOOTHING;
+  const countOf = (key: string, prior = SMOOTHING) => (counts.get(key) ?? 0) + prior;
   const toCost = (odds: number) => Math.max(0, Math.min(MAX_COST, Math.log(odds))) / COST_UNIT;
   const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
@@ -48,7 +48,9 @@ export function createFootCounter(meters: Meter[]) {
     const footCosts = new Array<number>(feet.length);
     for (const graph of forms) {
       for (const gate of gatesOf(graph.start)) {
-        const seen = gate.feet.map((foot) => countOf(footKey(graph, layout, foot)));
+        const seen = gate.feet.map((foot) =>
+          countOf(footKey(graph, layout, foot), foot.shape.priorCount),
+        );
         gate.feet.forEach(({ index }, i) => (footCosts[index] = toCost(sum(seen) / seen[i])));
       }
     }
