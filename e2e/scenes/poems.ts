@@ -15,7 +15,11 @@ const SHELF = [
   { ...MUTANABBI, meter: 'tawil', isFavourite: true },
   { ...SHAFII, updatedAt: daysAgo(1) },
   { ...FLAWED, updatedAt: daysAgo(40) },
-  { title: 'مسوّدة لقصيدة في وصف رحلة الشتاء الطويلة إلى الجنوب', verses: [], updatedAt: daysAgo(400) },
+  {
+    title: 'مسوّدة لقصيدة في وصف رحلة الشتاء الطويلة إلى الجنوب',
+    verses: [],
+    updatedAt: daysAgo(400),
+  },
 ];
 
 async function open(page, path) {

@@ -3,27 +3,7 @@ import { finished, newPoem } from '../../services/poems/poem';
 import { button, expect } from './app';
 import { seedRecords } from './seed';
 
-const verses = (...lines) => lines.map(([sadr, ajuz]) => ({ sadr, ajuz }));
-
-export const MUTANABBI = {
-  title: 'على قدر أهل العزم',
-  poet: 'المتنبي',
-  verses: verses(
-    ['على قدر أهل العزم تأتي العزائم', 'وتأتي على قدر الكرام المكارم'],
-    ['وتعظم في عين الصغير صغارها', 'وتصغر في عين العظيم العظائم'],
-    ['وقفت وما في الموت شك لواقف', 'كأنك في جفن الردى وهو نائم'],
-  ),
-};
-
-export const SHAFII = {
-  title: 'دع الأيام',
-  poet: 'الشافعي',
-  meter: 'wafir',
-  verses: verses(
-    ['دَعِ الأَيَّامَ تَفْعَلُ مَا تَشَاءُ', 'وَطِبْ نَفْسًا إِذَا حَكَمَ القَضَاءُ'],
-    ['وَلَا تَجْزَعْ لِحَادِثَةِ اللَّيَالِي', 'فَمَا لِحَوَادِثِ الدُّنْيَا بَقَاءُ'],
-  ),
-};
+export { FLAWED, MUTANABBI, SHAFII } from '../../test/support/poems';
 
 /** The records of these poems, which get the ids poem-1, poem-2 and so on. */
 export function poemRecords(contents) {
@@ -32,18 +12,6 @@ export function poemRecords(contents) {
 }
 
 export const seedPoems = (page, contents) => seedRecords(page, poemRecords(contents));
-
-/** Imruʾ al-Qays's opening with a word added to its third verse, then a verse of Ṭarafa's. */
-export const FLAWED = {
-  title: 'قفا نبك',
-  poet: 'امرؤ القيس',
-  verses: verses(
-    ['قفا نبك من ذكرى حبيب ومنزل', 'بسقط اللوى بين الدخول فحومل'],
-    ['مكر مفر مقبل مدبر معا', 'كجلمود صخر حطه السيل من عل'],
-    ['وليل كموج البحر أرخى سدوله', 'علي بأنواع الهموم كلها ليبتلي'],
-    ['ستبدي لك الأيام ما كنت جاهلا', 'ويأتيك بالأخبار من لم تزود'],
-  ),
-};
 
 const half = (page, name, number) =>
   page.getByRole('textbox', { name: `${name} البيت ${arabicDigits(number)}`, exact: true });

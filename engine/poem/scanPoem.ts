@@ -1,4 +1,5 @@
 import type { MeterMatch, Scanner, ScanRequest, VerseScan } from '../meter/types';
+import { likeliestForm } from './likeliestForm';
 import { isSound, verdictOf, type Verdict } from './verdict';
 
 export type Line = Pick<ScanRequest, 'sadr' | 'ajuz'>;
@@ -16,8 +17,7 @@ export interface PoemScan {
 /** Pauses after each verse, yielding how much is done. */
 type Work<Result> = Generator<number, Result, void>;
 
-/** In nats. No line counts against a form for more, so a few mangled ones cannot sway the rest. */
-const MOST_COST_OF_A_LINE = 8;
+const LEAST_RECOGNISED_SHARE = 1 / 3;
 
 function* between<Result>(from: number, to: number, work: Work<Result>): Work<Result> {
   let step = work.next();
@@ -31,36 +31,32 @@ function* eachLine<Result>(lines: readonly Line[], task: (line: Line, index: num
   return results;
 }
 
-function cheapestForm(scans: VerseScan[]) {
-  const savings = new Map<string, { meter: string; form: string; saved: number }>();
-  for (const { meter, form, cost } of scans.flatMap(({ costs }) => costs)) {
-    const entry = savings.get(`${meter} ${form}`) ?? { meter, form, saved: 0 };
-    entry.saved += Math.max(0, MOST_COST_OF_A_LINE - cost);
-    savings.set(`${meter} ${form}`, entry);
-  }
-  const [best] = [...savings.values()].sort((a, b) => b.saved - a.saved);
-  const { meter, form } = best ?? { meter: scans[0].nearest.id, form: scans[0].nearest.form };
-  return { meter, form };
-}
+/** Held to one meter, even prose has lines with a single break. */
+const asUnrecognised = ({ halves }: Verdict): Verdict => ({
+  halves: halves.map(() => 'unrecognised'),
+  brokenWord: null,
+  qafiya: null,
+});
 
 function* settle(scanner: Scanner, lines: readonly Line[], meter?: string): Work<PoemScan> {
-  const alone = yield* between(
-    0,
-    0.85,
-    eachLine(lines, (line) => scanner.scan({ ...line, meter })),
-  );
-  const best = cheapestForm(alone);
-  const inBest = (line: Line, index: number) => {
-    const found = alone[index].meter;
-    const isSettled = found?.id === best.meter && found.form === best.form;
-    return isSettled && isSound(verdictOf(alone[index]))
+  const scanAlone = (line: Line) => scanner.scan({ ...line, meter });
+  const alone = yield* between(0, 0.85, eachLine(lines, scanAlone));
+  const best = likeliestForm(alone);
+  const isInBest = ({ nearest }: VerseScan) =>
+    nearest.id === best.meter && nearest.form === best.form;
+  const scanInBest = (line: Line, index: number) =>
+    isInBest(alone[index]) && isSound(verdictOf(alone[index]))
       ? alone[index]
       : scanner.scan({ ...line, ...best });
-  };
-  const scans = yield* between(0.85, 1, eachLine(lines, inBest));
+  const scans = yield* between(0.85, 1, eachLine(lines, scanInBest));
+
+  const { form, formName } = (scans.find(isInBest) ?? scans[0]).nearest;
+  const recognisedCount = alone.filter((scan) => scan.meter).length;
+  const isVerse = Boolean(meter) || recognisedCount >= lines.length * LEAST_RECOGNISED_SHARE;
+  const verdicts = scans.map(verdictOf);
   return {
-    settled: { meter: meter ?? best.meter, form: best.form, formName: scans[0].nearest.formName },
-    verdicts: scans.map(verdictOf),
+    settled: { meter: meter ?? best.meter, form, formName },
+    verdicts: isVerse ? verdicts : verdicts.map(asUnrecognised),
   };
 }
 

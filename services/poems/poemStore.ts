@@ -23,6 +23,7 @@ export function createPoemStore(records: Records) {
   const turns = new Mutex();
   const summaries = new Map<string, PoemSummary>();
   const words = new Map<string, string>();
+  const removedIds = new Set<string>();
   const flaggedIds = new Set<string>();
   const unindexed = new Map<string, Poem>();
   const staleParts = new Set<string>();
@@ -32,6 +33,12 @@ export function createPoemStore(records: Records) {
     words.delete(poem.id);
     unindexed.set(poem.id, poem);
     staleParts.add(partOf(poem.id));
+  }
+
+  function noteRemoved(id: string) {
+    [summaries, words, unindexed].forEach((byId) => byId.delete(id));
+    removedIds.add(id);
+    staleParts.add(partOf(id));
   }
 
   async function reread(ids: readonly string[]) {
@@ -51,7 +58,7 @@ export function createPoemStore(records: Records) {
     const storedIds = new Set(ids);
     for (const summary of parts.flat()) {
       if (storedIds.has(summary.id)) summaries.set(summary.id, summary);
-      else staleParts.add(partOf(summary.id));
+      else noteRemoved(summary.id);
     }
     await reread(ids.filter((id) => flaggedIds.has(id) || !summaries.has(id)));
   });
@@ -84,7 +91,14 @@ export function createPoemStore(records: Records) {
     }
   }
 
-  const idsWithoutWords = () => [...summaries.keys()].filter((id) => !words.has(id));
+  async function readWords(ids: readonly string[]) {
+    const lacking = () => ids.filter((id) => !words.has(id));
+    unindexed.forEach(wordsFor);
+    const stored = await records.readMany('poemWords', lacking());
+    stored.forEach((entry) => words.set(entry.id, entry.words));
+    await reread(lacking());
+    unindexed.forEach(wordsFor);
+  }
 
   return {
     open,
@@ -92,7 +106,8 @@ export function createPoemStore(records: Records) {
     read: (id: string) => records.read('poem', id),
     write: (poem: Poem) =>
       inTurn(async () => {
-        if (summaries.has(poem.id) && !flaggedIds.has(poem.id)) {
+        const mayBeIndexed = summaries.has(poem.id) || removedIds.has(poem.id);
+        if (mayBeIndexed && !flaggedIds.has(poem.id)) {
           await records.write('poemChanged', true, poem.id);
           flaggedIds.add(poem.id);
         }
@@ -104,21 +119,16 @@ export function createPoemStore(records: Records) {
       inTurn(async () => {
         await records.remove('poemWords', id);
         await records.remove('poem', id);
-        [summaries, words, unindexed].forEach((byId) => byId.delete(id));
-        staleParts.add(partOf(id));
+        noteRemoved(id);
       }),
     /** Never fails: what cannot be written now waits for the next call or the next launch. */
     updateIndex: () => inTurn(writeIndex).catch(() => {}),
-    words: (): Promise<ReadonlyMap<string, string>> =>
-      inTurn(async () => {
-        unindexed.forEach(wordsFor);
-        for (const batch of batches(idsWithoutWords(), WORDS_PER_READ)) {
-          const stored = await records.readMany('poemWords', batch);
-          stored.forEach((entry) => words.set(entry.id, entry.words));
-        }
-        await reread(idsWithoutWords());
-        unindexed.forEach(wordsFor);
-        return words;
-      }),
+    /** Takes a turn for each batch, so that a save never waits for all of them. */
+    async words(): Promise<ReadonlyMap<string, string>> {
+      await open();
+      const lacking = [...summaries.keys()].filter((id) => !words.has(id));
+      for (const batch of batches(lacking, WORDS_PER_READ)) await inTurn(() => readWords(batch));
+      return words;
+    },
   };
 }

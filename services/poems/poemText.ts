@@ -1,11 +1,17 @@
 import { POEMS_TEXT } from '../../constants/strings/poems';
-import { studyLine, wordedLines, type PastedLine } from './pastedLines';
+import { countHeadings, readHeadings } from './paste/headings';
+import {
+  isMostlyDivided,
+  medianLength,
+  rawiOf,
+  studyLine,
+  wordedLines,
+  type PastedLine,
+} from './paste/lines';
 import { fitsOnePoem, isWritten, shownVerse } from './poem';
 import {
   MAX_HALF_LENGTH,
   MAX_POEM_CHARACTERS,
-  MAX_POET_LENGTH,
-  MAX_TITLE_LENGTH,
   MAX_VERSES,
   type Poem,
   type VerseText,
@@ -24,50 +30,14 @@ export interface PastedPoem {
 
 export type PasteProblem = 'poemTooLong' | 'lineTooLong';
 
-const POET_LABEL = /^(?:(?:شعر|الشاعرة?|كلمات|بقلم) ?[:/]|للشاعرة? ?[:/ ])\s*/;
-const TITLE_LABEL = /^(?:العنوان|(?:عنوان ال|ال)?قصيدة) ?:\s*/;
 /** In letters and spaces. Even the four-foot Nabaṭī hemistichs stay under it. */
 const LONGEST_USUAL_HEMISTICH = 54;
-/** A line this much shorter than the usual one is no hemistich of the same poem. */
-const HEADING_SHARE = 0.62;
+/** Lines that all rhyme are whole verses from a shorter length. */
+const LONGEST_RHYMED_HEMISTICH = 47;
 
-function medianLength(lines: PastedLine[]) {
-  const lengths = lines.map(({ bare }) => bare.length).sort((a, b) => a - b);
-  return lengths[Math.floor(lengths.length / 2)] ?? 0;
-}
-
-const isMostlyDivided = (lines: PastedLine[]) =>
-  lines.filter(({ halves }) => halves).length * 2 > lines.length;
-
-/** How many lines stand above the verses: none, a title, or a title and a poet's name. */
-function countHeadings(lines: PastedLine[]): number {
-  const [first, second, third] = lines;
-  if (!second || first.isSurelyVerse) return 0;
-  if (POET_LABEL.test(second.text)) return 2;
-  if (third && !first.halves && !second.halves && isMostlyDivided(lines.slice(2))) {
-    // Two lines as long as hemistichs are a verse that lost its divider.
-    return second.bare.length < (medianLength(lines.slice(2)) / 2) * HEADING_SHARE ? 2 : 0;
-  }
-  if (!first.halves && second.halves && (third || second.isSurelyVerse)) {
-    if (isMostlyDivided(lines.slice(1))) return 1;
-  }
-  if (POET_LABEL.test(first.text) || TITLE_LABEL.test(first.text)) return 1;
-  if (!third) return 0;
-
-  const usualLength = medianLength(lines.slice(1));
-  const isShort = ({ bare }: PastedLine) => bare.length < usualLength * HEADING_SHARE;
-  if (isShort(second) && (isShort(first) || first.bare === third.bare)) return 2;
-  const isSetApart = second.followsGap && !third.followsGap;
-  return isShort(first) || (isSetApart && !first.halves) || first.bare === second.bare ? 1 : 0;
-}
-
-function readHeadings(headings: PastedLine[]) {
-  const texts = headings.map(({ text }) => text);
-  const [title = '', poet = ''] = POET_LABEL.test(texts[0] ?? '') ? [texts[1], texts[0]] : texts;
-  return {
-    title: title.replace(TITLE_LABEL, '').slice(0, MAX_TITLE_LENGTH),
-    poet: poet.replace(POET_LABEL, '').slice(0, MAX_POET_LENGTH),
-  };
+function areUndividedVerses(lines: PastedLine[]): boolean {
+  if (lines.length < 3 || isMostlyDivided(lines)) return false;
+  return medianLength(lines) > (rawiOf(lines) ? LONGEST_RHYMED_HEMISTICH : LONGEST_USUAL_HEMISTICH);
 }
 
 function cutAtMiddle({ text }: PastedLine): VerseText {
@@ -104,8 +74,7 @@ export function readPoemText(text: string): PastedPoem | PasteProblem {
 
   const lines = worded.map(studyLine);
   const headings = lines.splice(0, countHeadings(lines));
-  const isHalved =
-    lines.length > 2 && !isMostlyDivided(lines) && medianLength(lines) > LONGEST_USUAL_HEMISTICH;
+  const isHalved = areUndividedVerses(lines);
   const verses = isHalved ? lines.map((line) => line.halves ?? cutAtMiddle(line)) : pairUp(lines);
   if (verses.some(hasOverlongHalf)) return 'lineTooLong';
   return fitsOnePoem(verses) ? { ...readHeadings(headings), verses, isHalved } : 'poemTooLong';

@@ -1,4 +1,4 @@
-import { LINE_END } from './pastedLines';
+import { LINE_END } from './paste/lines';
 import { addVerses, changeVerse, EMPTY_VERSE, fitsOnePoem, isWritten, removeVerse } from './poem';
 import { MAX_HALF_LENGTH, MAX_TITLE_LENGTH, type Poem, type VerseText } from './poemSchema';
 import { readPoemText, type PastedPoem, type PasteProblem } from './poemText';

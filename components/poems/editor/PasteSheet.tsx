@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PASTE } from '../../../constants/strings/poems';
@@ -13,10 +13,17 @@ import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TYPING_PROBLEMS, useTyping } from './useTyping';
 
+interface Props {
+  draft: Draft;
+  /** Held by the editor, so that closing the sheet loses nothing. */
+  text: string;
+  onChangeText(text: string): void;
+  onClose(): void;
+}
+
 /** Takes a whole poem as text, and shows how it was read before adding it. */
-export function PasteSheet({ draft, onClose }: { draft: Draft; onClose(): void }) {
+export function PasteSheet({ draft, text, onChangeText, onClose }: Props) {
   const type = useTyping(draft);
-  const [text, setText] = useState('');
   const trial = appendText(draft.poem.get(), useDeferredValue(text));
   const pasted = typeof trial === 'string' ? undefined : trial.pasted;
   const opening = pasted?.verses[0];
@@ -24,6 +31,7 @@ export function PasteSheet({ draft, onClose }: { draft: Draft; onClose(): void }
 
   function add() {
     onClose();
+    onChangeText('');
     type((poem) => appendText(poem, text));
   }
 
@@ -40,7 +48,8 @@ export function PasteSheet({ draft, onClose }: { draft: Draft; onClose(): void }
         placeholder={PASTE.placeholder}
         maxLength={MAX_PASTE_LENGTH + 1}
         error={typeof trial === 'string' ? TYPING_PROBLEMS[trial] : null}
-        onChangeText={setText}
+        value={text}
+        onChangeText={onChangeText}
         style={styles.field}
       />
       {opening ? (

@@ -40,6 +40,7 @@ export function PoemTools({ draft }: { draft: Draft }) {
   const toast = useToast();
   const copy = useCopy();
   const [open, setOpen] = useState<'paste' | 'remove' | null>(null);
+  const [pasted, setPasted] = useState('');
   const id = useDraftPart(draft, (poem) => poem.id);
   const title = useDraftPart(draft, titleOf);
   const isEmpty = useDraftPart(draft, (poem) => !poem.verses.some(isWritten));
@@ -54,7 +55,9 @@ export function PoemTools({ draft }: { draft: Draft }) {
       <Tool icon="copy" {...EDITOR.copy} disabled={isEmpty} onPress={() => copy(text())} />
       <Tool icon="share-2" {...EDITOR.share} disabled={isEmpty} onPress={share} />
       <Tool icon="trash-2" {...EDITOR.remove} onPress={() => setOpen('remove')} />
-      {open === 'paste' && <PasteSheet draft={draft} onClose={close} />}
+      {open === 'paste' && (
+        <PasteSheet draft={draft} text={pasted} onChangeText={setPasted} onClose={close} />
+      )}
       {open === 'remove' && <RemovePoemDialog id={id} title={title} onClose={close} />}
     </View>
   );

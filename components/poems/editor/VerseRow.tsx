@@ -65,6 +65,8 @@ export function VerseRow({ draft, id, place, review, actions, onOptions }: Props
     placeholder: HALF_NAMES[half],
     variant: 'verse',
     multiline: true,
+    // The first keeps a phone's keyboard up between fields; a browser knows only the second.
+    submitBehavior: 'submit',
     blurOnSubmit: true,
     enterKeyHint: 'next',
     maxLength: MAX_PASTE_LENGTH + 1,

@@ -68,7 +68,15 @@ export function VerseSheet({ draft, place, actions, onClose }: Props) {
   const moveTo = (newPlace: number) => closing(() => actions.move(place, newPlace));
 
   return (
-    <Sheet title={VERSE_ROW.name(place + 1)} onClose={onClose}>
+    <Sheet
+      title={VERSE_ROW.name(place + 1)}
+      onClose={onClose}
+      footer={
+        verses.length > MOST_WITHOUT_JUMP && (
+          <JumpField count={verses.length} onMove={(newPlace) => moveTo(newPlace)()} />
+        )
+      }
+    >
       <RowGroup>
         {place > 0 && (
           <ListRow icon="arrow-up" title={VERSE_ROW.moveUp} onPress={moveTo(place - 1)} />
@@ -91,9 +99,6 @@ export function VerseSheet({ draft, place, actions, onClose }: Props) {
           onPress={closing(() => actions.remove(place))}
         />
       </RowGroup>
-      {verses.length > MOST_WITHOUT_JUMP && (
-        <JumpField count={verses.length} onMove={(newPlace) => moveTo(newPlace)()} />
-      )}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
-import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { useFocusEffect, useRouter } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COMMON } from '../../../constants/strings/common';
@@ -29,8 +29,12 @@ export function PoemsScreen() {
   const [query, setQuery] = useState('');
   const [favouritesOnly, setFavouritesOnly] = useState(false);
 
+  // One id for each visit, so that a double tap opens one editor.
+  const newId = useRef('');
+  useFocusEffect(useCallback(() => void (newId.current = crypto.randomId()), [crypto]));
+
   const startPoem = () =>
-    router.navigate({ pathname: '/poems/[id]', params: { id: crypto.randomId(), isNew: 1 } });
+    router.navigate({ pathname: '/poems/[id]', params: { id: newId.current, isNew: 1 } });
 
   return (
     <Screen

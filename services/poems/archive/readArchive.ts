@@ -4,7 +4,7 @@ import { findMeter, METERS, type Mode } from '../../../constants/meters';
 import { westernDigits } from '../../../constants/strings/numbers';
 import { stripMarks } from '../../../engine/text/marks';
 import type { SlicedWork } from '../../slices';
-import { INVISIBLE, LINE_END } from '../pastedLines';
+import { INVISIBLE, LINE_END } from '../paste/lines';
 import { fitsOnePoem, isWritten } from '../poem';
 import { MAX_POET_LENGTH, type Poem, type VerseText } from '../poemSchema';
 import { hasOverlongHalf } from '../poemText';
