@@ -83,6 +83,13 @@ test('a pending payment is credited only once it is paid', async () => {
   expect(await server.confirm(request)).toEqual(credited(37));
 });
 
+test('a store that hangs leaves the payment waiting', async () => {
+  const impatient = await rig.startServer({ STORE_TIMEOUT_MS: '200' });
+  const { request, answerWith } = rig.pay('apple');
+  answerWith(() => new Promise(() => {}));
+  expect(await impatient.confirm(request)).toEqual(declined(503, 'unavailable'));
+});
+
 describe('a malformed request', () => {
   const invalid = declined(400, 'invalid_request');
 

@@ -17,7 +17,13 @@ export async function startTestRig() {
 
   return {
     database,
-    settings: { ...stores.settings, DATABASE_URL: database.url, RATE_LIMIT_PER_MINUTE: '10000' },
+    settings: {
+      ...stores.settings,
+      DATABASE_URL: database.url,
+      RATE_LIMIT_PER_MINUTE: '10000',
+      // Tests hold the store's answer back for as long as a slow machine needs.
+      STORE_TIMEOUT_MS: '60000',
+    },
 
     /** Buys 37 commands at a store, from a new device. */
     pay(store: 'apple' | 'google', details?: Partial<StorePurchase>) {
