@@ -43,12 +43,13 @@ function addGaps({ bits, length }: Arc, endsLine: boolean, costs: BreakCosts, ad
   }
 }
 
-function addWordBreaks(arc: Arc, costs: BreakCosts, add: Add): void {
+function addWordBreaks(arc: Arc, endsLine: boolean, costs: BreakCosts, add: Add): void {
   const sizeCost = costs.perBeat * arc.length;
   add('extraWord', costs.extraWord + sizeCost, 0, 0, 0);
-  const longest = arc.length > MOST_BEATS ? LONGEST_HEMISTICH : LONGEST_WORD;
-  for (let length = SHORTEST_WORD; length <= longest; length++) {
-    add('wrongWord', costs.wrongWord + sizeCost, 0, 0, length);
+  // A line's last word may stand for all that is left of it, so that some path always exists.
+  const longest = endsLine ? LONGEST_HEMISTICH : LONGEST_WORD;
+  for (let length = endsLine ? 1 : SHORTEST_WORD; length <= longest; length++) {
+    add('wrongWord', costs.wrongWord * Math.max(1, length / LONGEST_WORD) + sizeCost, 0, 0, length);
   }
 }
 
@@ -92,7 +93,7 @@ export function addBreaks({ nodes }: Lattice, costs: BreakCosts): void {
           readings,
           breakKind,
         });
-      if (!origins.has(from)) addWordBreaks(arc, costs, add);
+      if (!origins.has(from)) addWordBreaks(arc, endsLine(node), costs, add);
       origins.add(from);
       if (arc.length > MOST_BEATS) continue;
       addBeatBreaks(arc, costs, add);

@@ -73,5 +73,5 @@ export function createScanner(mode: Mode, weights: Weights): Scanner {
     return [...options.values()].slice(0, MAX_OTHER_READINGS);
   }
 
-  return { scan, otherReadings };
+  return { mode, weights, scan, otherReadings };
 }

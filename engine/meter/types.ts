@@ -1,3 +1,6 @@
+import type { Mode } from './mode';
+import type { Weights } from './weights';
+
 export interface ScanRequest {
   sadr: string;
   ajuz?: string;
@@ -122,6 +125,8 @@ export interface WordReadingOption {
 
 /** Both calls expect hemistichs that passed `validateHemistich`. */
 export interface Scanner {
+  mode: Mode;
+  weights: Weights;
   scan(request: ScanRequest): VerseScan;
   /** The readings of one word besides the one that `scan` chose, likeliest first. */
   otherReadings(

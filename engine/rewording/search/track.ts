@@ -1,5 +1,5 @@
 /** The scanner's meter automaton, walked a word at a time. */
-import { COST_UNIT } from '../../meter/aligner';
+import { COST_UNIT } from '../../meter/pricing';
 import {
   AT_CAESURA,
   AT_END,

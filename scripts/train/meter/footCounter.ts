@@ -1,4 +1,4 @@
-import { COST_UNIT, type Path } from '../../../engine/meter/aligner';
+import type { Path } from '../../../engine/meter/aligner';
 import {
   compileAutomaton,
   type Foot,
@@ -6,6 +6,7 @@ import {
   type Gate,
   type Layout,
 } from '../../../engine/meter/automaton';
+import { COST_UNIT } from '../../../engine/meter/pricing';
 import type { Meter } from '../../../engine/meter/table';
 
 const SMOOTHING = 0.5;
