@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { button, expect, field, shown, test } from './support/app';
+import { button, expect, expectBalance, field, shown, test } from './support/app';
+import { scan } from './support/meter';
 import {
   ajuz,
   FLAWED,
@@ -76,7 +77,7 @@ test('a pasted poem is copied and shared as text', async ({ page }) => {
   expect(await sharedText(page, 'شارك القصيدة')).toBe(text);
 
   await sadr(page, 1).fill('ب'.repeat(1e6));
-  await expect(shown(page, 'أطول من أن يكون شطرًا')).toBeVisible();
+  await expect(shown(page, 'أطول من أن يُلصق')).toBeVisible();
   await expect(sadr(page, 1)).toHaveValue(SHAFII.verses[0].sadr);
 });
 
@@ -152,4 +153,23 @@ test('an exported dīwān reaches a new phone once', async ({ page, browser }) =
   await expect(cards(newPhone)).toHaveCount(2);
   await expect(newPhone.getByRole('checkbox', { name: MUTANABBI.title })).toBeChecked();
   await newPhone.close();
+});
+
+test('Meter saves a verse as a new poem, and the next one into it', async ({ page }) => {
+  const [first, second] = SHAFII.verses;
+  await page.goto('/meter');
+  await scan(page, first.sadr, first.ajuz);
+  await button(page, 'احفظ في قصيدة').click();
+  await button(page, 'قصيدة جديدة').click();
+  await expect(shown(page, 'حُفظ البيت')).toBeVisible();
+  await scan(page, second.sadr, second.ajuz);
+  await expectBalance(page, 76);
+  await button(page, 'احفظ في قصيدة').click();
+  await button(page, 'الوافر، بيت واحد').click();
+  await expect(shown(page, 'حُفظ البيت في «دع')).toBeVisible();
+  await button(page, 'افتحها').click();
+  await expect(sadr(page, 2)).toHaveValue(second.sadr.normalize());
+  await button(page, 'زِن القصيدة').click();
+  await expect(page.getByTestId('scan-summary')).toContainText('موزون: ٢');
+  await expectBalance(page, 76);
 });

@@ -13,7 +13,8 @@ export interface InputProps extends TextInputProps {
 }
 
 // A phone's multiline input grows with its text unasked; a browser's needs `fieldSizing`.
-const GROWING = { textAlignVertical: 'top', fieldSizing: 'content' } as const;
+// Left to break one huge pasted word across lines, a browser would stall for minutes.
+const GROWING = { textAlignVertical: 'top', fieldSizing: 'content', wordWrap: 'normal' } as const;
 
 /** A bare right-to-left text input, for a card that frames it. `Field` is the framed one. */
 export function Input({ label, variant = 'body', style, ...props }: InputProps) {

@@ -94,6 +94,7 @@ export const PASTE = {
   add: 'أضف الأبيات',
   added: (count: number) => `تمّت إضافة ${countedOblique(count, VERSES)}`,
   halved: 'لم نجد فاصلًا بين الشطرين، فقسمنا كلّ بيت عند منتصفه. راجع القسمة.',
+  pasteTooLong: 'هذا النصّ أطول من أن يُلصق دفعة واحدة. الصقه على أجزاء.',
   poemTooLong: (most: number) =>
     `هذا فوق ما تتّسع له قصيدة واحدة (${counted(most, VERSES)}). قسّمه على قصيدتين أو أكثر.`,
   lineTooLong: 'هذا النصّ أطول من أن يكون شطرًا. ضع كلّ شطر في سطر.',

@@ -1,6 +1,8 @@
 import { button, expect, field, shown } from '../support/app';
+import { scan } from '../support/meter';
 import {
   FLAWED,
+  importFile,
   MUTANABBI,
   sadr,
   scanWholePoem,
@@ -8,6 +10,7 @@ import {
   setDiskFull,
   SHAFII,
 } from '../support/poems';
+import { seedBalance } from '../support/seed';
 
 const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
 
@@ -47,6 +50,28 @@ export const scenes = {
     await open(page, '/poems');
     await field(page, 'ابحث').fill('غزال');
     await sees(page, 'لا نتائج');
+  },
+  async 'no-favourites'(page) {
+    await seedPoems(page, [SHAFII]);
+    await page.goto('/poems');
+    await page.getByRole('radio', { name: 'المفضّلة فقط' }).click();
+    await sees(page, 'لا قصائد مفضّلة');
+  },
+  async 'save-verse'(page) {
+    await open(page, '/meter');
+    await scan(page, FLAWED.verses[0].sadr, FLAWED.verses[0].ajuz);
+    await button(page, 'احفظ في قصيدة').click();
+    await sees(page, SHAFII.title);
+  },
+  async imported(page) {
+    await open(page, '/about');
+    await importFile(page, `قصيدة: جديدة\nقصيدة: ${SHELF[3].title}`);
+    await shown(page, 'أُضيفت').scrollIntoViewIfNeeded();
+  },
+  async 'import-refused'(page) {
+    await page.goto('/about');
+    await importFile(page, 'قائمة مشتريات');
+    await shown(page, 'لم نجد قصائد').scrollIntoViewIfNeeded();
   },
   async new(page) {
     await page.goto('/poems');
@@ -88,6 +113,14 @@ export const scenes = {
     await open(page, '/poems/poem-3');
     await button(page, 'زِن القصيدة').click();
     await sees(page, 'على الأكثر');
+  },
+  async scanning(page) {
+    await seedBalance(page, 4000);
+    await seedPoems(page, [{ ...FLAWED, verses: Array(500).fill(FLAWED.verses).flat() }]);
+    await page.goto('/poems/poem-1');
+    await button(page, 'زِن القصيدة').click();
+    await button(page, 'ابدأ').click();
+    await sees(page, 'نزن الأبيات');
   },
   async scanned(page) {
     await open(page, '/poems/poem-3');

@@ -1,3 +1,4 @@
 import { runAreas } from '../runAreas';
+import { evalPoems } from './poems';
 
-void runAreas({});
+void runAreas({ poems: evalPoems });

@@ -9,16 +9,10 @@ import {
   type PastedLine,
 } from './paste/lines';
 import { fitsOnePoem, isWritten, shownVerse } from './poem';
-import {
-  MAX_HALF_LENGTH,
-  MAX_POEM_CHARACTERS,
-  MAX_VERSES,
-  type Poem,
-  type VerseText,
-} from './poemSchema';
+import { MAX_HALF_LENGTH, MAX_VERSES, type Poem, type VerseText } from './poemSchema';
 
-/** The longest poem, with room for its verse numbers and dividers. */
-export const MAX_PASTE_LENGTH = MAX_POEM_CHARACTERS + MAX_VERSES * 20;
+/** A thousand vowelled verses. A field lays a paste out before the app sees it, so it takes no more. */
+export const MAX_PASTE_LENGTH = 130_000;
 
 export interface PastedPoem {
   title: string;
@@ -28,7 +22,7 @@ export interface PastedPoem {
   isHalved: boolean;
 }
 
-export type PasteProblem = 'poemTooLong' | 'lineTooLong';
+export type PasteProblem = 'pasteTooLong' | 'poemTooLong' | 'lineTooLong';
 
 /** In letters and spaces. Even the four-foot Nabaṭī hemistichs stay under it. */
 const LONGEST_USUAL_HEMISTICH = 54;
@@ -67,7 +61,7 @@ export const hasOverlongHalf = ({ sadr, ajuz }: VerseText) =>
 
 /** A poem as it is copied from a book, a site or a chat. */
 export function readPoemText(text: string): PastedPoem | PasteProblem {
-  if (text.length > MAX_PASTE_LENGTH) return 'poemTooLong';
+  if (text.length > MAX_PASTE_LENGTH) return 'pasteTooLong';
   const worded = wordedLines(text);
   if (worded.length > MAX_VERSES * 2 + 2) return 'poemTooLong';
   if (worded.some((line) => line.text.length > MAX_HALF_LENGTH * 2)) return 'lineTooLong';

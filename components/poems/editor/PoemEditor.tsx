@@ -16,7 +16,7 @@ import { PoemDetails } from './PoemDetails';
 import { PoemTools } from './PoemTools';
 import { ScanSummary } from './ScanSummary';
 import { useOutline } from './useOutline';
-import { useVerseActions } from './useVerseActions';
+import { useVerseActions, type Row } from './useVerseActions';
 import { VerseRow } from './VerseRow';
 import { VerseSheet } from './VerseSheet';
 
@@ -25,12 +25,13 @@ const renderScroller = (props: ScrollViewProps) => (
 );
 
 export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: number }) {
-  const list = useRef<FlashListRef<string>>(null);
+  const list = useRef<FlashListRef<Row>>(null);
   const actions = useVerseActions(draft, list);
   const [optionsPlace, setOptionsPlace] = useState<number | null>(null);
   const outline = useOutline(draft);
   const review = reviewPoem(outline);
-  const verseIds = outline.verses.map(({ id }) => id);
+  // FlashList redraws a row when its item changes, and not when only its index does.
+  const rows = outline.verses.map(({ id }, place) => ({ id, place }));
 
   const header = (
     <View style={styles.header}>
@@ -43,7 +44,7 @@ export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: nu
         title={EDITOR.verses}
         aside={
           <Text variant="caption" color="muted">
-            {verseIds.length > 0 ? EDITOR.autosave : EDITOR.noVerses}
+            {rows.length > 0 ? EDITOR.autosave : EDITOR.noVerses}
           </Text>
         }
       />
@@ -59,7 +60,7 @@ export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: nu
         <EditorFooter
           draft={draft}
           hasChanges={Boolean(review?.places.waiting.length)}
-          onAddVerse={() => actions.add(verseIds.length)}
+          onAddVerse={() => actions.add(rows.length)}
           onSettled={() =>
             list.current?.scrollToIndex({ index: 0, viewPosition: 1, animated: true })
           }
@@ -68,13 +69,11 @@ export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: nu
     >
       <FlashList
         ref={list}
-        data={verseIds}
-        keyExtractor={(id) => id}
-        renderItem={({ item, index }) => (
+        data={rows}
+        renderItem={({ item }) => (
           <VerseRow
             draft={draft}
-            id={item}
-            place={index}
+            {...item}
             review={review}
             actions={actions}
             onOptions={setOptionsPlace}

@@ -24,13 +24,11 @@ import { Text } from '../../ui/Text';
 import { FindingPill } from './FindingPill';
 import { useDraftPart } from './useDraftPart';
 import { useTyping } from './useTyping';
-import type { VerseActions } from './useVerseActions';
+import type { Row, VerseActions } from './useVerseActions';
 import { VerseNotes } from './VerseNotes';
 
-interface Props {
+interface Props extends Row {
   draft: Draft;
-  id: string;
-  place: number;
   review: PoemReview | null;
   actions: VerseActions;
   onOptions(place: number): void;

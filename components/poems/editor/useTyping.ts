@@ -5,6 +5,7 @@ import { MAX_TITLE_LENGTH, MAX_VERSES, type Poem } from '../../../services/poems
 import type { Typed, TypingProblem } from '../../../services/poems/typing';
 
 export const TYPING_PROBLEMS: Record<TypingProblem, string> = {
+  pasteTooLong: PASTE.pasteTooLong,
   poemTooLong: PASTE.poemTooLong(MAX_VERSES),
   lineTooLong: PASTE.lineTooLong,
   titleTooLong: PASTE.titleTooLong(MAX_TITLE_LENGTH),

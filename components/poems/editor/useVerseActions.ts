@@ -10,8 +10,13 @@ import { isWritten, moveVerse, placeVerses, removeVerse } from '../../../service
 import { addEmptyVerse } from '../../../services/poems/typing';
 import { useTyping } from './useTyping';
 
+export interface Row {
+  id: string;
+  place: number;
+}
+
 /** What can be done with the verse at each place of the editor's list. */
-export function useVerseActions(draft: Draft, list: RefObject<FlashListRef<string> | null>) {
+export function useVerseActions(draft: Draft, list: RefObject<FlashListRef<Row> | null>) {
   const router = useRouter();
   const toast = useToast();
   const type = useTyping(draft);
