@@ -40,6 +40,9 @@ export const GROUND_COLORS = named({
   '#33200F': 'لون القهوة',
   '#6E1716': 'عنّابي',
   '#3F1533': 'باذنجاني',
+  '#2A2457': 'بنفسجي',
+  '#1D4E89': 'أزرق',
+  '#34383F': 'رمادي',
 });
 
 const gradient = (name: string, from: string, to: string, direction: Direction) => ({

@@ -1,8 +1,9 @@
-import { arabicDigits, countedOblique, MINUTES } from './numbers';
+import { arabicDigits, counted, countedOblique, MINUTES, POEMS, VERSES } from './numbers';
 
 export const DISPLAY = {
   title: 'عرض الأبيات',
   tabs: { verses: 'الأبيات', interval: 'المدّة' },
+  trueShape: 'معاينة بمقاس الشاشة',
   start: 'ابدأ العرض',
   pace: (minutes: number) => `بيت كل ${countedOblique(minutes, MINUTES)}`,
 
@@ -10,19 +11,21 @@ export const DISPLAY = {
   sources: { poem: 'قصيدة', favourites: 'المفضّلة' },
   choosePoem: 'اختر قصيدة',
   allFavourites: 'قصائدك المفضّلة',
+  versesIn: (verses: number, poems: number) =>
+    `${counted(verses, VERSES)} من ${countedOblique(poems, POEMS)}`,
   noVerses: 'لا أبيات للعرض',
   howToAdd: {
-    noPoems: 'اكتب قصيدة أو الصقها، ثم عُد لتعرضها.',
-    poem: 'أضف إلى القصيدة أبياتًا، أو اختر غيرها.',
-    favourites: 'ضع نجمة على ما تحبّ من قصائدك لتُعرض أبياته.',
+    noPoems: 'لا أبيات بعد. اكتب قصيدة أو الصقها لتعرضها.',
+    poem: 'القصيدة بلا أبيات. أضف إليها أو اختر غيرها.',
+    favourites: 'لا أبيات في المفضّلة. ضع نجمة على قصيدة.',
   },
-  openPoems: 'افتح قصائدي',
+  openPoems: 'قصائدي',
 
-  interval: 'المدّة بين بيت وآخر',
+  interval: 'الدقائق بين بيت وآخر',
   minutes: 'عدد الدقائق',
   badInterval: 'اكتب عددًا صحيحًا من ١ إلى ١٢٠.',
   quickIntervals: 'مُدد سريعة',
-  staysAwake: 'تبقى الشاشة مضاءة طوال العرض، ويمكنك إدارة الجهاز بالطول أو بالعرض.',
+  staysAwake: 'تبقى الشاشة مضاءة طوال العرض، بالوضع الرأسي أو الأفقي. المسها للإيقاف أو الخروج.',
 
   tapHint: 'المس الشاشة للإيقاف أو الخروج',
   pause: 'إيقاف مؤقّت',

@@ -19,7 +19,7 @@ export const LOOKS = {
 
   ready: 'مظاهر جاهزة',
   own: 'مظاهري',
-  saveOwn: 'احفظ هذا المظهر',
+  saveOwn: 'احفظ مظهري',
   save: 'حفظ',
   saved: 'حُفظ في «مظاهري»',
   name: 'اسم المظهر',
@@ -33,7 +33,7 @@ export const LOOKS = {
   removeTitle: (name: string) => `حذف «${name}»؟`,
   removeMessage: 'يُحذف من مظاهرك، ويبقى ما نسّقته به كما هو.',
   confirmRemove: 'احذف',
-  reset: 'المظهر الأصلي',
+  reset: 'استعد المظهر الأصلي',
   wasReset: 'عاد المظهر الأصلي',
   wasReplaced: 'استُبدل تنسيقك',
   undo: 'تراجع',
@@ -56,7 +56,7 @@ export const LOOKS = {
   hue: 'الدرجة',
   saturation: 'التشبّع',
   lightness: 'الإضاءة',
-  hex: 'رمز اللون',
+  hex: 'الرمز',
   badHex: 'اكتب ستّ خانات من الأرقام والحروف A إلى F، مثل C9A02A.',
 
   backgroundKind: 'نوع الخلفية',
@@ -75,8 +75,7 @@ export const LOOKS = {
   photoFailed: 'تعذّرت إضافة الصورة. جرّب صورة أخرى، وتأكّد من وجود مساحة في جهازك.',
   photoControls: { zoom: 'التكبير', dim: 'التعتيم', blur: 'التمويه', x: 'أفقيًّا', y: 'رأسيًّا' },
 
-  ornament: 'النقش',
-  frame: 'الإطار',
+  ornamentParts: { ornament: 'النقش', frame: 'الإطار', tint: 'لونهما' },
   noOrnament: 'بلا نقش',
   noFrame: 'بلا إطار',
   tint: 'لون الزخرفة',

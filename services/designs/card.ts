@@ -1,14 +1,15 @@
-import type { Point } from '../looks/geometry';
 import { lookKey } from '../looks/look';
 import { DEFAULT_LOOK } from '../looks/readyLooks';
-import type { Passage } from '../looks/type/typeset';
+import type { Passage } from '../looks/type/passage';
 import { fingerprint } from '../poems/fingerprint';
 import { shownVerse } from '../poems/poem';
 import type { Poem } from '../poems/poemSchema';
-import { CARD_SIZES, type Design, type Shape, type Stroke } from './design';
+import type { Design, Shape, Stroke } from './design';
+import { strokesMoved } from './strokes';
 
-/** No shape or face holds more than this legibly. */
-export const MAX_CARD_VERSES = 40;
+export const RENDER_COST = 1;
+/** No shape or face holds this many legibly, so more are not even set. */
+export const MAX_CARD_VERSES = 48;
 
 export const writtenVerses = ({ verses }: Poem) =>
   verses.filter((verse) => shownVerse(verse).sadr !== '');
@@ -44,14 +45,8 @@ export function passageOf(
   };
 }
 
-/** The verses stay in the middle of the card, so the drawing keeps its place round the middle. */
 export function reshaped(design: Design, shape: Shape): Design {
-  const shift = (CARD_SIZES[shape].height - CARD_SIZES[design.shape].height) / 2;
-  const strokes = design.strokes.map((stroke) => ({
-    ...stroke,
-    points: stroke.points.map(([x, y]): Point => [x, y + shift]),
-  }));
-  return { ...design, shape, strokes };
+  return { ...design, shape, strokes: strokesMoved(design.strokes, design.shape, shape) };
 }
 
 const strokePrints = new WeakMap<Stroke, number>();

@@ -8,10 +8,11 @@ export const PENS = ['round', 'nib'] as const;
 export const BRUSH_WIDTH = { min: 2, max: 20 };
 
 /** Card units. They are also the fewest pixels that a rendered card has. */
+export const CARD_WIDTH = 1080;
 export const CARD_SIZES: Record<Shape, Size> = {
-  square: { width: 1080, height: 1080 },
-  portrait: { width: 1080, height: 1350 },
-  story: { width: 1080, height: 1920 },
+  square: { width: CARD_WIDTH, height: 1080 },
+  portrait: { width: CARD_WIDTH, height: 1350 },
+  story: { width: CARD_WIDTH, height: 1920 },
 };
 
 const isPoint = (point: unknown) =>

@@ -1,5 +1,5 @@
 import { clamp, distance, type Point, type Size } from '../looks/geometry';
-import type { Stroke } from './design';
+import { CARD_SIZES, type Shape, type Stroke } from './design';
 
 /** In card units. Closer points add only a finger's tremor. */
 const MIN_STEP = 6;
@@ -22,6 +22,15 @@ export function extended(points: Point[], point: Point): Point[] {
   const last = points.at(-1);
   const isNew = !last || distance(last, point) >= MIN_STEP;
   return isNew && points.length < MAX_STROKE_POINTS ? [...points, point] : points;
+}
+
+/** The verses stay in the middle of any shape, so the drawing keeps its place round the middle. */
+export function strokesMoved(strokes: Stroke[], from: Shape, to: Shape): Stroke[] {
+  const shift = (CARD_SIZES[to].height - CARD_SIZES[from].height) / 2;
+  return strokes.map((stroke) => ({
+    ...stroke,
+    points: stroke.points.map(([x, y]): Point => [x, y + shift]),
+  }));
 }
 
 export function hasRoomToDraw(strokes: Stroke[]): boolean {

@@ -2,7 +2,7 @@ import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
 
 import { westernDigits } from '../../constants/strings/numbers';
-import type { Background, Look } from './look';
+import type { Background, Gradient, Look } from './look';
 
 extend([a11y]);
 
@@ -21,7 +21,8 @@ export interface Inks {
   tint: string;
   /** The background's middle tone. */
   ground: string;
-  /** The paler of the text and the ground. */
+  isDark: boolean;
+  /** A pale color that shows on `shade`. */
   light: string;
   /** Darker than all of them: black wool, shadow, and the lapis behind gilding. */
   shade: string;
@@ -53,6 +54,18 @@ export function tonesOf(background: Background): string[] {
   if (background.type === 'gradient') return span(background.from, background.to);
   const { shadow, highlight, dim } = background;
   return span(blend(shadow, BLACK, dim), blend(highlight, BLACK, dim));
+}
+
+export function groundOf(background: Background): string {
+  const tones = tonesOf(background);
+  return tones[Math.floor(tones.length / 2)];
+}
+
+/** The background itself if it is a gradient, or else one to start from that resembles it. */
+export function asGradient(background: Background): Gradient {
+  if (background.type === 'gradient') return background;
+  const from = groundOf(background);
+  return { type: 'gradient', from, to: blend(from, BLACK, 0.25), direction: 'down' };
 }
 
 export const worstContrast = (color: string, tones: string[]) =>
@@ -92,13 +105,14 @@ export function inksOf({ background, textColor, tint }: Look): Inks {
   const text = textColor ?? shadeAgainst(tint, tones, CRISP);
   const color = poleAgainst([text]);
   const opacity = textColor === null ? washNeeded(text, color, tones) : 0;
-  const ground = tones[Math.floor(tones.length / 2)];
+  const ground = groundOf(background);
   const isDark = poleAgainst([ground]) === WHITE;
   return {
     text,
     tint: shadeAgainst(tint, [ground], VISIBLE),
     ground,
-    light: isDark ? text : ground,
+    isDark,
+    light: isDark ? blend(tint, WHITE, 0.8) : ground,
     shade: isDark ? blend(ground, BLACK, 0.72) : blend(LAPIS, tint, 0.08),
     veil: opacity > 0 ? { color, opacity } : null,
   };

@@ -14,6 +14,7 @@ export function createImageStore(
   autosaves: Autosaves,
 ) {
   const sweeps = new Mutex();
+  const unsettled = new Set<string>();
 
   /** Null where that cannot be known, because a record is unsaved or unreadable. */
   async function filesInUse() {
@@ -30,24 +31,26 @@ export function createImageStore(
   }
 
   async function removeUnused() {
-    const files = await imageFiles.list();
+    const files = (await imageFiles.list()).filter((file) => !unsettled.has(file));
     const used = files.length > 0 ? await filesInUse() : null;
-    if (used)
-      await Promise.all(
-        files.filter((file) => !used.has(file)).map((file) => imageFiles.remove(file)),
-      );
+    const unused = files.filter((file) => used?.has(file) === false);
+    await Promise.all(unused.map((file) => imageFiles.remove(file)));
   }
 
+  /** What a failed sweep leaves, the next one removes. */
+  const sweep = () => sweeps.runExclusive(removeUnused).catch(() => {});
+
   return {
-    /** Call it within `withoutSweeping`, and name the file in a record before that ends. */
+    sweep,
+    /** No sweep touches the new file until it is settled, or the app is next opened. */
     async add(base64: string, extension: 'jpg' | 'png') {
       const file = `watad-${crypto.randomId()}.${extension}`;
+      unsettled.add(file);
       await imageFiles.write(file, base64);
       return file;
     },
-    withoutSweeping: <Result>(work: () => Promise<Result>) => sweeps.runExclusive(work),
-    /** What a failed sweep leaves, the next one removes. */
-    sweep: () => sweeps.runExclusive(removeUnused).catch(() => {}),
+    /** Call it once a record names the file. */
+    settle: (file: string) => void unsettled.delete(file),
   };
 }
 

@@ -62,7 +62,13 @@ export type Background = Look['background'];
 export type Gradient = z.infer<typeof gradientSchema>;
 export type Photo = z.infer<typeof photoSchema>;
 
-/** The same text for equal looks: parsing puts their keys in one order. */
-export const lookKey = (look: Look) => JSON.stringify(lookSchema.parse(look));
+const keys = new WeakMap<Look, string>();
+
+/** The same text for equal looks: parsing puts their fields in one order. */
+export function lookKey(look: Look): string {
+  const key = keys.get(look) ?? JSON.stringify(lookSchema.parse(look));
+  keys.set(look, key);
+  return key;
+}
 
 export const photoOf = ({ background }: Look) => (background.type === 'photo' ? background : null);

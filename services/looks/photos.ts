@@ -47,11 +47,10 @@ export function createPhotos(
       const image = decodeImage(Skia.Data.fromBase64(base64));
       const tones = extremesOf(image);
       const dim = clamp(washNeeded(WHITE, BLACK, [tones.highlight]), FIRST_DIM.min, FIRST_DIM.max);
-      await images.withoutSweeping(async () => {
-        const file = await images.add(base64, 'jpg');
-        held = { file, image };
-        adopt({ type: 'photo', file, ...tones, x: 0.5, y: 0.5, zoom: 1, dim, blur: 0 });
-      });
+      const file = await images.add(base64, 'jpg');
+      held = { file, image };
+      adopt({ type: 'photo', file, ...tones, x: 0.5, y: 0.5, zoom: 1, dim, blur: 0 });
+      images.settle(file);
       return 'done';
     },
   };

@@ -14,12 +14,21 @@ const fade = (from: string, to: string, direction: Direction): Background => ({
   direction,
 });
 
+export function plainLook(background: Background, tint: string): Look {
+  const type = {
+    fontId: 'amiri',
+    fontSize: 100,
+    showsMarks: true,
+    arrangement: 'stacked',
+  } as const;
+  return { ...type, textColor: null, tint, background, ornament: null, frame: null };
+}
+
 function ready(
   name: string,
-  choices: Pick<Look, 'fontId' | 'tint' | 'background'> & Partial<Look>,
+  choices: Pick<Look, 'tint' | 'background'> & Partial<Look>,
 ): NamedLook {
-  const plain = { fontSize: 100, showsMarks: true, textColor: null, ornament: null, frame: null };
-  return { name, look: { ...plain, arrangement: 'stacked', ...choices } };
+  return { name, look: { ...plainLook(choices.background, choices.tint), ...choices } };
 }
 
 /** Their text color is automatic, so each stays readable when its background is changed. */

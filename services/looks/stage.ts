@@ -15,6 +15,7 @@ const MARGIN = 26;
 export interface Stage {
   look: Look;
   inks: Inks;
+  surface: Size;
   /** Surface units to one page unit. */
   scale: number;
   page: Size;
@@ -42,5 +43,5 @@ export function setStage(look: Look, surface: Size, [unsafeX, unsafeY]: Point = 
     x: field.x + clear.x,
     y: field.y + clear.y,
   });
-  return { look, inks: inksOf(look), scale, page, safe, field, textBox, ornament, frame };
+  return { look, inks: inksOf(look), surface, scale, page, safe, field, textBox, ornament, frame };
 }

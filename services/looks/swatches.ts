@@ -3,7 +3,7 @@ import { Mutex } from 'async-mutex';
 
 import type { FaceId } from '../../constants/lookIds';
 import { LOOKS } from '../../constants/strings/looks';
-import { drawBackdrop } from './draw/backdrop';
+import { drawBackdrop, drawFullLattice } from './draw/backdrop';
 import { colorOf, rasterise, type Draw } from './draw/skia';
 import type { Point, Size } from './geometry';
 import { photoOf, type Look } from './look';
@@ -16,7 +16,7 @@ export interface Swatch extends Size {
   look: Look;
   /** The size of a sample word, as a share of the width. */
   wordSize?: number;
-  /** Shows half the page's width and height: [0, 0] is its top left quarter. */
+  /** Shows one part of the page, enlarged: [0, 0] is its top left corner. */
   closeUp?: Point;
 }
 
@@ -25,6 +25,7 @@ interface Sources {
   loadPhoto(file: string): Promise<SkImage>;
 }
 
+const CLOSE_UP_ZOOM = 2.8;
 const MAX_KEPT = 160;
 
 async function prepare(
@@ -34,11 +35,17 @@ async function prepare(
   const type = wordSize ? await sources.loadType(look.fontId) : null;
   const file = photoOf(look)?.file;
   const photo = file ? await sources.loadPhoto(file).catch(() => null) : null;
-  const zoom = closeUp ? 2 : 1;
+  const zoom = closeUp ? CLOSE_UP_ZOOM : 1;
   const stage = setStage(look, { width: width * zoom, height: height * zoom });
 
   return (canvas) => {
-    if (closeUp) canvas.translate(-closeUp[0] * width, -closeUp[1] * height);
+    if (closeUp)
+      canvas.translate(closeUp[0] * width * (1 - zoom), closeUp[1] * height * (1 - zoom));
+    if (closeUp && stage.ornament?.lattice) {
+      canvas.drawColor(colorOf(stage.inks.ground));
+      canvas.scale(stage.scale, stage.scale);
+      return drawFullLattice(canvas, stage.ornament.lattice, stage);
+    }
     drawBackdrop(canvas, stage, photo);
     if (!type || !wordSize) return;
     const size = wordSize * width;

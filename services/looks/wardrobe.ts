@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { hexSchema, lookSchema, type Look } from './look';
 
 export const MAX_LOOK_NAME = 24;
-const MAX_RECENT_COLORS = 8;
+const MAX_RECENT_COLORS = 6;
 
 /** What the user has made, for the Display and for cards alike. */
 export const wardrobeSchema = z.object({

@@ -98,7 +98,7 @@ export function illuminated(page: Size): Frame {
       ),
     ],
     field: inset(page, 38.5, 38.5 + panelDepth(page)),
-    opening: inset(page, 50, 46 + panelDepth(page) * 1.9),
+    opening: inset(page, 52, 46 + panelDepth(page) * 1.9),
   };
 }
 

@@ -39,6 +39,10 @@ function tiling(tile: Tile, { page, inks }: Stage) {
   return shader;
 }
 
+export function drawFullLattice(canvas: SkCanvas, lattice: Tile, stage: Stage) {
+  flood(canvas, stage.page, tiling(lattice, stage), Math.min(1, lattice.opacity * 1.5));
+}
+
 function drawFadedLattice(canvas: SkCanvas, lattice: Tile, stage: Stage) {
   const { page } = stage;
   // On a tall page the clearing runs from side to side; on a wide one it is an oval.
@@ -87,13 +91,9 @@ function drawOrnament(canvas: SkCanvas, stage: Stage) {
   });
   if (!hasWall) return;
   clipped(canvas, stage, ClipOp.Difference, () => {
-    const isPale = inks.light === inks.ground;
-    canvas.drawColor(
-      isPale
-        ? colorOf(inks.tint, lattice ? 0.05 : 0.16)
-        : colorOf(inks.shade, lattice ? 0.25 : 0.6),
-    );
-    if (lattice) flood(canvas, page, tiling(lattice, stage), Math.min(1, lattice.opacity * 1.5));
+    const wash = (inks.isDark ? 0.6 : 0.16) * (lattice ? 0.35 : 1);
+    canvas.drawColor(colorOf(inks.isDark ? inks.shade : inks.tint, wash));
+    if (lattice) drawFullLattice(canvas, lattice, stage);
   });
 }
 

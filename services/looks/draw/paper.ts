@@ -31,7 +31,7 @@ function makeClouds() {
 export function drawAgeing(canvas: SkCanvas, { page, inks }: Stage, age: number) {
   const swatch = (clouds ??= makeClouds());
   if (!swatch) return;
-  const color = inks.light === inks.ground ? inks.tint : inks.shade;
+  const color = inks.isDark ? inks.shade : inks.tint;
   const stain = (scale: number, opacity: number) => {
     // Set askew, so that the eye finds no rows in the repeat.
     const [along, across] = [scale * 0.92, scale * 0.39];
@@ -46,7 +46,7 @@ export function drawAgeing(canvas: SkCanvas, { page, inks }: Stage, age: number)
     const tint = Skia.Shader.MakeColor(colorOf(color));
     flood(canvas, page, Skia.Shader.MakeBlend(BlendMode.SrcIn, mask, tint), opacity);
   };
-  stain(3.4, (color === inks.tint ? 0.17 : 0.6) * age);
+  stain(3.4, (inks.isDark ? 0.6 : 0.17) * age);
   stain(0.83, 0.06 * age);
   const edges = [0, 0.1 * age, 0.42 * age].map((opacity) => colorOf(color, opacity));
   flood(canvas, page, ovalGradient(page, Math.SQRT2, edges, [0.45, 0.72, 1]));

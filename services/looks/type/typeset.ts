@@ -1,17 +1,10 @@
 import { stripMarks } from '../../../engine/text/marks';
-import type { VerseText } from '../../poems/poemSchema';
 import { clamp, type Box } from '../geometry';
 import type { Look } from '../look';
 import { arrange, arrangementFor, type Block } from './arrange';
 import { justify, unjustified, type Justified } from './justify';
+import type { Passage } from './passage';
 import { wrapEvenly, type Measure } from './wrap';
-
-/** What is written on the Display or on a card. */
-export interface Passage {
-  verses: VerseText[];
-  title?: string;
-  poet?: string;
-}
 
 /** What setting needs to know of a face. Its measures are multiples of the text's size. */
 export interface FaceMetrics {

@@ -2,8 +2,8 @@ import type { SkCanvas, SkPicture } from '@shopify/react-native-skia';
 
 import { smooth } from '../looks/art/paths';
 import { ANYWHERE, paintOf, pathOf, record } from '../looks/draw/skia';
-import { polar, type Point } from '../looks/geometry';
-import type { Stroke } from './design';
+import { polar, type Point, type Size } from '../looks/geometry';
+import { CARD_WIDTH, type Stroke } from './design';
 
 /** A brush's width is in pixels of a card that is as wide as a phone: a third of its real size. */
 const CARD_UNITS_A_PIXEL = 3;
@@ -31,14 +31,22 @@ function drawStroke(canvas: SkCanvas, { pen, color, width, points }: Stroke) {
 
 const pictures = new WeakMap<Stroke, SkPicture>();
 
-/** `scale` is the canvas's units to one card unit. */
-export function drawStrokes(canvas: SkCanvas, strokes: Stroke[], scale: number) {
-  canvas.save();
-  canvas.scale(scale, scale);
-  for (const stroke of strokes) {
-    const picture = pictures.get(stroke) ?? record(ANYWHERE, (inner) => drawStroke(inner, stroke));
-    pictures.set(stroke, picture);
-    canvas.drawPicture(picture);
-  }
-  canvas.restore();
+function strokePicture(stroke: Stroke): SkPicture {
+  const picture = pictures.get(stroke) ?? record(ANYWHERE, (canvas) => drawStroke(canvas, stroke));
+  pictures.set(stroke, picture);
+  return picture;
+}
+
+/** Layers and then strokes, all in card units, scaled to a view of this size. */
+export function cardPicture(
+  layers: (SkPicture | null)[],
+  strokes: Stroke[],
+  view: Size,
+): SkPicture {
+  return record(view, (canvas) => {
+    canvas.scale(view.width / CARD_WIDTH, view.width / CARD_WIDTH);
+    for (const layer of [...layers, ...strokes.map(strokePicture)]) {
+      if (layer) canvas.drawPicture(layer);
+    }
+  });
 }
