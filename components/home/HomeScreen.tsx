@@ -47,7 +47,11 @@ export function HomeScreen() {
             hint={HOME.poems.hint(poemCount)}
             onPress={() => router.navigate('/poems')}
           />
-          <Tile icon="monitor" {...HOME.display} />
+          <Tile
+            icon="monitor"
+            {...HOME.display}
+            onPress={() => router.navigate('/display-setup')}
+          />
         </View>
         <VerseOfTheDay />
         <Chip
