@@ -11,6 +11,16 @@ import { ICON_FONT } from '../ui/Icon';
 
 const LAUNCH_FONTS = { ...INTERFACE_FONTS, ...ICON_FONT };
 
+const FULL_SCREEN = {
+  orientation: 'all',
+  animation: 'fade',
+  autoHideHomeIndicator: true,
+  navigationBarHidden: true,
+} as const;
+// On iOS, swiping back would take the drags meant for sliders and for the pen.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+const NO_SWIPE = { gestureEnabled: false };
+
 export function Navigator() {
   const { colors, scheme } = useTheme();
   const [haveFontsLoaded, fontError] = useFonts(LAUNCH_FONTS);
@@ -35,7 +45,12 @@ export function Navigator() {
           orientation: 'portrait',
           contentStyle: { backgroundColor: colors.page },
         }}
-      />
+      >
+        <Stack.Screen name="index" />
+        <Stack.Screen name="display" options={FULL_SCREEN} />
+        <Stack.Screen name="display-setup" options={EDGE_SWIPE_ONLY} />
+        <Stack.Screen name="compose/[poemId]" options={NO_SWIPE} />
+      </Stack>
     </LocaleProvider>
   );
 }

@@ -1,6 +1,8 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COMPOSER } from '../../../constants/strings/composer';
 import { EDITOR } from '../../../constants/strings/poems';
 import { SPACE } from '../../../constants/theme';
 import { useServices } from '../../../contexts/ServicesContext';
@@ -37,6 +39,7 @@ function Tool({ icon, caption, label, ...props }: ToolProps) {
 /** What can be done with the poem as a whole. */
 export function PoemTools({ draft }: { draft: Draft }) {
   const { textSharing } = useServices();
+  const router = useRouter();
   const toast = useToast();
   const copy = useCopy();
   const [open, setOpen] = useState<'paste' | 'remove' | null>(null);
@@ -46,11 +49,14 @@ export function PoemTools({ draft }: { draft: Draft }) {
   const isEmpty = useDraftPart(draft, (poem) => !poem.verses.some(isWritten));
 
   const close = () => setOpen(null);
+  const makeImage = () =>
+    router.navigate({ pathname: '/compose/[poemId]', params: { poemId: id } });
   const text = () => writePoemText(draft.poem.get());
   const share = () => textSharing.share(text()).catch(() => toast(EDITOR.shareFailed));
 
   return (
     <View style={styles.tools}>
+      <Tool icon="image" {...COMPOSER.open} disabled={isEmpty} onPress={makeImage} />
       <Tool icon="clipboard" {...EDITOR.paste} onPress={() => setOpen('paste')} />
       <Tool icon="copy" {...EDITOR.copy} disabled={isEmpty} onPress={() => copy(text())} />
       <Tool icon="share-2" {...EDITOR.share} disabled={isEmpty} onPress={share} />
