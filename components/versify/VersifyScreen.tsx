@@ -49,7 +49,7 @@ export function VersifyScreen() {
                 key={recent.id}
                 title={recent.outputVerses[0]}
                 titleVariant="verseSmall"
-                hint={`${recent.versions[0].formName} · ${dayName(recent.createdAt)}`}
+                hint={`${recent.versions[0].hemistichs[0].formName} · ${dayName(recent.createdAt)}`}
                 end={<Icon name="chevron-left" size={18} color="muted" />}
                 onPress={() => versifying.reopen(recent)}
               />

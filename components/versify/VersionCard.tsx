@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { HALF_NAMES } from '../../constants/strings/meter';
+import { VERSIFY } from '../../constants/strings/rewording';
 import { SPACE } from '../../constants/theme';
 import type { Version } from '../../engine/rewording/types';
 import { ChangedLine } from '../repairs/ChangedLine';
@@ -12,13 +13,13 @@ import { Text } from '../ui/Text';
 export function VersionCard({ version }: { version: Version }) {
   return (
     <Card style={styles.card}>
-      {version.hemistichs.map((words, index) => (
+      {version.hemistichs.map(({ words, half, formName }, index) => (
         <Fragment key={index}>
-          {index > 0 && index % 2 === 0 && <Rule />}
+          {index > 0 && half !== 'ajuz' && <Rule />}
           <View testID="hemistich">
             <ChangedLine centred words={words} />
             <Text variant="caption" color="muted" centred>
-              {`${index % 2 ? HALF_NAMES.ajuz : HALF_NAMES.sadr} · ${version.formName}`}
+              {`${half === 'alone' ? VERSIFY.alone : HALF_NAMES[half]} · ${formName}`}
             </Text>
           </View>
         </Fragment>

@@ -16,8 +16,8 @@ export function Versions({ versions }: { versions: Version[] }) {
   const [chosen, setChosen] = useState(0);
   const [poemIds, setPoemIds] = useState<Record<number, string>>({});
   const version = versions[chosen];
-  const leftOut = version.changes.filter(({ kind }) => kind === 'dropped');
-  const names = new Set(version.changes.filter(({ kind }) => kind !== 'dropped').map(nameChange));
+  const leftOut = version.changes.filter(({ kind }) => kind === 'leftOut');
+  const names = new Set(version.changes.filter(({ kind }) => kind !== 'leftOut').map(nameChange));
   return (
     <>
       {versions.length > 1 && (

@@ -1,7 +1,18 @@
-export const CHANGE_KINDS = ['mark', 'added', 'dropped', 'moved', 'form', 'synonym'] as const;
+export const CHANGE_KINDS = [
+  'mark',
+  'added',
+  'dropped',
+  'leftOut',
+  'moved',
+  'form',
+  'synonym',
+] as const;
 export type ChangeKind = (typeof CHANGE_KINDS)[number];
 
-/** One difference from the user's text. `from` is empty for an addition, and `to` for a loss. */
+/**
+ * One difference from the user's text. `from` is empty for an addition, and `to` for a loss. What
+ * is `dropped` takes no meaning with it, unlike what is `leftOut`.
+ */
 export interface Change {
   kind: ChangeKind;
   from: string;
@@ -20,13 +31,19 @@ export interface Suggestion {
   changes: Change[];
 }
 
-export interface Version {
-  meter: string;
+export const HALVES = ['sadr', 'ajuz', 'alone'] as const;
+
+export interface Hemistich {
+  /** Fully vowelled. */
+  words: ShownWord[];
+  half: (typeof HALVES)[number];
   /** The meter and its form together: مجزوء الكامل */
   formName: string;
-  /** Fully vowelled. Each two make a verse, and the last may stand alone. */
-  hemistichs: ShownWord[][];
-  /** Those of the kind `dropped` are the parts left out. */
+}
+
+export interface Version {
+  meter: string;
+  hemistichs: Hemistich[];
   changes: Change[];
 }
 

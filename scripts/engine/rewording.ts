@@ -1,32 +1,23 @@
 import { CLASSICAL_METERS } from '../../engine/meter/classical/meters';
-import { CLASSICAL_MODE } from '../../engine/meter/classical/mode';
-import { createScanner } from '../../engine/meter/scanner';
 import type { ScanRequest } from '../../engine/meter/types';
-import { openWeights } from '../../engine/meter/weights';
 import { createLanguage } from '../../engine/rewording/lexicon/language';
+import type { Register } from '../../engine/rewording/register';
 import { createRepairer } from '../../engine/rewording/repair/repairer';
 import { textOf } from '../../engine/rewording/search/transcript';
 import { createVersifier } from '../../engine/rewording/versify/versifier';
 import { finish, remembering } from '../../engine/rewording/work';
 import { readAsset } from '../dataFiles';
 import { lazy } from './protocol';
-import { scanOp } from './scan';
+import { SCANNERS, scanOp } from './scan';
 import { loadMorphology } from './words';
 
-export const loadRegister = remembering((mode: string) => {
-  const weights = openWeights(readAsset('engine/classical.bin'));
-  const language = createLanguage(
-    loadMorphology(),
-    readAsset('engine/rewording.bin'),
-    readAsset('lexicon/thesaurus.txt'),
+export const loadRegister = remembering((mode: string): Register => {
+  const isClassical = mode === 'classical';
+  const sets = readAsset(
+    isClassical ? 'lexicon/thesaurus.txt' : 'lexicon/thesaurus-vernacular.txt',
   );
-  return {
-    isClassical: mode === 'classical',
-    mode: CLASSICAL_MODE,
-    weights,
-    scanner: createScanner(CLASSICAL_MODE, weights),
-    language,
-  };
+  const language = createLanguage(loadMorphology(), readAsset('engine/rewording.bin'), sets);
+  return { isClassical, scanner: SCANNERS[mode](), language };
 });
 
 const repairerOf = remembering((mode: string) => createRepairer(loadRegister(mode)));
@@ -62,7 +53,7 @@ export function versifyOp({ text, meter = 'auto' }: { text: string; meter?: stri
   if (!outcome.ok) return { error: outcome.cause };
   const [{ hemistichs, changes, meter: chosen }] = outcome.versions;
   return {
-    hemistichs: hemistichs.map((words) => ({ text: textOf(words), meter: chosen })),
+    hemistichs: hemistichs.map(({ words }) => ({ text: textOf(words), meter: chosen })),
     changes,
   };
 }

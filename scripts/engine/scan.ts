@@ -5,7 +5,7 @@ import { createVernacularScanner } from '../../engine/vernacular/scanner';
 import { readAsset } from '../dataFiles';
 import { lazy } from './protocol';
 
-const SCANNERS: Record<string, () => Scanner> = {
+export const SCANNERS: Record<string, () => Scanner> = {
   classical: lazy(() => createClassicalScanner(readAsset('engine/classical.bin'))),
   vernacular: lazy(() => createVernacularScanner(readAsset('engine/vernacular.bin'))),
 };

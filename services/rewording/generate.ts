@@ -13,7 +13,7 @@ export function settleGeneration(
 ): Earned<Generation | { cause: VersifyProblem } | null> {
   if (!outcome?.ok) return { result: outcome, charge: 0 };
   const { versions } = outcome;
-  const outputVerses = versions[0].hemistichs.map(textOf);
+  const outputVerses = versions[0].hemistichs.map(({ words }) => textOf(words));
   const createdAt = new Date().toISOString();
   return {
     result: { id, ...commission, outputVerses, versions, createdAt },
@@ -22,9 +22,10 @@ export function settleGeneration(
 }
 
 export function versesOf({ hemistichs }: Version): { sadr: string; ajuz: string | null }[] {
-  const lines = hemistichs.map(textOf);
-  return lines.flatMap((sadr, index) =>
-    index % 2 ? [] : { sadr, ajuz: lines[index + 1] ?? null },
+  return hemistichs.flatMap(({ words, half }, index) =>
+    half === 'ajuz'
+      ? []
+      : { sadr: textOf(words), ajuz: half === 'sadr' ? textOf(hemistichs[index + 1].words) : null },
   );
 }
 

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 
-import { CHANGE_KINDS } from '../../engine/rewording/types';
+import { CHANGE_KINDS, HALVES } from '../../engine/rewording/types';
+
+const hemistichSchema = z.object({
+  words: z.array(z.object({ text: z.string(), isChanged: z.boolean() })),
+  half: z.enum(HALVES),
+  formName: z.string(),
+});
 
 const versionSchema = z.object({
   meter: z.string(),
-  formName: z.string(),
-  hemistichs: z.array(z.array(z.object({ text: z.string(), isChanged: z.boolean() }))).min(1),
+  hemistichs: z.array(hemistichSchema).min(1),
   changes: z.array(z.object({ kind: z.enum(CHANGE_KINDS), from: z.string(), to: z.string() })),
 });
 

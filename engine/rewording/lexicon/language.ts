@@ -26,7 +26,7 @@ export function createLanguage(
     ...createSynonyms(morphology, thesaurus),
     thesaurus,
     affinity: openAffinity(model),
-    sensesOf: createSenses(morphology),
+    sensesOf: createSenses(morphology, thesaurus),
     profile: (word) => bareProfile(stripMarks(word)),
   };
 }

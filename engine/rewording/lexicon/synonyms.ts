@@ -1,7 +1,8 @@
 /** Other words, and other forms of a word, in its own inflection and with its own clitics. */
 import { foldSpelling } from '../../text/fold';
+import { isFormOne } from '../../words/grammar/patterns';
 import type { Morphology } from '../../words/morphology';
-import type { Form, Lexeme, Reading } from '../../words/types';
+import { Trait, type Features, type Form, type Lexeme, type Reading } from '../../words/types';
 import { remembering } from '../work';
 import type { Entry, Member, Thesaurus } from './thesaurus';
 import { keyOf } from './wordSet';
@@ -9,10 +10,14 @@ import { keyOf } from './wordSet';
 export interface Swap {
   reading: Reading;
   cost: number;
+  suitsPeople?: boolean;
 }
 
 export interface Synonyms {
   swapsOf(reading: Reading, isAdjective: boolean): Swap[];
+  conjugate(past: string, form: Form): Reading | undefined;
+  /** A verb's active participle, where the corpora show one. */
+  participleOf(verb: Reading, features: Features): Reading | undefined;
   /** The same word with some of its form changed, if it has that form. */
   reinflect(reading: Reading, changes: Partial<Form>): Reading | undefined;
 }
@@ -21,7 +26,7 @@ const OTHER_FORM_COST = 0.9;
 const SYNONYM_COST = 1.7;
 const COST_PER_RANK = 0.2;
 /** For a word whose commonest sense is another. */
-const SIDE_SENSE_COST = 0.7;
+const SIDE_SENSE_COST = 0.9;
 /** A word rarer than this, in nats, is felt as far-fetched. */
 const FAMILIAR_COST = 10;
 const SOUND_PLURAL = /(?:ات|ون)$/;
@@ -61,9 +66,24 @@ export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Sy
   function inflected({ forms }: Member, setClass: string, reading: Reading): Reading[] {
     const first = (lexemes: Lexeme[], make: (lexeme: Lexeme) => Reading | undefined) =>
       lexemes.flatMap((lexeme) => make(lexeme) ?? []).slice(0, 1);
-    const { number, gender } = reading.features;
+    const { number, gender, state } = reading.features;
     if (setClass === 'verb')
       return first(verbs(forms.join()), (lexeme) => ownForm(lexeme, reading));
+    const [head, genitive] = forms[0].split(' ');
+    if (genitive) {
+      // دار العلم is definite by its genitive, so it stands only for a noun with the article.
+      if (number !== 'singular' || state !== 'definite') return [];
+      const proclitics = reading.proclitics.filter((each) => each !== 'al');
+      const form: Form = {
+        proclitics,
+        enclitics: [],
+        features: { ...reading.features, state: 'construct' },
+      };
+      return first(nouns(head), (lexeme) => ownForm(lexeme, form)).map((made) => ({
+        ...made,
+        text: `${made.text} ${genitive}`,
+      }));
+    }
     if (number === 'plural')
       return forms.slice(1).flatMap((plural) =>
         first(
@@ -77,7 +97,10 @@ export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Sy
       );
     return first(nouns(forms[0]), (lexeme) =>
       morphology
-        .inflect(lexeme, reading)
+        .inflect(
+          setClass === 'adj' ? { ...lexeme, traits: lexeme.traits | Trait.adjective } : lexeme,
+          reading,
+        )
         .find((made) => setClass === 'noun' || made.features.gender === gender),
     );
   }
@@ -118,6 +141,7 @@ export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Sy
           if (made.text === reading.text || swaps.has(made.text)) continue;
           swaps.set(made.text, {
             reading: isNoun ? { ...made, features: { ...made.features, gender } } : made,
+            suitsPeople: other.suitsPeople,
             cost: distance + rarity + (other.isReplaceable || !rank ? 0 : SIDE_SENSE_COST),
           });
         }
@@ -126,5 +150,25 @@ export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Sy
     return [...swaps.values()];
   }
 
-  return { swapsOf, reinflect };
+  function participleOf(
+    { lexeme: { root, pattern } }: Reading,
+    features: Features,
+  ): Reading | undefined {
+    const source = pattern && !isFormOne(pattern) ? pattern : undefined;
+    const participle = morphology.reader.lexicon.model
+      .family(root)
+      .find(
+        (kin) =>
+          kin.pattern?.kind === 'activeParticiple' &&
+          kin.pattern.verb === source &&
+          !(kin.traits & (Trait.ta | Trait.nisba)),
+      );
+    const adjective = participle && { ...participle, traits: Trait.adjective };
+    return adjective && ownForm(adjective, { proclitics: [], enclitics: [], features });
+  }
+
+  const conjugate = (past: string, form: Form) =>
+    verbs(past).map((lexeme) => ownForm(lexeme, form))[0];
+
+  return { swapsOf, reinflect, participleOf, conjugate };
 }

@@ -1,6 +1,7 @@
 /** Reads assets/lexicon/thesaurus*.txt, whose format docs/rewording.md gives. */
 import { foldSpelling } from '../../text/fold';
 import { groupBy } from '../../words/groupBy';
+import { remembering } from '../work';
 
 export type SetClass = 'noun' | 'adj' | 'verb' | 'fixed';
 
@@ -10,6 +11,8 @@ export interface Member {
   isFeminine: boolean;
   /** False where the word's commonest sense is another, so that it may only be put in. */
   isReplaceable: boolean;
+  /** Set on an adjective that suits only people, or only things. */
+  suitsPeople: boolean | undefined;
 }
 
 /** A set in which a word was found, and where. */
@@ -23,17 +26,24 @@ export interface Entry {
 /** The entries of a word or phrase, whatever its marks. */
 export type Thesaurus = (text: string) => Entry[];
 
+const SIGNS = /[>*@%]/g;
+
 function parseMember(cell: string): Member {
-  const forms = cell.replace(/[>*]/g, '').split('/');
-  return { forms, isFeminine: /\*|^[^/]*ة(\/|$)/.test(cell), isReplaceable: cell[0] !== '>' };
+  const forms = cell.replace(SIGNS, '').split('/');
+  return {
+    forms,
+    isFeminine: /\*|^[^/ ]*ة([/ ]|$)/.test(cell),
+    isReplaceable: cell[0] !== '>',
+    suitsPeople: /[@%]/.test(cell) ? cell.includes('@') : undefined,
+  };
 }
 
 export function openThesaurus(file: string): Thesaurus {
   const lines = file.split('\n');
-  const keys = foldSpelling(file.replace(/[>*]/g, '')).split('\n');
+  const keys = foldSpelling(file.replace(SIGNS, '')).split('\n');
   const linesOf = groupBy(keys.keys(), (index) => new Set(keys[index].split(/[\t/]/).slice(1)));
 
-  return (text) => {
+  return remembering((text) => {
     const key = foldSpelling(text);
     return (linesOf.get(key) ?? []).flatMap((index) => {
       const [setClass, ...cells] = lines[index].split('\t');
@@ -44,5 +54,5 @@ export function openThesaurus(file: string): Thesaurus {
         return formIndex < 0 ? [] : [{ setClass: setClass as SetClass, member, formIndex, others }];
       });
     });
-  };
+  });
 }

@@ -1,102 +1,130 @@
 import { stripMarks } from '../../text/marks';
 import type { Language } from '../lexicon/language';
-import { parse, type ParsedWord, type Token } from '../syntax/parse';
-import { standInSenses } from '../syntax/senses';
-import { isAdverbial } from '../syntax/wordClasses';
+import { parse, type ParsedWord } from '../syntax/parse';
+import { overtakingCost, runsOf, type Phrase, type Run } from '../syntax/phrases';
 import type { Work } from '../types';
-import { asides, beforeVerb, stressedSubjects, toneOf } from '../wording/lightWords';
-import { listed, type Paraphrase } from '../wording/paraphrase';
+import { withoutConjunction, type Paraphrase } from '../wording/paraphrase';
 import { paraphrasesOf } from '../wording/rules';
 import { within } from '../work';
+import { areBound, insertionsAt, withInna } from './insertions';
 import type { Leeway, Line, WordLeeway } from './leeway';
+import { createStrain, tokenOf } from './strain';
 
-const DROPPING_COSTS: [RegExp, number][] = [
-  [/^(?:[وف]?ل?قد|ثم|يا|ألا|ها|جدا|حقا|أيضا|إذن|دوما|دائما|أبدا)$/, 1.4],
-  [/^(?:أنا|نحن|هو|هي|أنت|إني|إنني|هذا|هذه|ذاك|ذلك|تلك|كل|كان|إنما|بل|إذ)$/, 2.4],
-  [/^(?:لا|ما|لم|لن|ليس|إلا|غير)$/, 4.2],
-];
-const PARTICLE_DROPPING_COST = 3.6;
-const SPARE_WORD_DROPPING_COST = 3.6;
-const WORD_DROPPING_COST = 6;
+const IS_LIGHT = /^(?:ل?قد|ثم|يا|ألا|ها|جدا|حقا|أيضا|إذن|دوما|دائما|أبدا|كثيرا|إنما|هنا|لعمري)$/;
+const IS_NEGATION = /^[وف]?(?:لا|ما|لم|لن|ليس|إلا|غير)$/;
+const MOVING_COST = 1;
+/** Readings this much dearer than a word's likeliest are not what the poet meant. */
+const UNLIKELY_READING = 7;
 
-function droppingCost({ text, role, sense }: ParsedWord): number {
+function dropping(word: ParsedWord, next: ParsedWord | undefined): Paraphrase {
+  const { text, role, sense } = word;
   const bare = stripMarks(text);
-  const listedCost = DROPPING_COSTS.find(([words]) => words.test(bare))?.[1];
-  if (listedCost) return listedCost;
-  if (sense.reading.wordClass === 'particle') return PARTICLE_DROPPING_COST;
+  const at = (cost: number, doubt = 0): Paraphrase => ({
+    kind: 'dropped',
+    span: 1,
+    text: '',
+    cost,
+    doubt,
+  });
+  if (IS_LIGHT.test(bare)) return at(1.4);
+  if (IS_NEGATION.test(bare)) return at(4.2, 1.2);
+  const speaker =
+    sense.job === 'pronoun'
+      ? sense.agreement
+      : sense.reading.lemma === 'إِنَّ'
+        ? sense.pronoun
+        : undefined;
+  const isRepeated =
+    (next?.role === 'verb' && next.sense.agreement === speaker) || next?.role === 'apposition';
+  const precedesAn =
+    sense.job === 'preposition' &&
+    !sense.pronoun &&
+    (next?.sense.job === 'an' || next?.sense.job === 'anna');
+  if (!sense.conjunction && (isRepeated || precedesAn)) return at(1.8);
   const isSpare =
-    ['adjective', 'conjunct', 'state', 'adjunct'].includes(role) ||
-    isAdverbial(sense.reading.lemma);
-  return isSpare && !sense.isOpen ? SPARE_WORD_DROPPING_COST : WORD_DROPPING_COST;
+    ['adjective', 'conjunct', 'state', 'adjunct'].includes(role) && !areBound(word, next);
+  if (isSpare && (role === 'conjunct' || !sense.conjunction))
+    return at(role === 'adjective' || sense.job !== 'noun' ? 3.6 : 4.6);
+  return sense.reading.wordClass === 'particle' ? at(3.4, 1) : at(6, sense.isStandIn ? 4 : 1.2);
 }
 
-function cutCost(before: ParsedWord | undefined, word: ParsedWord | undefined): number {
-  if (!before || !word) return 0;
-  if (before.leansOnNext) return before.sense.job === 'noun' ? 1.5 : 2.5;
-  if (word.role === 'adjective' || word.role === 'apposition') return 1.2;
-  return before.role === 'lead' && before.sense.job !== 'noun' ? 1 : 0;
+function movingCost(runs: Run[], first: number, middle: number, end: number): number {
+  const run = runs.findLast(({ words }) => words[0].index <= first);
+  const startOf = ({ words }: Phrase) => words[0].index;
+  if (!run) return Infinity;
+  const runEnd = run.words[0].index + run.words.length;
+  const bounds = [...run.phrases.map(startOf), ...(run.isHeld ? [] : [runEnd])];
+  const between = (from: number, to: number) =>
+    run.phrases.filter((phrase) => startOf(phrase) >= from && startOf(phrase) < to);
+  const [passed, movers] = [between(first, middle), between(middle, end)];
+  if (
+    ![first, middle, end].every((at) => bounds.includes(at)) ||
+    passed[0].words[0].sense.conjunction
+  )
+    return Infinity;
+  // The words keep their forms, so a verb may change sides only with a subject that agrees with it.
+  const doer = [...passed, ...movers].find(({ role }) => role === 'subject' || role === 'topic');
+  const movesVerb = [...passed, ...movers].some(({ role }) => role === 'verb');
+  if (doer && movesVerb && doer.words[0].sense.agreement !== run.tone.verb?.sense.agreement)
+    return Infinity;
+  const costs = movers.flatMap((mover) => passed.map((other) => overtakingCost(mover, other, run)));
+  return costs.reduce((sum, cost) => sum + cost, MOVING_COST);
 }
 
-function unjoiningCost({ senses }: Token): number {
-  const joined = senses.find(({ conjunction }) => conjunction);
-  const doubt = joined ? joined.cost - senses[0].cost : Infinity;
-  return doubt > 4 ? Infinity : 0.8 + doubt / 2;
-}
-
-function insertionsAt(all: ParsedWord[], index: number, opensLine: boolean): Paraphrase[] {
-  const [before, word]: (ParsedWord | undefined)[] = [all[index - 1], all[index]];
-  if (!opensLine && cutCost(before, word)) return [];
-  const toneAt = ({ clause }: ParsedWord) =>
-    toneOf(
-      all.filter((each) => each.clause.id === clause.id),
-      all,
+function leewayOf(word: ParsedWord, words: ParsedWord[], language: Language): WordLeeway {
+  const { senses, sense, role } = word;
+  const spot = { word, words, language };
+  const doubt = (senses.find(({ conjunction }) => conjunction)?.cost ?? Infinity) - senses[0].cost;
+  // A word that the parse had to force may not be that word at all.
+  const unsureness =
+    0.6 *
+    Math.max(
+      0,
+      (senses.find(({ reading }) => reading.lemma === sense.reading.lemma)?.cost ?? 0) -
+        senses[0].cost,
     );
-  const opensClause = word?.clause.id !== before?.clause.id;
-  const insertions = before ? asides(toneAt(before)).slice() : [];
-  if (!word || word.sense.conjunction || word.sense.job === 'conjunction') return insertions;
-  const tone = toneAt(word);
-  if (!before)
-    insertions.push(
-      ...listed(
-        'added',
-        0,
-        'أَلَا 2.2, لَعَمْرُكَ 2.8, لَعَمْرِي 2.8, خَلِيلَيَّ 3.4, يَا صَاحِ 3.2, يَا صَاحِبِي 3.2, صَاحِ 3.3',
-      ),
-    );
-  if (opensClause && (opensLine || tone.isMain))
-    insertions.push(...listed('added', 0, before ? 'وَ+ 1.3, فَ+ 1.7' : 'وَ+ 0.8, فَ+ 1.3'));
-  if (word.role === 'verb') insertions.push(...beforeVerb(tone, opensClause, before));
-  if (opensClause && (word.role === 'verb' || word.role === 'preverb'))
-    insertions.push(...stressedSubjects(tone));
-  return insertions;
+  const rewordings = [...paraphrasesOf(spot), ...withInna(spot)].map((each) => ({
+    ...each,
+    cost: each.cost + unsureness,
+  }));
+  const likely = sense.isStandIn
+    ? []
+    : [sense, ...senses.filter(({ cost }) => cost < senses[0].cost + UNLIKELY_READING)];
+  return {
+    paraphrases: [...rewordings, dropping(word, words[word.index + 1])],
+    unjoiningCost: doubt > 4 ? Infinity : 0.8 + doubt / 2,
+    needsConjunction:
+      role === 'conjunct' &&
+      sense.job === 'noun' &&
+      !sense.hasPreposition &&
+      sense.adjectiveCost > 0 &&
+      !words.some(({ text }) => text === withoutConjunction(word.text)),
+    vowellings: [...new Set(likely.map(({ reading }) => reading.text))],
+  };
 }
 
-export function* classicalLeeway({ before, words, after }: Line, language: Language): Work<Leeway> {
-  const tokens: Token[] = [];
+export function* classicalLeeway(line: Line, language: Language): Work<Leeway> {
+  const { before, words, after } = line;
+  const tokens = [];
   for (const text of [...before, ...words, ...after]) {
-    const senses = language.sensesOf(text);
-    tokens.push({
-      text,
-      senses: senses.length ? senses : standInSenses(language.sensesOf, text),
-      pause: 'none',
-    });
+    tokens.push(tokenOf(text, language));
     yield 0;
   }
   const all = yield* within(0, 0.5, parse(tokens));
-  const own = all.slice(before.length, before.length + words.length);
+  const offset = before.length;
   const leeways: WordLeeway[] = [];
-  for (const word of own) {
-    const dropped: Paraphrase = { kind: 'dropped', span: 1, text: '', cost: droppingCost(word) };
-    leeways.push({
-      paraphrases: [...paraphrasesOf({ word, words: all, language }), dropped],
-      cutCost: cutCost(all[word.index - 1], word),
-      unjoiningCost: unjoiningCost(word),
-    });
-    yield 0.5 + leeways.length / own.length / 2;
+  for (const word of all.slice(offset, offset + words.length)) {
+    leeways.push(leewayOf(word, all, language));
+    yield 0.5 + leeways.length / words.length / 2;
   }
-  const gaps = Array.from({ length: words.length + 1 }, (_, at) => at);
+  const runs = runsOf(all);
   return {
     words: leeways,
-    insertions: gaps.map((at) => insertionsAt(all, before.length + at, !at)),
+    insertions: Array.from({ length: words.length + 1 }, (_, at) =>
+      insertionsAt(all, offset + at, at === words.length),
+    ),
+    movingCost: (first, middle, end) =>
+      movingCost(runs, offset + first, offset + middle, offset + end),
+    strainOf: createStrain(line, language),
   };
 }

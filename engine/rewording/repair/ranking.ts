@@ -1,26 +1,43 @@
 /** Orders the wordings that fit the meter by how little they change and how well they read. */
 import { byCost } from '../../meter/reader';
+import { markingOf, parseWord } from '../../meter/words';
 import { stripMarks } from '../../text/marks';
 import { CAESURA, VERSE_EDGE } from '../lexicon/fluency';
 import type { Language } from '../lexicon/language';
 import type { Draft } from '../search/beam';
 import { keepsRhyme } from '../search/rhyme';
-import { textOf, transcribe, type WrittenWord } from '../search/transcript';
+import {
+  historyOf,
+  textOf,
+  transcribe,
+  type Transcript,
+  type WrittenWord,
+} from '../search/transcript';
 import type { Change, Work } from '../types';
-import type { Line } from './leeway';
+import { within } from '../work';
+import type { Leeway, Line } from './leeway';
 
 export interface Candidate {
   words: WrittenWord[];
   changes: Change[];
   cost: number;
+  /** How much better it reads than the line as typed. */
+  gain: number;
+  /** The gain that its changes call for. */
+  doubt: number;
 }
 
-const MOST_DRAFTS = 250;
+const MOST_DRAFTS = 150;
+const MOST_PARSED = 12;
+const GRAMMAR_WEIGHT = 0.35;
+const WORST_FLUENCY_LOSS = 2;
+const BEST_GRAMMAR_GAIN = 4;
 const FLUENCY_WEIGHT = 0.5;
 const COST_PER_FURTHER_CHANGE = 1.5;
+const FULLY_MARKED = 3;
 const MOST_CHANGES = 3;
 /** Beyond this a wording is no longer the poet's line. */
-const WORST_COST = 12;
+const WORST_COST = 10.5;
 
 function fluencyOf(text: string, { before, after }: Line, { affinity, profile }: Language): number {
   const profiles = text.split(' ').map(profile);
@@ -33,32 +50,90 @@ function fluencyOf(text: string, { before, after }: Line, { affinity, profile }:
 
 const isOneMark = ({ changes }: Candidate) => changes.length === 1 && changes[0].kind === 'mark';
 
-/** `rhymeCost` is that of ending the line on another rhyme. */
-export function* rank(
-  drafts: Draft[],
-  line: Line,
-  rhymeCost: number,
-  language: Language,
-): Work<Candidate[]> {
+export interface RankJob {
+  line: Line;
+  leeway: Leeway;
+  language: Language;
+  /** The cost of ending the line on another rhyme. */
+  rhymeCost: number;
+}
+
+const bestFirst = (a: Candidate, b: Candidate) =>
+  Number(isOneMark(b)) - Number(isOneMark(a)) || byCost(a, b);
+
+const CASE_ENDING = /[\u064C-\u0650](?=ّ?(?:[هك][َُِ](?:ا|مْ|مَا)?|نَا)?$)/g;
+const EVIDENT_MARK = /ْ|َ(?=ّ?[اىة])|ِ(?=ي(?![َُِ]))|ُ(?=و(?![َُِ]))/g;
+
+/** The marks that a reader needs: none on a particle, and no case ending. */
+const lightlyMarked = (word: string) =>
+  stripMarks(word).length < 3
+    ? stripMarks(word)
+    : word.replace(CASE_ENDING, '').replace(EVIDENT_MARK, '');
+
+/** New words are marked as fully as the poet marks his own. */
+function inPoetsHand({ hemistichs, changes }: Transcript, { words: typed }: Line): WrittenWord[] {
+  return hemistichs.flat().map((word) => {
+    const { text, isChanged, source } = word;
+    const own = typed[source] ?? '';
+    if (!isChanged && stripMarks(own) === stripMarks(text)) return { ...word, text: own };
+    const isTyped =
+      own.endsWith(text) || changes.some(({ kind, to }) => kind === 'mark' && to === text);
+    const isBare = markingOf((own ? [own] : typed).map(parseWord)) < FULLY_MARKED;
+    return isBare && !isTyped ? { ...word, text: lightlyMarked(text) } : word;
+  });
+}
+
+function* byFluency(drafts: Draft[], { line, language, rhymeCost }: RankJob): Work<Candidate[]> {
   const original = fluencyOf(line.words.join(' '), line, language);
-  const lastWord = line.words[line.words.length - 1];
   const candidates = new Map<string, Candidate>();
-  for (const [index, draft] of drafts.slice(0, MOST_DRAFTS).entries()) {
-    const { hemistichs, changes } = transcribe(draft);
-    const words = hemistichs.flat();
-    const text = textOf(words);
+  for (const [index, draft] of drafts.entries()) {
+    const transcript = transcribe(draft);
+    const { changes } = transcript;
+    const text = textOf(transcript.hemistichs.flat());
     const key = changes.some(({ kind }) => kind === 'mark') ? text : stripMarks(text);
-    if (!words.length || !changes.length || changes.length > MOST_CHANGES || candidates.has(key))
-      continue;
+    if (!text || !changes.length || changes.length > MOST_CHANGES || candidates.has(key)) continue;
+    const rhymes = keepsRhyme(
+      text.slice(text.lastIndexOf(' ') + 1),
+      line.words[line.words.length - 1],
+    );
     const cost =
-      draft.cost +
-      COST_PER_FURTHER_CHANGE * (changes.length - 1) +
-      FLUENCY_WEIGHT * (original - fluencyOf(text, line, language)) +
-      (keepsRhyme(text.slice(text.lastIndexOf(' ') + 1), lastWord) ? 0 : rhymeCost);
-    candidates.set(key, { words, changes, cost });
-    yield index / Math.min(drafts.length, MOST_DRAFTS);
+      draft.cost + COST_PER_FURTHER_CHANGE * (changes.length - 1) + (rhymes ? 0 : rhymeCost);
+    if (cost === Infinity) continue;
+    // The model knows famous lines by heart, so any change to one reads far worse than it is.
+    const gain = Math.max(
+      -WORST_FLUENCY_LOSS * changes.length,
+      FLUENCY_WEIGHT * (fluencyOf(text, line, language) - original),
+    );
+    const doubt =
+      changes.length * Math.max(...historyOf(draft).map(({ step }) => step?.wording.doubt ?? 0));
+    candidates.set(key, {
+      words: inPoetsHand(transcript, line),
+      changes,
+      cost: cost - gain,
+      gain,
+      doubt,
+    });
+    yield index / drafts.length;
   }
   return [...candidates.values()]
-    .filter(({ cost }) => cost <= WORST_COST)
-    .sort((a, b) => Number(isOneMark(b)) - Number(isOneMark(a)) || byCost(a, b));
+    .filter(({ doubt, gain }) => !doubt || gain + BEST_GRAMMAR_GAIN / 1.5 > doubt)
+    .sort(bestFirst);
+}
+
+export function* rank(drafts: Draft[], job: RankJob): Work<Candidate[]> {
+  const { strainOf } = job.leeway;
+  const candidates = (yield* within(0, 0.5, byFluency(drafts.slice(0, MOST_DRAFTS), job))).slice(
+    0,
+    MOST_PARSED,
+  );
+  const original = strainOf(job.line.words);
+  for (const [index, candidate] of candidates.entries()) {
+    const ease = GRAMMAR_WEIGHT * (original - strainOf(candidate.words.map(({ text }) => text)));
+    candidate.gain += Math.min(ease, BEST_GRAMMAR_GAIN);
+    candidate.cost -= Math.min(ease, BEST_GRAMMAR_GAIN);
+    yield 0.5 + index / candidates.length / 2;
+  }
+  return candidates
+    .filter(({ cost, gain, doubt }) => cost <= WORST_COST && (!doubt || gain >= doubt))
+    .sort(bestFirst);
 }

@@ -7,9 +7,14 @@ import type { Weights } from '../../meter/weights';
 import { NO_VOWEL, parseWord, type Letter } from '../../meter/words';
 import { markedLetters } from '../../meter/writing';
 import { ANY_WORD, joinTerms, lazyTerm, Next, type Term, type Wording } from '../search/graph';
+import { vowelledTerm } from '../search/vowelledTerm';
 
-/** Where a term stands. Only one that may close the line is read in pause. */
-export type Setting = Pick<Place, 'before' | 'after' | 'marking'> & { pauses: number };
+export interface Setting extends Pick<Place, 'before' | 'after' | 'marking'> {
+  /** Only a word that may close the line is read in pause. */
+  pauses: number;
+  /** What the word may be, if the grammar knows it: the likeliest first. */
+  vowellings: string[];
+}
 
 export interface TermReader {
   termOf(text: string, setting: Setting): Term;
@@ -20,6 +25,8 @@ export interface TermReader {
 /** A reading this much dearer than a word's likeliest would force the fit. */
 const FORCED_READING = 4.5;
 const LIKELY_READING = 3;
+const OTHER_VOWELLING_COST = 0.4;
+const UNKNOWN_VOWELLING_COST = 3;
 const READING_WEIGHT = 0.8;
 const MARKED_LETTER = /[^\u064B-\u0652\u0670][\u064B-\u0652\u0670]*/g;
 
@@ -28,6 +35,23 @@ function contradicts({ mark, isDoubled }: Sound, letter: Letter): boolean {
   if (letter.hasShadda && !isDoubled) return true;
   if (letter.hasTanwin) return mark !== 'tanwin';
   return letter.vowel === NO_VOWEL ? letter.hasSukun && mark !== 'sukun' : mark !== 'vowel';
+}
+
+/** The reader accepts rhythms that no vowelling of the word has. A repair must not rest on one. */
+function strangeness(vowellings: string[], { beats, place }: Reading): number {
+  const pronoun = place.word.bare.endsWith('ه')
+    ? 'his'
+    : place.word.bare.endsWith('ي')
+      ? 'my'
+      : undefined;
+  const rank = vowellings.findIndex((text) =>
+    [vowelledTerm(text), vowelledTerm(text, pronoun)].some((term) =>
+      term(place.opensLine).some(
+        (saying) => saying.beats === beats && saying.next & Next[place.follower],
+      ),
+    ),
+  );
+  return !rank || !vowellings.length ? 0 : rank > 0 ? OTHER_VOWELLING_COST : UNKNOWN_VOWELLING_COST;
 }
 
 export function createTermReader(mode: Mode, weights: Weights): TermReader {
@@ -50,11 +74,16 @@ export function createTermReader(mode: Mode, weights: Weights): TermReader {
 
   const wordTerm = (text: string, setting: Setting) =>
     lazyTerm((opensLine) =>
-      readings(text, setting, opensLine, FORCED_READING).map(({ beats, cost, place }) => ({
+      readings(text, setting, opensLine, FORCED_READING).map((reading) => ({
         text,
-        beats,
-        next: Next[place.follower],
-        cost: READING_WEIGHT * Math.max(0, cost),
+        beats: reading.beats,
+        next: Next[reading.place.follower],
+        // Where the reader is sure, it is the grammar that lacks the word.
+        cost: Math.max(
+          0,
+          READING_WEIGHT * reading.cost +
+            Math.min(1, reading.cost) * strangeness(setting.vowellings, reading),
+        ),
       })),
     );
 
@@ -69,7 +98,10 @@ export function createTermReader(mode: Mode, weights: Weights): TermReader {
       if (wrong.length !== 1) continue;
       const [at] = wrong;
       const vowels = vowelsOf(weights.vowels, reading);
-      if (letters[at].vowel !== NO_VOWEL) vowels[at] = { quality: letters[at].vowel, isSure: true };
+      const quality = [letters[at], parseWord(setting.vowellings[0] ?? text).letters[at]].find(
+        (letter) => letter && letter.vowel !== NO_VOWEL,
+      )?.vowel;
+      if (quality !== undefined) vowels[at] = { quality, isSure: true };
       const spelling: string[] = text.replace(/([اى])ً/, 'ً$1').match(MARKED_LETTER) ?? [];
       spelling[at] = markedLetters(reading, vowels)[at];
       const to = spelling.join('');

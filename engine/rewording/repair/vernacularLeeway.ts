@@ -8,7 +8,7 @@ import { listed, type Paraphrase } from '../wording/paraphrase';
 import type { Leeway, Line } from './leeway';
 
 const LEANS_ON_NEXT =
-  /^[وف]?(?:في|من|عن|على|[إا]لى|مع|يا|ما|لا|لو|[إا]ن|[إا]ذا|اللي|كل|مثل|غير|بين|عند|بعد|قبل|فوق|تحت|دون|يوم|و|ب|ل)$/;
+  /^[وف]?(?:في|من|عن|على|[إا]لى|مع|يا|ما|لا|لو|[إا]ن|[إا]ذا|اللي|كل|مثل|غير|بين|عند|بعد|قبل|فوق|تحت|دون|يوم|و|ف|ب|ل)$/;
 const IS_LIGHT =
   /^(?:يا|قد|ثم|ترى|ترا|عاد|بس|والله|[أا]نا|[إاأ]نت|هو|هي|مرة|حيل|كثير|واجد|دايم|دوم|هذا|هذي|ذا|كل|كله)$/;
 const IS_NEGATION = /^[وف]?(?:ما|لا|مو|مب|مش|[إا]لا|غير)$/;
@@ -113,11 +113,29 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
     words.push({
       paraphrases: [
         ...spans.flatMap((span) => swapsOf(bare.slice(at, at + span).join(' '), span, thesaurus)),
-        { kind: 'dropped', span: 1, text: '', cost: word === 'و' ? 0.8 : dropping },
+        {
+          kind: 'dropped',
+          span: 1,
+          text: '',
+          cost: word === 'و' ? 0.8 : dropping,
+          doubt:
+            IS_LIGHT.test(word) || word === 'و'
+              ? 0
+              : IS_PREPOSITION.test(word)
+                ? 0.2
+                : IS_NEGATION.test(word)
+                  ? 1
+                  : 2.5,
+        },
       ],
-      cutCost: cutCost(bare[at - 1], word),
+      needsConjunction: false,
+      vowellings: [],
       unjoiningCost:
-        isJoined && !/^(?:وين|ويش|وشلون|ويا|ودي|ودك|وايد|واجد)/.test(word) ? 0.8 : Infinity,
+        isJoined && !/^(?:وين|ويش|وشلون|ويا|ودي|ودك|وايد|واجد)/.test(word)
+          ? at
+            ? 2
+            : 0.8
+          : Infinity,
     });
     yield at / bare.length;
   }
@@ -126,5 +144,19 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
     if (!at) return opensJoined ? [] : listed('added', 0, `و+ 1, ${ASIDES}`);
     return cutCost(bare[at - 1], word) ? [] : listed('added', 0, ASIDES);
   });
-  return { words, insertions };
+  // Only a prepositional phrase is sure to mean the same wherever it stands.
+  const movingCost = (first: number, middle: number, end: number) => {
+    const isClean = [first, middle, end].every((at) => !cutCost(bare[at - 1], bare[at]));
+    const isAdjunct = (from: number, to: number) =>
+      IS_PREPOSITION.test(bare[from]) && to - from <= 2;
+    const isLight =
+      end - first <= 4 &&
+      !bare
+        .slice(first, end)
+        .some((word, at) => word[0] === 'و' || (at > 0 && IS_NEGATION.test(word)));
+    return isClean && isLight && (isAdjunct(first, middle) || isAdjunct(middle, end))
+      ? 1.4 + (end - first) / 2
+      : Infinity;
+  };
+  return { words, insertions, movingCost, strainOf: () => 0 };
 }

@@ -1,4 +1,5 @@
 /** Every way to word a text, as paths from one node to another. */
+import { stripMarks } from '../../text/marks';
 import type { Change } from '../types';
 
 /** What may come after a saying, as bits of a mask. */
@@ -27,11 +28,19 @@ export interface Wording {
   term?: Term;
   /** What it costs in meaning. */
   cost: number;
+  /** Added where it says nothing, unless a hemistich ends there. */
+  midlineCost?: number;
   changes?: Change[];
-  /** How many words it adds to the user's, and how many of those it loses. */
+  /** How much of the allowance for added words it uses, and how many of the user's stems it loses. */
   added?: number;
   lost?: number;
-  /** A conjunction, written together with the next word. */
+  /** Among its words, the one that is still the user's own. */
+  kept?: number;
+  /** A bit that it shares with the wordings that should not be used in the same poem. */
+  stamp?: number;
+  /** How much better, in nats, a line has to read for it. */
+  doubt?: number;
+  /** A particle, written together with the next word. */
   isGlued?: boolean;
 }
 
@@ -77,6 +86,12 @@ export const openingOf = ({ beats }: Saying) => (beats[0] === '0' ? Next.still :
 export function lazyTerm(say: Term): Term {
   const known: Saying[][] = [];
   return (opensLine) => (known[Number(opensLine)] ??= say(opensLine));
+}
+
+/** One-letter particles, each a moving letter. */
+export function gluedTerm(text: string): Term {
+  const sayings = [{ text, beats: '1'.repeat(stripMarks(text).length), next: ANY_WORD, cost: 0 }];
+  return () => sayings;
 }
 
 /** Several terms said one after another within a hemistich. */

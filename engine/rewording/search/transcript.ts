@@ -17,23 +17,28 @@ export interface Transcript {
 const glue = (particle: string, word: string) =>
   particle + (/لِ?$/.test(particle) ? word.replace(/^ال(?=ل)|^ا(?=ل)/, '') : word);
 
-export function transcribe(last: Draft): Transcript {
+/** A draft and all that led to it, the earliest first. */
+export function historyOf(last: Draft): Draft[] {
   const drafts: Draft[] = [];
   for (let draft: Draft | undefined = last; draft; draft = draft.earlier) drafts.push(draft);
+  return drafts.reverse();
+}
+
+export function transcribe(last: Draft): Transcript {
   const hemistichs: WrittenWord[][] = [[]];
   const changes: Change[] = [];
   let glued: ShownWord | undefined;
-  for (const { step, saying, next } of drafts.reverse()) {
+  for (const { step, saying, next } of historyOf(last)) {
     const own = step?.wording.changes ?? [];
     changes.push(...own);
     if (!step || !saying?.text) continue;
-    const word = {
-      text: glued ? glue(glued.text, saying.text) : saying.text,
-      isChanged: own.length > 0 || !!glued?.isChanged,
+    const words = saying.text.split(' ').map((text, at) => ({
+      text: glued && !at ? glue(glued.text, text) : text,
+      isChanged: (own.length > 0 && at !== step.wording.kept) || (!at && !!glued?.isChanged),
       source: step.source,
-    };
-    glued = step.wording.isGlued ? word : undefined;
-    if (!glued) hemistichs[hemistichs.length - 1].push(word);
+    }));
+    glued = step.wording.isGlued ? words[0] : undefined;
+    if (!glued) hemistichs[hemistichs.length - 1].push(...words);
     if (!next) hemistichs.push([]);
   }
   return { hemistichs: hemistichs.filter((words) => words.length), changes };

@@ -86,7 +86,11 @@ function waysWithStillEnd(text: string, beats: string, ending: Ending): Way[] {
   ways.push([text, beats.slice(0, -1), isI ? Next.still | Next.moving : Next.still, 0]);
   if (isI) ways[0][3] = 1.5;
   if (ending.pronoun === 'my') {
-    ways.push([text + FATHA, moved, Next.still, 0.2], [text + FATHA, moved, Next.moving, 0.9]);
+    ways.push(
+      [text + FATHA, moved, Next.still, 0.2],
+      [text + FATHA, moved, Next.moving, 0.9],
+      [`${text}${FATHA}ا`, `${moved}0`, Next.rhyme, 0.8],
+    );
   }
   return ways;
 }

@@ -1,9 +1,16 @@
 /** Where a noun may stand, which settles its case. */
 import { stripMarks } from '../../text/marks';
 import { Trait } from '../../words/types';
-import type { Host } from './hosts';
+import { fromHost, type Host } from './hosts';
 import type { Sense } from './senses';
-import { agreementCost, hasCopula, type Clause, type Move, type State } from './state';
+import {
+  agreementCost,
+  hasCopula,
+  thingAsDoerCost,
+  type Clause,
+  type Move,
+  type State,
+} from './state';
 import * as classes from './wordClasses';
 
 const isElative = ({ reading }: Sense) => !!(reading.lexeme.traits & Trait.elative);
@@ -20,10 +27,9 @@ function subjectCost(
   if (verb.agreement === '3ms' && isFeminine)
     cost += isPlural ? 1.5 : hasAdjunct || verb.pronoun ? 3 : 5;
   if (topic) cost += 3;
+  if (classes.isTime(noun.reading.lemma) && verb.transitivity > 0.3) cost += 2.5;
   if ((objects && !verb.pronoun) || hasPredicate) cost += 4;
-  const needsPerson =
-    verb.transitivity > 0.6 && !verb.pronoun && !classes.suitsThings(verb.reading.lemma);
-  return cost + (needsPerson && !noun.isPerson && noun.adjectiveCost > 2 ? 1.5 : 0);
+  return cost + (verb.pronoun || noun.adjectiveCost < 2 ? 0 : thingAsDoerCost(noun, verb) / 2);
 }
 
 function predicateCost(topic: Sense | undefined, noun: Sense): number {
@@ -58,7 +64,10 @@ function nominativeMoves(clause: Clause, noun: Sense): Move[] {
         clause: { ...clause, topic: noun },
       },
     ];
-  const cost = predicateCost(topic, noun);
+  const cost =
+    predicateCost(topic, noun) +
+    (topic.reading.features.state === 'indefinite' ? 2 : 0) +
+    Number(clause.hasAdjunct);
   return [{ role: 'predicate', cost, clause: { ...clause, hasPredicate: true } }];
 }
 
@@ -88,8 +97,9 @@ function accusativeMoves(clause: Clause, noun: Sense): Move[] {
   }
   if (hasCopula(clause)) {
     const cost = clause.hasPredicate ? Infinity : predicateCost(clause.subject, noun) - 0.7;
-    moves.push({ role: 'predicate', cost, clause: { ...clause, hasPredicate: true } });
-  } else if (objects < (classes.takesTwoObjects(verb.reading.lemma) ? 2 : 1)) {
+    return [...moves, { role: 'predicate', cost, clause: { ...clause, hasPredicate: true } }];
+  }
+  if (objects < (classes.takesTwoObjects(verb.reading.lemma) ? 2 : 1)) {
     const cost = (objects ? 0 : -Math.log(verb.transitivity)) + (noun.adjectiveCost ? 0 : 1);
     moves.push({ role: 'object', cost, clause: { ...clause, objects: objects + 1 } });
   }
@@ -100,7 +110,7 @@ function accusativeMoves(clause: Clause, noun: Sense): Move[] {
   return moves;
 }
 
-function phraseMoves({ clause, cost }: Host, noun: Sense): Move[] {
+function phraseMoves(clause: Clause, noun: Sense, { sense: last }: State): Move[] {
   let moves: Move[] = [];
   if (noun.hasPreposition)
     moves = [{ role: 'adjunct', cost: 0, clause: { ...clause, hasAdjunct: true } }];
@@ -108,7 +118,13 @@ function phraseMoves({ clause, cost }: Host, noun: Sense): Move[] {
   else if (noun.case === 'accusative') moves = accusativeMoves(clause, noun);
   const isMisplaced =
     classes.isLocative(noun.reading.lemma) && noun.reading.features.state === 'construct';
-  for (const move of moves) move.cost += cost + (isMisplaced && move.role !== 'adjunct' ? 4 : 0);
+  for (const move of moves) {
+    if (isMisplaced && move.role !== 'adjunct') move.cost += 4;
+    // Prose puts an object before a prepositional phrase, unless that is only a pronoun.
+    if (move.role === 'object' && clause.hasAdjunct && last?.case === 'genitive')
+      move.cost += last.isDefinite ? 1 : 3;
+    if (move.role === 'topic' && noun.reading.lemma === 'مَا') move.cost += 2;
+  }
   return moves;
 }
 
@@ -122,7 +138,10 @@ function genitiveMove({ clause, nouns, sense, role }: State, noun: Sense): Move[
     const isLight =
       classes.isLocative(lemma) || classes.isQuantifier(lemma) || classes.isComparer(lemma);
     if (!isLight && !isElative(head)) {
-      cost += 0.6 + (noun.adjectiveCost ? 0 : 2) + (head.adjectiveCost ? 0 : 1.5);
+      cost +=
+        0.6 +
+        (noun.adjectiveCost || noun.agreement === '3mp' ? 0 : 2) +
+        (head.adjectiveCost ? 0 : head.reading.lexeme.traits & Trait.nisba ? 5 : 1.5);
       if (noun.job === 'whoever' || noun.job === 'relative') cost += 3;
       if (head.reading.wordClass === 'name' || classes.isLocative(noun.reading.lemma)) cost += 4;
     }
@@ -195,7 +214,7 @@ function calledMove({ clause, sense }: State, noun: Sense): Move[] {
     return state === 'definite' && noun.case === 'nominative' ? [move] : [];
   if (noun.case === 'accusative' && state !== 'definite')
     return [{ ...move, cost: state === 'indefinite' ? 2 : 0 }];
-  return noun.case === 'nominative' && noun.isOpen
+  return noun.case === (noun.reading.lemma === 'رَبّ' ? 'genitive' : 'nominative') && noun.isOpen
     ? [{ ...move, nouns: [], awaits: undefined }]
     : [];
 }
@@ -235,7 +254,7 @@ function movesOf(state: State, noun: Sense, hosts: Host[], isAdjacent: boolean):
         : [];
     }
   }
-  const moves = hosts.flatMap((host) => phraseMoves(host, noun));
+  const moves = hosts.flatMap((host) => fromHost(phraseMoves(host.clause, noun, state), host));
   if (noun.conjunction)
     return noun.conjunction === 'wa' ? moves.concat(conjunctMoves(state, noun)) : moves;
   return isAdjacent ? moves.concat(followerMoves(state, noun)) : moves;
@@ -243,7 +262,11 @@ function movesOf(state: State, noun: Sense, hosts: Host[], isAdjacent: boolean):
 
 export function nounMoves(state: State, noun: Sense, hosts: Host[], isAdjacent: boolean): Move[] {
   const awaits = noun.isOpen ? 'genitive' : undefined;
+  // A bare nisba is an adjective far more often than a noun: وطني is "my homeland".
+  const isNisba = !!(noun.reading.lexeme.traits & Trait.nisba) && !noun.isDefinite;
+  const misfit = ({ role }: Move) =>
+    isNisba && role !== 'adjective' && role !== 'predicate' ? 5 : 0;
   return movesOf(state, noun, hosts, isAdjacent)
     .filter(({ cost }) => cost < Infinity)
-    .map((move) => ({ awaits, nouns: [noun], ...move }));
+    .map((move) => ({ awaits, nouns: [noun], ...move, cost: move.cost + misfit(move) }));
 }

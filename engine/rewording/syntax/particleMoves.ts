@@ -1,10 +1,20 @@
 /** What each kind of particle does to the clause, and asks of the next word. */
 import { wordSet } from '../lexicon/wordSet';
-import type { Host } from './hosts';
+import { fromHost, type Host } from './hosts';
 import type { Sense } from './senses';
-import { hasCopula, isBlank, openClause, type Clause, type Move, type State } from './state';
+import {
+  doerOf,
+  hasCopula,
+  isBlank,
+  openClause,
+  type Clause,
+  type Move,
+  type State,
+} from './state';
 
 const isJussiveCondition = wordSet('إِن مَهْمَا أَيْنَمَا حَيْثُمَا');
+
+const isSupposition = wordSet('إِن إِذَا');
 
 /** The clause once an أنْ or أنّ clause has filled its first gap, and the cost of that. */
 function filled(clause: Clause): { outer: Clause; cost: number } {
@@ -31,7 +41,13 @@ function subordinate(outer: Clause, particle: Sense, index: number, isGoverned: 
   const { job, reading } = particle;
   const isArgument = (job === 'an' || job === 'anna') && !isGoverned && !particle.hasPreposition;
   const host = isArgument ? filled(outer) : { outer, cost: 0 };
-  const clause = openClause(index, isArgument ? 'complement' : 'adverbial', host.outer);
+  const clause = openClause(
+    index,
+    isArgument ? 'complement' : 'adverbial',
+    host.outer,
+    doerOf(outer),
+  );
+  clause.asks = isSupposition(reading.lemma);
   const lead: Move = { role: 'lead', cost: host.cost, clause };
   if (job === 'anna') return { ...lead, clause: withInna(clause, particle) };
   if (job !== 'condition')
@@ -47,7 +63,13 @@ function movesIn(clause: Clause, particle: Sense, index: number): Move[] {
   const lead: Move = { role: 'lead', cost: 0, clause };
   switch (job) {
     case 'preposition':
-      return [{ ...adjunct, awaits: pronoun ? undefined : 'genitive' }];
+      return [
+        {
+          ...adjunct,
+          cost: reading.lemma === 'حَتَّى' ? 2 : 0,
+          awaits: pronoun ? undefined : 'genitive',
+        },
+      ];
     case 'fusedRelative':
       return [{ ...lead, clause: openClause(index, 'relative', adjunct.clause, particle) }];
     case 'adverb':
@@ -74,10 +96,10 @@ function movesIn(clause: Clause, particle: Sense, index: number): Move[] {
       const objects = Number(reading.lemma === 'مَاذَا' && !particle.hasPreposition);
       const asked = isFresh ? clause : openClause(index, 'complement', filled(clause).outer);
       const cost = reading.lemma === 'مَا' || reading.lemma === 'مَن' ? (isFresh ? 2.5 : 6) : 0;
-      return [{ ...lead, cost, clause: { ...asked, hasAdjunct: true, objects } }];
+      return [{ ...lead, cost, clause: { ...asked, hasAdjunct: true, asks: true, objects } }];
     }
     default:
-      return isFresh ? [lead] : [];
+      return isFresh ? [{ ...lead, clause: { ...clause, asks: reading.lemma === 'هَل' } }] : [];
   }
 }
 
@@ -101,9 +123,7 @@ export function particleMoves(state: State, particle: Sense, hosts: Host[], inde
     return isFree ? [{ role: 'preverb', cost: 0, clause, nouns, awaits: 'verb' }] : [];
   }
   if (awaits) return awaitedMoves(state, particle, index);
-  const moves = hosts.flatMap((host) =>
-    movesIn(host.clause, particle, index).map((move) => ({ ...move, cost: move.cost + host.cost })),
-  );
+  const moves = hosts.flatMap((host) => fromHost(movesIn(host.clause, particle, index), host));
   const joinsNouns = job === 'conjunction' || (job === 'denial' && conjunction === 'wa');
   if (joinsNouns && nouns.length)
     moves.push({ role: 'conjunct', cost: 0, clause, nouns, awaits: 'conjunct' });

@@ -1,33 +1,51 @@
 import { Trait, type Reading } from '../../words/types';
 import { wordSet } from '../lexicon/wordSet';
+import { isLocative, isQuantifier } from './wordClasses';
 
-/** Model-written: words of daily life that old books spell like a commoner one. */
+/** Model-written: of two words spelt alike, the one that daily life means, and the one it does not. */
 const isEveryday = wordSet(`
-  جَدّ عِلْم حُلْم مَدْرَسَة شِعْر رَجُل عُمْر سَنَة عَالَم مُعَلِّم حُبّ وَرْد عَمَل سَفَر أَمَل جَمَال ذَهَب`);
+  جَدّ عِلْم حُلْم مَدْرَسَة رَجُل عُمْر سَنَة عَالَم مُعَلِّم حُبّ وَرْد عَمَل سَفَر أَمَل جَمَال مَرَّة`);
+const isBookish = wordSet('كَبَّر حَدَّث سَبَّح أَبِيّ سُنَّة عُمَر أَعَاش مَع');
+
+const isMostlyPassive = wordSet('وَلَد تَوَفَّى');
+
+function verbCost({
+  features: { person, gender, number, voice, mood },
+  enclitics,
+  lemma,
+}: Reading): number {
+  return (
+    (mood === 'energetic' ? 6 : 0) +
+    (voice === 'passive' ? (isMostlyPassive(lemma) ? -4 : 2) : 0) +
+    (enclitics.length > 1 ? 4 : 0) +
+    (person === 1 ? -1 : 0) +
+    (number === 'plural' && gender === 'feminine' ? 2 : 0)
+  );
+}
+
+function nounCost({
+  features: { gender, number, state },
+  enclitics,
+  lexeme,
+  lemma,
+}: Reading): number {
+  if (state !== 'construct')
+    return state === 'indefinite' && (isQuantifier(lemma) || isLocative(lemma)) ? 3.5 : 0;
+  // A dual or a sound plural that has lost its nūn looks like a singular with a pronoun.
+  const hasLostNun =
+    number === 'dual' || (number === 'plural' && gender === 'masculine' && lexeme.baseId < 0);
+  if (hasLostNun) return lexeme.traits & Trait.ta ? 1 : 2.5;
+  return enclitics[0] === 'i' ? -1.5 : 0;
+}
 
 /** What sets today's prose apart from the verse and old books that priced the readings. */
-export function proseCost({
-  proclitics,
-  enclitics,
-  features,
-  lemma,
-  wordClass,
-  lexeme,
-}: Reading): number {
-  const { person, gender, number, voice, mood, state } = features;
-  let cost = isEveryday(lemma) ? -1.5 : 0;
-  if (proclitics.includes('question')) cost += 4;
-  if (proclitics.includes('emphasis')) cost += lemma === 'قَد' ? -3 : 4;
-  if (enclitics.includes('rhymeAlif')) cost += 7;
-  if (mood === 'energetic') cost += 6;
-  if (voice === 'passive') cost += 2;
-  if (enclitics.length > 1) cost += 4;
-  if (wordClass === 'verb') {
-    if (person === 1) cost -= 1;
-    if (number === 'plural' && gender === 'feminine') cost += 2;
-  } else if (state === 'construct' && number !== 'singular' && lexeme.baseId < 0) {
-    // A dual or a sound plural that has lost its nūn looks like a singular with a pronoun.
-    if (gender === 'masculine' || number === 'dual') cost += lexeme.traits & Trait.ta ? 1 : 2.5;
-  }
-  return cost;
+export function proseCost(reading: Reading): number {
+  const { proclitics, enclitics, lemma, wordClass } = reading;
+  return (
+    (isEveryday(lemma) ? -1.5 : isBookish(lemma) ? 4 : 0) +
+    (proclitics.includes('question') ? 4 : 0) +
+    (proclitics.includes('emphasis') ? (lemma === 'قَد' ? -3 : 4) : 0) +
+    (enclitics.includes('rhymeAlif') ? 2 : 0) +
+    (wordClass === 'verb' ? verbCost(reading) : nounCost(reading))
+  );
 }

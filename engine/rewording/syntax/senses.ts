@@ -4,6 +4,8 @@ import { DAMMA, FATHA, KASRA, stripMarks } from '../../text/marks';
 import { hasPreposition, type Enclitic } from '../../words/grammar/clitics';
 import type { Morphology } from '../../words/morphology';
 import { Trait, type Case, type Features, type Lexeme, type Reading } from '../../words/types';
+import type { Thesaurus } from '../lexicon/thesaurus';
+import { keyOf } from '../lexicon/wordSet';
 import { remembering } from '../work';
 import { usesOf, type Agreement, type Job } from './functionWords';
 import { proseCost } from './proseCost';
@@ -51,9 +53,16 @@ function agreementOf({ person = 3, gender = 'masculine', number = 'singular' }: 
   return `${person}${sex}${number[0]}` as Agreement;
 }
 
-function adjectiveCostOf({ wordClass, lexeme, pattern, enclitics }: Reading): number {
+function adjectiveCostOf(
+  { wordClass, lemma, lexeme, pattern, enclitics }: Reading,
+  thesaurus: Thesaurus,
+): number {
   if (wordClass === 'verb' || wordClass === 'particle' || enclitics.length) return Infinity;
   if (wordClass === 'adjective' || lexeme.traits & Trait.nisba) return 0;
+  const classes = thesaurus(lemma)
+    .filter(({ member }) => keyOf(member.forms[0]) === keyOf(lemma))
+    .map(({ setClass }) => setClass);
+  if (classes.includes('adj')) return classes.includes('noun') ? 0.8 : 0;
   return DESCRIBING_PATTERNS.test(lexeme.pattern?.kind ?? '') || pattern === 'فَعِيل' ? 1.5 : 5;
 }
 
@@ -64,7 +73,50 @@ export function declined(reading: Reading, nounCase: Case): Reading {
   return { ...reading, text, features: { case: nounCase, state } };
 }
 
-export function createSenses(morphology: Morphology): (word: string) => Sense[] {
+/** A few nouns keep one ending wherever they stand as adverbs: أمسِ، الآنَ، من قبلُ، حينَ. */
+function withFrozenUses(sense: Sense): Sense[] {
+  const { reading, isOpen, hasPreposition: isGoverned } = sense;
+  const { state, number } = reading.features;
+  const as = (job: Job, extraCost: number): Sense => ({
+    ...sense,
+    job,
+    isOpen: false,
+    cost: sense.cost + extraCost,
+  });
+  if (sense.job !== 'noun' || reading.enclitics.length || number !== 'singular') return [sense];
+  switch (reading.lemma) {
+    case 'أَمْس':
+      return state === 'definite'
+        ? [sense]
+        : isOpen && sense.case === 'genitive'
+          ? [as('adverb', -2)]
+          : [];
+    case 'آن':
+      return state !== 'definite'
+        ? [sense]
+        : [
+            {
+              ...as('adverb', -1),
+              reading: { ...reading, text: reading.text.replace(/.$/, FATHA) },
+            },
+          ];
+    case 'قَبْل':
+    case 'بَعْد':
+      return isOpen && sense.case === 'nominative' ? [as('adverb', 2)] : [sense];
+    case 'حِين':
+    case 'يَوْم':
+      return isOpen && !isGoverned && sense.case === 'accusative'
+        ? [sense, as('condition', reading.lemma === 'حِين' ? -1 : 2)]
+        : [sense];
+    default:
+      return [sense];
+  }
+}
+
+export function createSenses(
+  morphology: Morphology,
+  thesaurus: Thesaurus,
+): (word: string) => Sense[] {
   /** A verb that often bears a pronoun takes objects. */
   const pronounShare = remembering((lexeme: Lexeme) => {
     const costWith = (enclitics: Enclitic[]) =>
@@ -95,13 +147,13 @@ export function createSenses(morphology: Morphology): (word: string) => Sense[] 
       isDefinite: features.state === 'definite' || enclitics.length > 0 || wordClass === 'name',
       isOpen: features.state === 'construct' && !enclitics.length,
       isPerson: isHuman,
-      adjectiveCost: adjectiveCostOf(reading),
+      adjectiveCost: adjectiveCostOf(reading, thesaurus),
       transitivity: transitivityOf(reading),
     };
   }
 
   function sensesOf(reading: Reading): Sense[] {
-    if (reading.wordClass !== 'particle') return [senseOf(reading)];
+    if (reading.wordClass !== 'particle') return withFrozenUses(senseOf(reading));
     if (isGod(reading) || reading.lemma === 'أَيّ')
       return CASES.map((nounCase) => senseOf(declined(reading, nounCase)));
     return usesOf(reading.lemma).flatMap(({ job, agreement }): Sense[] => {

@@ -2,7 +2,7 @@
 import type { Mood } from '../../words/types';
 import type { Agreement } from './functionWords';
 import type { Sense } from './senses';
-import { isCollective, isCopula, isQuantifier } from './wordClasses';
+import { isCollective, isCopula, isHumanAct, isQuantifier, suitsThings } from './wordClasses';
 
 /** A word that opens a phrase gives the phrase its role. */
 export type PhraseRole =
@@ -12,7 +12,7 @@ export type InnerRole = 'preverb' | 'governed' | 'adjective' | 'apposition' | 'c
 export type Role = PhraseRole | InnerRole;
 
 export interface Clause {
-  /** The index of the word at which it opened. */
+  /** The index of the word at which it opened, and a little more if another opened there too. */
   id: number;
   link: 'main' | 'relative' | 'describing' | 'complement' | 'adverbial';
   outer: Clause | undefined;
@@ -30,6 +30,8 @@ export interface Clause {
   hasAdjunct: boolean;
   /** A call or a greeting, which is whole without a verb or a topic. */
   standsAlone: boolean;
+  /** A question or a supposition, which is more often about the listener than the speaker. */
+  asks: boolean;
 }
 
 /** What the next word has to be. */
@@ -64,13 +66,13 @@ export interface Move {
 }
 
 export function openClause(
-  id: number,
+  index: number,
   link: Clause['link'],
   outer?: Clause,
   antecedent?: Sense,
 ): Clause {
   return {
-    id,
+    id: outer && outer.id >= index ? outer.id + 0.1 : index,
     link,
     outer,
     mood: 'indicative',
@@ -83,11 +85,14 @@ export function openClause(
     hasPredicate: false,
     hasAdjunct: false,
     standsAlone: false,
+    asks: false,
   };
 }
 
 export const isBlank = (clause: Clause) =>
   !clause.verb && !clause.topic && !clause.hasAdjunct && !clause.hasInna && !clause.standsAlone;
+
+export const doerOf = ({ subject, topic, verb }: Clause) => subject ?? topic ?? verb;
 
 export const hasCopula = ({ verb }: Clause) => !!verb && isCopula(verb.reading.lemma);
 
@@ -103,16 +108,24 @@ export function agreementCost(noun: Sense, agreement: Agreement): number {
   return noun.job === 'noun' && noun.agreement === '3ms' && agreement === '3fs' ? 7 : Infinity;
 }
 
+/** The cost of a thing doing what only people do. */
+export function thingAsDoerCost(doer: Sense, { reading: { lemma }, transitivity }: Sense): number {
+  const needsPerson = isHumanAct(lemma) || (transitivity > 0.6 && !suitsThings(lemma));
+  return needsPerson && doer.job === 'noun' && !doer.isPerson ? 4 : 0;
+}
+
 function hiddenSubjectCost(
-  { verb, topic, subject, antecedent }: Clause,
+  { verb, topic, subject, antecedent, asks }: Clause,
   mentioned: string,
 ): number {
   if (!verb || subject) return 0;
   const { agreement, pronoun, reading } = verb;
   if (topic) return Math.min(agreementCost(topic, agreement), pronoun === topic.agreement ? 3 : 8);
+  if (asks && agreement[0] !== '3')
+    return agreement === '1s' && reading.features.tense === 'past' ? 3 : 0;
   if (agreement[0] === '1' || reading.features.tense === 'imperative') return 0;
-  if (antecedent && !agreementCost(antecedent, agreement)) return 0;
-  if (mentioned.includes(agreement)) return 0.7;
+  if (antecedent && !agreementCost(antecedent, agreement)) return thingAsDoerCost(antecedent, verb);
+  if (mentioned.includes(agreement)) return agreement[0] === '2' ? 0.5 : 1.8;
   if (agreement[0] === '3') return agreement === '3mp' ? 1.5 : 4.5;
   return reading.features.mood === 'jussive' ? 0.5 : 2;
 }

@@ -2,7 +2,15 @@
 import type { Mood } from '../../words/types';
 import type { Host } from './hosts';
 import type { Sense } from './senses';
-import { agreementCost, hasCopula, openClause, type Clause, type Move, type State } from './state';
+import {
+  agreementCost,
+  doerOf,
+  hasCopula,
+  openClause,
+  type Clause,
+  type Move,
+  type State,
+} from './state';
 import { isAuxiliary } from './wordClasses';
 
 const GOVERNED_MOODS: Record<string, Mood> = {
@@ -15,9 +23,15 @@ const hasOwnMood = ({ reading }: Sense) =>
   reading.proclitics.some((each) => each === 'purpose' || each === 'command');
 
 function moodCost({ role, sense }: State, verb: Sense, clause: Clause, sibling?: Clause): number {
-  const { tense, mood, person } = verb.reading.features;
+  const { tense, person } = verb.reading.features;
   const particle = role === 'preverb' ? sense?.reading.lemma : undefined;
   const governed = particle && GOVERNED_MOODS[particle];
+  // A doubled verb's jussive sounds like its subjunctive: لم تردَّ.
+  const isDoubled = /َّ$/.test(verb.reading.text) && verb.reading.features.mood === 'subjunctive';
+  const mood =
+    isDoubled && (governed === 'jussive' || (particle === 'لَا' && clause.link === 'main'))
+      ? 'jussive'
+      : verb.reading.features.mood;
   if (hasOwnMood(verb)) return particle ? Infinity : 0;
   if (governed) return tense === 'present' && mood === governed ? -1 : Infinity;
   if (tense === 'imperative')
@@ -37,7 +51,7 @@ function continuityCost(sibling: Clause | undefined, verb: Sense): number {
   const earlier = sibling?.verb;
   if (!earlier) return 0;
   const keepsTense = earlier.reading.features.tense === verb.reading.features.tense;
-  return (earlier.agreement === verb.agreement ? -0.7 : 0) + (keepsTense ? -0.5 : 0.5);
+  return (earlier.agreement === verb.agreement ? -1.5 : 0) + (keepsTense ? -0.5 : 0.5);
 }
 
 /** The clauses that a verb may open inside another with no conjunction. */
@@ -49,7 +63,7 @@ function innerHosts({ clause, nouns: [noun] }: State, verb: Sense, index: number
     ];
   const hosts: Host[] = [];
   const main = clause.verb;
-  const doer = clause.subject ?? clause.topic ?? main;
+  const doer = doerOf(clause);
   const isPresent = features.tense === 'present' && !proclitics.includes('future');
   if (main && doer) {
     const completes =
@@ -87,6 +101,7 @@ export function verbMoves(
     if (total === Infinity) return [];
     const objects = verb.reading.enclitics.length;
     const strayObject = objects && verb.transitivity < 0.02 ? 3 : 0;
+    const lateStart = clause.hasAdjunct && !clause.topic && !clause.asks ? 1.2 : 0;
     // A condition in the jussive puts its answer there too.
     const isCondition = clause.mood === 'jussive' && verb.reading.features.mood === 'jussive';
     const outer: Clause | undefined =
@@ -94,7 +109,11 @@ export function verbMoves(
         ? { ...clause.outer, mood: 'jussive' }
         : clause.outer;
     return [
-      { role: 'verb', cost: total + strayObject, clause: { ...clause, verb, objects, outer } },
+      {
+        role: 'verb',
+        cost: total + strayObject + lateStart,
+        clause: { ...clause, verb, objects, outer },
+      },
     ];
   });
 }

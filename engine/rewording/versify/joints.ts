@@ -1,10 +1,10 @@
 /** The conjunction that opens a clause, which stays first whatever order its phrases take. */
 import { stripMarks } from '../../text/marks';
-import { ANY_WORD, type Wording } from '../search/graph';
+import { gluedTerm, type Wording } from '../search/graph';
 import { vowelledTerm } from '../search/vowelledTerm';
 import type { ParsedWord } from '../syntax/parse';
 import { conjunctionOf, withoutConjunction } from '../wording/paraphrase';
-import type { Run } from './phrases';
+import type { Run } from '../syntax/phrases';
 
 const opensRun = ({ index, clause }: ParsedWord, words: ParsedWord[]) =>
   clause.id !== words[index - 1]?.clause.id;
@@ -31,10 +31,7 @@ export function detachConjunction(word: ParsedWord, words: ParsedWord[]): Parsed
   };
 }
 
-function conjunction(text: string): Wording {
-  const sayings = [{ text, beats: '1', next: ANY_WORD, cost: 0 }];
-  return { term: () => sayings, cost: 0, isGlued: true };
-}
+const conjunction = (text: string): Wording => ({ term: gluedTerm(text), cost: 0, isGlued: true });
 
 /** The ways to join a run to the one before it. `first` is its first word as the user wrote it. */
 export function joints(
@@ -57,7 +54,7 @@ export function joints(
       cost: first.index ? 0.4 : 1.3,
       changes: [{ kind: 'added', from: '', to: 'و' }],
     };
-    return mayJoin ? [{ cost: 0 }, and] : [{ cost: 0 }];
+    return mayJoin ? [{ cost: 0, midlineCost: 2 }, and] : [{ cost: 0 }];
   }
   const text = conjunctionOf(first);
   const from = stripMarks(text);
@@ -66,7 +63,11 @@ export function joints(
   const isPast = (verb?: ParsedWord['sense']) => verb?.reading.features.tense === 'past';
   if (!tone.isMain || earlier?.outer?.id === first.clause.id) return wordings;
   if (first.sense.job !== 'pronoun')
-    wordings.push({ cost: opensSentence ? 0.8 : 2.2, changes: [{ kind: 'form', from, to: '' }] });
+    wordings.push({
+      cost: opensSentence ? 0.8 : 2,
+      midlineCost: 4,
+      changes: [{ kind: 'dropped', from, to: '' }],
+    });
   if (first.role === 'verb' && isPast(first.sense) && isPast(earlier?.verb))
     wordings.push({
       term: vowelledTerm('ثُمَّ'),

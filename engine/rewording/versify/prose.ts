@@ -2,7 +2,7 @@
 import { cleanText, isArabic } from '../../text/clean';
 import { stripMarks, SUKUN } from '../../text/marks';
 import { wordsOf } from '../lexicon/wordSet';
-import type { Token } from '../syntax/parse';
+import type { Token } from '../syntax/advance';
 import { standInSenses, type Sense } from '../syntax/senses';
 
 export interface Prose {
@@ -65,7 +65,9 @@ export function* readProse(text: string, sensesOf: (word: string) => Sense[]) {
     const spellings = digits
       ? spellingsOf(digits, next ? sensesOf(next).find(({ job }) => job === 'noun') : undefined)
       : [piece.text.replace(/([اوي])\1{2,}/g, '$1')];
-    const senses = spellings.flatMap((spelling) => sensesOf(proclitic + spelling));
+    const senses = spellings
+      .flatMap((spelling) => sensesOf(proclitic + spelling))
+      .filter(({ reading }) => !reading.enclitics.includes('rhymeAlif'));
     if (senses.length) return { ...piece, senses };
     const counts = digits ? ['عشرين', 'بعض'].map((word) => proclitic + word) : undefined;
     const isVowelled = !digits && piece.text.length >= 1.5 * stripMarks(piece.text).length;

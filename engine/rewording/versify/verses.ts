@@ -1,37 +1,68 @@
 /** What makes hemistichs a poem: a full form, one kind of last foot, and a rhyme. */
+import type { Foot, FormGraph } from '../../meter/automaton';
 import { hashText, mix } from '../../meter/hash';
 import type { Draft } from '../search/beam';
 import { Next } from '../search/graph';
-import type { FootPrice, Point, Track } from '../search/track';
+import { restart, type FootPrice, type Point } from '../search/track';
+import { remembering } from '../work';
 
 /** Feet that poets use this seldom, in nats, are lawful but ugly. */
-const UGLY_FOOT = 3.4;
+const UGLY_FOOT = 4.4;
 const PLAIN_FOOT = 1.6;
+const RAREST_FOOT = 7.5;
+/** An ugly foot is used only to save a part of the text. */
+const HARSH_FOOT_COST = 13;
 const UNRHYMED_OPENING_COST = 0.8;
 const COUPLET_COST = 1;
 const UNRHYMED_COST = 3;
 const OTHER_DARB_COST = 2.5;
+/** The cost of stopping on a ṣadr's last word as on a rhyme, where the ʿajuz does not answer it. */
+const UNANSWERED_PAUSE_COST = 1.8;
 export const LONE_HEMISTICH_COST = 1.5;
-const FORM_COSTS: Record<string, number> = { majzu: 0.5, manhuk: 1.5 };
+/** Sooner than lose a part of the text, a hemistich stands alone, or the meter changes its form. */
+const UNPAIRED_COST = 6;
+const OTHER_FORM_COST = 5;
+/** The cost of a pause after a particle, on which no verse may end. */
+export const PARTICLE_PAUSE_COST = 4;
 
-export const footPrice: FootPrice = (cost, { next, shape }) => {
-  if (
-    shape.variations.some(({ id }) =>
-      ['kharm', 'khabl', 'shakl', 'waqs', 'khazl', 'aql', 'naqs'].includes(id),
-    )
-  )
-    return Infinity;
-  const isLast = next.feet[0]?.position !== undefined ? next.feet[0].position === 0 : true;
-  if (isLast) return cost > 5 ? Infinity : Math.max(0, cost - 2.5) / 2;
-  return cost > UGLY_FOOT ? Infinity : Math.max(0, cost - PLAIN_FOOT);
+/** For each hemistich: short and rare forms fit more easily, and sound less like verse. */
+function formCost({ meter, form }: FormGraph): number {
+  const ease = meter.id === 'rajaz' || meter.id === 'mutadarik' ? 0.5 : 0;
+  return ease + ({ majzu: 0.5, manhuk: 2.5 }[form.id] ?? 0);
+}
+
+const has = ({ shape }: Foot, ...ids: string[]) =>
+  shape.variations.some(({ id }) => ids.includes(id));
+
+const footPrice: FootPrice = (cost, foot, { meter, form }) => {
+  // These short forms are so rare that a reader takes them for broken long ones.
+  if (form.id === 'majzu' && ['basit', 'mutaqarib'].includes(meter.id)) return Infinity;
+  if (has(foot, 'kharm') || cost > RAREST_FOOT) return Infinity;
+  const isHarsh =
+    has(foot, 'shakl', 'waqs', 'khazl', 'aql') || (has(foot, 'naqs') && form.id !== 'majzu');
+  if (foot.position === form.hashw.length && !isHarsh) return Math.max(0, cost - 2.5) / 2;
+  return isHarsh || cost > UGLY_FOOT ? HARSH_FOOT_COST : Math.max(0, cost - PLAIN_FOOT);
 };
+
+/** Mutadārik runs on فاعلن or, as khabab, on فعْلن. The ear does not take the two together. */
+export const FOOT_PRICES: FootPrice[] = [
+  (cost, foot, graph) =>
+    graph.meter.id === 'mutadarik' && has(foot, 'tashith')
+      ? Infinity
+      : footPrice(cost, foot, graph),
+  (cost, foot, graph) =>
+    graph.meter.id === 'mutadarik' && has(foot, 'khabn', 'tashith')
+      ? footPrice(cost, foot, graph)
+      : Infinity,
+];
 
 /** How a finished hemistich sounded, kept for the draft that ended it. */
 interface Close {
   word: string;
   rhyme: string | undefined;
   darb: Point['darb'];
-  needsRhyme: boolean;
+  /** What it costs if the ʿajuz does not rhyme with it. */
+  unansweredCost: number;
   before: Close | undefined;
 }
 
@@ -39,47 +70,79 @@ interface Close {
 const rhymes = (one: Close, other: Close | undefined) =>
   !!one.rhyme && one.rhyme === other?.rhyme && one.word !== other.word;
 
-export function createVerseJudge({ starts }: Track): (draft: Draft) => void {
+function rhymeCost(ajuz: Close): number {
+  const sadr = ajuz.before;
+  const previous = sadr?.before;
+  const unanswered = rhymes(ajuz, sadr) ? 0 : (sadr?.unansweredCost ?? 0);
+  if (!previous) return rhymes(ajuz, sadr) ? 0 : UNRHYMED_OPENING_COST + unanswered;
+  const darbCost =
+    !previous.darb || previous.darb[0].beats === ajuz.darb?.[0].beats ? 0 : OTHER_DARB_COST;
+  return (
+    unanswered +
+    darbCost +
+    (rhymes(ajuz, previous) ? 0 : rhymes(ajuz, sadr) ? COUPLET_COST : UNRHYMED_COST)
+  );
+}
+
+export function createVerseJudge(track: Point[]): (draft: Draft) => Draft[] {
   const closes = new WeakMap<Draft, Close>();
-  const startOf = new Map(starts.map((start) => [start.graph, start]));
+  const otherForms = remembering(({ graph }: Point) =>
+    track.filter(
+      (start) =>
+        start.graph.meter === graph.meter &&
+        start.graph !== graph &&
+        graph.meter.id !== 'mutadarik',
+    ),
+  );
 
   function lastClose(draft: Draft | undefined): Close | undefined {
     while (draft && (draft.next || !draft.saying)) draft = draft.earlier;
     return draft && closes.get(draft);
   }
 
-  function rhymeCost(ajuz: Close): number {
-    const sadr = ajuz.before;
-    const previous = sadr?.before;
-    if (sadr?.needsRhyme && !rhymes(ajuz, sadr)) return Infinity;
-    if (!previous) return rhymes(ajuz, sadr) ? 0 : UNRHYMED_OPENING_COST;
-    const darbCost = previous.darb?.[0].beats === ajuz.darb?.[0].beats ? 0 : OTHER_DARB_COST;
-    return (
-      darbCost + (rhymes(ajuz, previous) ? 0 : rhymes(ajuz, sadr) ? COUPLET_COST : UNRHYMED_COST)
-    );
-  }
-
   return (draft) => {
     const { point, saying, step } = draft;
-    if (!saying || !step) return;
-    const { darb, graph } = point;
-    const needsRhyme = point.needsRhyme || !(saying.next & Next.caesura);
-    const close = {
+    if (!saying || !step) return [];
+    const isPausal = !(saying.next & Next.caesura);
+    const mayEndVerse = step.pauseCost < PARTICLE_PAUSE_COST;
+    const close: Close = {
       word: saying.text,
       rhyme: saying.rhyme,
-      darb,
-      needsRhyme,
+      darb: point.darb,
+      unansweredCost: point.needsRhyme
+        ? Infinity
+        : isPausal
+          ? UNANSWERED_PAUSE_COST + step.pauseCost
+          : 0,
       before: lastClose(draft.earlier),
     };
-    closes.set(draft, close);
-    draft.cost += FORM_COSTS[graph.form.id] ?? 0;
-    if (!darb) {
-      if (needsRhyme) draft.signature = mix(draft.signature, hashText(saying.rhyme ?? ''));
-      return;
+    const drafts: Draft[] = [];
+    function goOn(from: Point, cost: number, signature: number): void {
+      const next = {
+        ...draft,
+        point: from,
+        cost: draft.cost + formCost(point.graph) + cost,
+        signature,
+      };
+      closes.set(next, close);
+      drafts.push(next);
     }
+
+    if (!point.darb && (mayEndVerse || !isPausal)) {
+      const { signature } = draft;
+      goOn(
+        point,
+        step.pauseCost,
+        close.unansweredCost ? mix(signature, hashText(saying.rhyme ?? '')) : signature,
+      );
+    }
+    if (!mayEndVerse || saying.beats.endsWith('1')) return drafts;
     // A verse should end where its sense does, even more than a hemistich.
-    draft.cost += rhymeCost(close) + step.pauseCost;
-    draft.signature = hashText(`${saying.rhyme}${darb[0].beats}`);
-    draft.point = startOf.get(graph) as Point;
+    const cost = 2 * step.pauseCost + (point.darb ? rhymeCost(close) : UNPAIRED_COST);
+    const signature = point.darb ? hashText(saying.rhyme + point.darb[0].beats) : 1;
+    const start = restart(point);
+    goOn(start, cost, signature);
+    for (const other of otherForms(start)) goOn(other, cost + OTHER_FORM_COST, 1);
+    return drafts;
   };
 }

@@ -1,6 +1,7 @@
 import { KASRA } from '../../text/marks';
 import type { Draft } from '../search/beam';
-import { markMoved, transcribe, type WrittenWord } from '../search/transcript';
+import { startsVerse } from '../search/track';
+import { historyOf, markMoved, transcribe, type WrittenWord } from '../search/transcript';
 import type { Version } from '../types';
 
 /** مِنْ takes a fatḥa only before the article. */
@@ -11,17 +12,24 @@ function mendHelpingVowels(words: WrittenWord[]): void {
   });
 }
 
+/** The drafts that end each hemistich of a finished one. */
+export const hemistichEnds = (draft: Draft) =>
+  historyOf(draft).filter(({ saying, next }) => saying && !next);
+
 export function versionOf(draft: Draft): Version {
   const { hemistichs, changes } = transcribe(draft);
-  const { meter, form } = draft.point.graph;
   mendHelpingVowels(hemistichs.flat());
   const moves = markMoved(hemistichs.flat());
+  const ends = hemistichEnds(draft);
+  const isSadr = (index: number) =>
+    index in ends && index + 1 in ends && !startsVerse(ends[index].point);
   return {
-    meter: meter.id,
-    formName: form.name,
-    hemistichs: hemistichs.map((words) =>
-      words.map(({ text, isChanged }) => ({ text, isChanged })),
-    ),
+    meter: draft.point.graph.meter.id,
+    hemistichs: hemistichs.map((words, index) => ({
+      words: words.map(({ text, isChanged }) => ({ text, isChanged })),
+      half: isSadr(index) ? 'sadr' : isSadr(index - 1) ? 'ajuz' : 'alone',
+      formName: (ends[index].earlier ?? draft).point.graph.form.name,
+    })),
     changes: [...changes, ...moves],
   };
 }

@@ -1,67 +1,18 @@
 /** Words that add a beat and next to no meaning, each only where it is harmless. */
-import { stripMarks } from '../../text/marks';
 import type { Agreement } from '../syntax/functionWords';
 import type { ParsedWord } from '../syntax/parse';
-import { isAdverbial, isTime } from '../syntax/wordClasses';
+import { lemmaOf, type Tone } from '../syntax/tone';
 import { remembering } from '../work';
 import { listed, type Paraphrase } from './paraphrase';
 
-const added = remembering((list: string) => (list ? listed('added', 0, list) : []));
+const added = remembering((list: string) => listed('added', 0, list));
 
-/** What decides which light words suit a clause. */
-export interface Tone {
-  isMain: boolean;
-  /** It opens with a particle of its own. */
-  hasLead: boolean;
-  /** Neither a question, a command nor a wish. */
-  isStatement: boolean;
-  isNegative: boolean;
-  hasTime: boolean;
-  hasTopic: boolean;
-  verb: ParsedWord | undefined;
-  /** The text speaks to someone, so that no other may be called. */
-  hasListener: boolean;
-}
-
-const lemmaOf = ({ sense }: ParsedWord) => stripMarks(sense.reading.lemma);
-
-export function toneOf(own: ParsedWord[], all: ParsedWord[]): Tone {
-  const verb = own.find(({ role }) => role === 'verb');
-  const { link, topic } = own[own.length - 1].clause;
-  const particles = own.filter(({ role }) => role === 'preverb' || role === 'lead');
-  const isNegative = own.some(
-    (word) => word.sense.job !== 'whoever' && /^(?:لا|ما|لم|لن|ليس)$/.test(lemmaOf(word)),
-  );
-  const commands =
-    verb?.sense.reading.features.mood === 'jussive' &&
-    !particles.some((word) => lemmaOf(word) === 'لم');
-  const asks = particles.some(
-    (word) => word.sense.job === 'question' || /^(?:هل|ليت|لعل|ربما|هيا)$/.test(lemmaOf(word)),
-  );
-  const prays = own.some(
-    (word) => /^اللهم?$/.test(lemmaOf(word)) && word.role !== 'governed' && word.role !== 'object',
-  );
-  return {
-    isMain: link === 'main',
-    hasLead: particles.some(({ role, sense }) => role === 'lead' && sense.job !== 'conjunction'),
-    isStatement: !commands && !asks && !prays && !!(verb ?? topic),
-    isNegative,
-    hasTime: own.some(
-      ({ sense: { reading } }) => isTime(reading.lemma) || isAdverbial(reading.lemma),
-    ),
-    hasTopic: !!topic,
-    verb,
-    hasListener: all.some(
-      ({ role, sense }) => role === 'calling' || `${sense.agreement}${sense.pronoun}`.includes('2'),
-    ),
-  };
-}
-
-/** Words that may open a whole sentence. */
+/** Words that may open a clause, after its conjunction. */
 export function openers({ isMain, isStatement, hasLead, verb }: Tone): Paraphrase[] {
-  if (!isMain) return [];
-  if (verb?.sense.reading.features.tense === 'imperative') return added('أَلَا 2');
-  return isStatement ? added(hasLead ? 'أَجَلْ 2.6' : 'أَجَلْ 2.4') : [];
+  if (!isMain || hasLead) return [];
+  if (verb?.sense.reading.features.mood === 'jussive' && !isStatement)
+    return added(verb.index < 2 ? 'أَلَا 1.8' : '');
+  return added(isStatement ? 'حَقًّا 2.6, لَعَمْرِي 2.7, لَعَمْرُكَ 2.9' : '');
 }
 
 const STRESSED: Partial<Record<Agreement, string>> = {
@@ -83,6 +34,14 @@ export function stressedSubjects({
   return added((fits && STRESSED[verb.sense.agreement]) || '');
 }
 
+/** إذا أنت أكرمت: a condition, too, may name the pronoun of its verb. */
+export function supposedSubjects(before: ParsedWord | undefined, verb: ParsedWord): Paraphrase[] {
+  const follows = before?.sense.job === 'condition' && /^(?:إذا|إن)$/.test(lemmaOf(before));
+  return added((follows && STRESSED[verb.sense.agreement]) || '').filter(
+    ({ text }) => !text.startsWith('إِ'),
+  );
+}
+
 /** قد confirms a past verb. Its لـ belongs only at the head of a sentence. */
 export function beforeVerb(
   tone: Tone,
@@ -90,6 +49,15 @@ export function beforeVerb(
   before: ParsedWord | undefined,
 ): Paraphrase[] {
   const { verb, isStatement, isNegative, isMain, hasLead } = tone;
+  const { mood } = verb?.sense.reading.features ?? {};
+  if (
+    mood === 'indicative' &&
+    tone.isStressed &&
+    !isNegative &&
+    !verb?.sense.reading.proclitics.length &&
+    before?.role !== 'preverb'
+  )
+    return added('لَ+ 0.8');
   if (
     verb?.sense.reading.features.tense !== 'past' ||
     !isStatement ||
@@ -99,24 +67,40 @@ export function beforeVerb(
     return [];
   const { link, hasInna, antecedent } = verb.clause;
   if ((link === 'adverbial' && !hasInna) || antecedent?.reading.lemma === 'مَن') return [];
-  return added(opensClause && isMain && !hasLead ? 'قَدْ 0.7, لَقَدْ 0.8' : 'قَدْ 0.7');
+  return added(opensClause && isMain && !hasLead ? 'قَدْ 0.7, لَقَدْ 0.8, هَا قَدْ 1.9' : 'قَدْ 0.7');
 }
 
 /** Asides, which Arabic allows between any two phrases. */
-export function asides({
-  isMain,
-  isStatement,
-  isNegative,
-  hasTime,
-  hasListener,
-  verb,
-}: Tone): Paraphrase[] {
+export function asides(tone: Tone): Paraphrase[] {
+  const {
+    isMain,
+    isStatement,
+    isNegative,
+    hasTime,
+    hasListener,
+    isSequel,
+    isPersonal,
+    callsAMan,
+    verb,
+  } = tone;
   const tense = verb?.sense.reading.features.tense;
-  const lists = [hasListener ? '' : 'يَا صَاحِ 3, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا أَخِي 3.5'];
-  if (isStatement) lists.push('حَقًّا 2.2');
-  if (isStatement && isMain) lists.push('لَعَمْرِي 2.5, لَعَمْرُكَ 2.9, وَاللَّهِ 2.8, لَا شَكَّ 3.2, بِلَا شَكٍّ 3.4');
-  if (isStatement && isMain && !hasTime && tense === 'present')
-    lists.push(isNegative ? 'أَبَدًا 2.4' : 'دَوْمًا 3.2, دَائِمًا 3.3');
-  if (!isStatement && isMain && verb) lists.push('إِذَنْ 3');
-  return lists.flatMap(added);
+  const asserts = isStatement && isMain;
+  const isTimeless = asserts && !hasTime;
+  return [
+    !hasListener && 'يَا صَاحِ 3, صَاحِ 3.4, صَاحِبِي 4.2, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا فَتَى 3.6',
+    callsAMan && 'يَا صَاحِ 4.5, يَا صَاحِبِي 4.5, صَدِيقِي 4.8',
+    !hasTime && isPersonal && tense !== 'past' && 'الْآنَ 5, الْيَوْمَ 5.2',
+    tone.isParallel && 'أَيْضًا 2.4, كَذَاكَ 2.6, كَذَلِكَ 2.6',
+    isStatement && 'حَقًّا 2.2, بِحَقٍّ 2.8',
+    asserts && 'لَعَمْرِي 2.5, لَعَمْرُكَ 2.9, وَاللَّهِ 2.8, وَرَبِّي 3, قَسَمًا 3.5, أَجَلْ 4.4',
+    asserts && verb?.sense.agreement[0] !== '1' && 'لَا شَكَّ 3, بِلَا شَكٍّ 3.2, دُونَ شَكٍّ 3.2',
+    isTimeless &&
+      tense === 'past' &&
+      isSequel &&
+      'عِنْدَهَا 2.2, حِينَهَا 2.2, إِذْ ذَاكَ 2.3, حِينَئِذٍ 2.3, حِينَذَاكَ 2.4',
+    isTimeless && tense === 'past' && !isSequel && !isNegative && 'يَوْمًا 3, ذَاتَ يَوْمٍ 3.2',
+    isTimeless && tense === 'present' && !isNegative && 'دَوْمًا 3.4, دَائِمًا 3.5, أَبَدًا 3.8',
+    isMain && !hasTime && isNegative && tense === 'present' && 'أَبَدًا 2.2, يَوْمًا 2.6',
+    !isStatement && isMain && !!verb && hasListener && 'إِذَنْ 3, بِاللَّهِ 3, بِرَبِّكَ 3',
+  ].flatMap((list) => added(list || ''));
 }

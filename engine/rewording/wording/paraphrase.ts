@@ -1,8 +1,9 @@
+import { stripMarks } from '../../text/marks';
 import type { Reading } from '../../words/types';
 import type { Language } from '../lexicon/language';
 import type { Ending } from '../search/vowelledTerm';
 import type { ParsedWord } from '../syntax/parse';
-import type { ChangeKind } from '../types';
+import type { Change, ChangeKind } from '../types';
 
 /** Vowelled text that may stand for `span` words, or for none. An empty text drops them. */
 export interface Paraphrase extends Ending {
@@ -13,6 +14,10 @@ export interface Paraphrase extends Ending {
   cost: number;
   /** A one-letter particle, written together with the next word. */
   isGlued?: boolean;
+  /** Where it only adds to the user's word, that word's place in it. */
+  kept?: number;
+  /** Where a sound sentence would not bear it: how much better, in nats, the line has to read. */
+  doubt?: number;
 }
 
 /** A word among all those of its text. */
@@ -31,10 +36,21 @@ export function spoken({ text, enclitics }: Reading): Ending & { text: string } 
 
 /** Paraphrases from a list such as `ثُمَّ 1, وَ+ 0.5`, where `+` marks a glued particle. */
 export function listed(kind: ChangeKind, span: number, list: string): Paraphrase[] {
-  return list.split(',').map((item) => {
-    const [, text, glue, cost] = /^\s*(.*?)(\+?) ([\d.]+)\s*$/.exec(item) ?? [];
-    return { kind, span, text, cost: Number(cost), isGlued: !!glue };
-  });
+  return list
+    .split(',')
+    .filter((item) => item.trim())
+    .map((item) => {
+      const [, text, glue, cost] = /^\s*(.*?)(\+?) ?([\d.]+)\s*$/.exec(item) ?? [];
+      return { kind, span, text, cost: Number(cost), isGlued: !!glue };
+    });
+}
+
+export function changeOf({ kind, text, kept }: Paraphrase, replaced: string[]): Change {
+  const to = stripMarks(text)
+    .split(' ')
+    .filter((_, at) => at !== kept)
+    .join(' ');
+  return { kind, from: kept === undefined ? stripMarks(replaced.join(' ')) : '', to };
 }
 
 export const conjunctionOf = ({ sense }: ParsedWord) =>

@@ -1,118 +1,96 @@
-/** Particles that say the same as one another. */
+/** Particles that say the same as one another. The lists are model-written. */
 import { stripMarks } from '../../text/marks';
-import type { Features } from '../../words/types';
 import { skeletonSet } from '../lexicon/wordSet';
-import type { Agreement } from '../syntax/functionWords';
 import { isPlace, isTime } from '../syntax/wordClasses';
-import { conjunctionOf, listed, spoken, type Paraphrase, type Rule, type Spot } from './paraphrase';
-import { kindOfSwap, withSwaps } from './swaps';
+import {
+  conjunctionOf,
+  listed,
+  spoken,
+  withoutConjunction,
+  type Rule,
+  type Spot,
+} from './paraphrase';
 
+const movesTowards = skeletonSet('ذهب سافر خرج مضى سار أسرع اتّجه توجّه ركض جرى طار مشى نظر التفت');
 /** Verbs after which لـ means what إلى does. */
-const takesLam = skeletonSet(
-  'ذهب عاد رجع سافر وصل اشتاق حنّ احتاج استمع أصغى أرسل خرج مضى سار جاء أتى نظر سعى أسرع',
+const takesLam = skeletonSet('عاد رجع وصل اشتاق حنّ احتاج استمع أصغى أرسل جاء أتى سعى دعا قاد أدّى');
+/** Verbs whose أنْ or أنّ may take بـ. */
+const takesBa = skeletonSet(
+  'علم عرف شعر أحسّ أخبر وعد أيقن ظنّ أراد تمنّى رجا ودّ حلم نصح أمر قرّر أدرك',
 );
 
-const NOT_BEING: Partial<Record<Agreement, string>> = {
-  '1s': 'لَسْتُ',
-  '1p': 'لَسْنَا',
-  '2ms': 'لَسْتَ',
-  '3ms': 'لَيْسَ',
-  '3fs': 'لَيْسَتْ',
-};
+const WITH_INNA: Record<string, string> = { '1s': 'إِنِّي 0.6, إِنَّنِي 0.6', '1p': 'إِنَّا 0.6, إِنَّنَا 0.6' };
 
-const lemmaOf = ({ word }: Spot) => stripMarks(word.sense.reading.lemma);
+/** Other ways to give a reason than لأنّ and its pronoun. */
+function causes(text: string, hasOwnPastVerb: boolean): string {
+  const withInna = ['فَإِ', 'إِذْ إِ', 'إِ'].map(
+    (opening, rank) => `${text.replace('لِأَ', opening)} ${0.8 + rank / 4}`,
+  );
+  return [...withInna, hasOwnPastVerb ? 'فَقَدْ 0.9, إِذْ 0.9, فَلَقَدْ 1' : ''].join();
+}
 
-function alternatives(spot: Spot): string {
-  const { word, words } = spot;
-  const { job, pronoun, hasPreposition, conjunction } = word.sense;
+function alternatives({ word, words }: Spot): string {
+  const { job, pronoun, hasPreposition, conjunction, reading } = word.sense;
   const next = words[word.index + 1]?.sense;
-  if (!next || pronoun || hasPreposition) return '';
-  const isNoun = next.job === 'noun' && !next.isStandIn;
-  switch (lemmaOf(spot)) {
+  const own = conjunction ? withoutConjunction(reading.text) : reading.text;
+  if (!next) return '';
+  if (job === 'anna' && reading.proclitics.includes('li') && word.index && !conjunction)
+    return causes(own, next.agreement === pronoun && next.reading.features.tense === 'past');
+  if (hasPreposition) return '';
+  if (job === 'an' || job === 'anna')
+    return word.clause.link === 'complement' &&
+      takesBa(word.clause.outer?.verb?.reading.lemma ?? '')
+      ? `بِ${own} 1`
+      : '';
+  if (pronoun) return '';
+  const opens = words[word.index - 1]?.clause.id !== word.clause.id;
+  if (job === 'pronoun')
+    return opens && words[word.index + 1].clause.verb
+      ? (WITH_INNA[word.sense.agreement] ?? '')
+      : '';
+  const isRepeated =
+    words.slice(0, word.index).findLast(({ role }) => role === 'adjunct')?.sense.reading.lemma ===
+    reading.lemma;
+  if (job === 'preposition' && conjunction && word.role === 'conjunct' && isRepeated)
+    return '+ 0.4';
+  if (job === 'purpose' && own === 'حَتَّى') return 'إِلَى أَنْ 1.2';
+  const noun = next.job === 'noun' && !next.isStandIn ? next.reading.lemma : '';
+  const verb = word.clause.verb?.reading.lemma ?? '';
+  const isPast = next.reading.features.tense === 'past';
+  switch (stripMarks(reading.lemma)) {
     case 'في':
-      return isNoun && (isPlace(next.reading.lemma) || isTime(next.reading.lemma)) ? 'بِ+ 0.9' : '';
+      if (/^(?:صباح|مساء|فجر|غروب|ظهر)$/.test(stripMarks(noun))) return 'بِ+ 1.1, عِنْدَ 1';
+      return isPlace(noun) || isTime(noun) || stripMarks(noun) === 'كل' ? 'بِ+ 0.9' : '';
     case 'إلى':
-      if (!isNoun || !takesLam(word.clause.verb?.reading.lemma ?? '')) return '';
-      return /ذهب|سافر|خرج|مضى|سار|عاد|رجع/.test(stripMarks(word.clause.verb?.reading.lemma ?? ''))
-        ? 'لِ+ 0.8, نَحْوَ 1'
-        : 'لِ+ 0.8';
+      return noun && movesTowards(verb) ? 'لِ+ 0.8, نَحْوَ 1' : noun && takesLam(verb) ? 'لِ+ 0.8' : '';
+    case 'على':
+      return /^(?:جلس|وقف|نام|وضع|نزل|سقط|مشى|هطل|تساقط)$/.test(stripMarks(verb)) ? 'فَوْقَ 1' : '';
     case 'مع':
       return next.reading.text[0] === 'ا' ? '' : 'مَعْ 0.5';
+    case 'منذ':
+      return noun ? 'مِنْ 1' : '';
     case 'ثم':
       return job === 'conjunction' && !conjunction ? 'وَ+ 0.7' : '';
     case 'سوف':
       return 'سَ+ 0.3';
     case 'قد':
-      return next.reading.features.tense === 'past' &&
-        word.clause.link === 'main' &&
-        !word.clause.topic
-        ? 'لَقَدْ 0.4'
-        : '';
+      return isPast && word.clause.link === 'main' && !word.clause.topic ? 'لَقَدْ 0.4' : '';
     case 'إذا':
-      return next.reading.features.tense === 'past' ? 'إِنْ 0.9' : '';
+      return isPast ? 'إِنْ 0.9' : '';
+    case 'إن':
+      return isPast && job === 'condition' ? 'إِذَا 0.9, إِذَا مَا 1.2' : '';
+    case 'هل':
+      return conjunction || next.reading.text[0] === 'ا' ? '' : 'أَ+ 0.8, تُرَى هَلْ 1.5';
+    case 'لكن':
+      return conjunction ? '' : `وَ${own} 0.3`;
     default:
       return '';
   }
 }
 
-export const otherParticles: Rule = (spot) => {
-  const list = alternatives(spot);
-  const conjunction = conjunctionOf(spot.word);
-  return list
-    ? listed('form', 1, list).map((each) => ({ ...each, text: conjunction + each.text }))
-    : [];
-};
-
-/** سـ and the لـ of purpose, said as words of their own. */
-export const freedPrefixes: Rule = (spot) => {
-  const { reading } = spot.word.sense;
-  const isFuture = reading.proclitics.includes('future');
-  if (!isFuture && !reading.proclitics.includes('purpose')) return [];
-  const verbs = withSwaps(spot, spot.language.reinflect(reading, { proclitics: [] }));
-  return listed('form', 1, isFuture ? 'سَوْفَ 0.3' : 'كَيْ 0.4, لِكَيْ 0.4, حَتَّى 0.7').flatMap((particle) =>
-    verbs.map((verb) => ({
-      ...spoken(verb.reading),
-      kind: kindOfSwap(reading, verb.reading),
-      span: 1,
-      text: `${conjunctionOf(spot.word)}${particle.text} ${verb.reading.text}`,
-      cost: particle.cost + verb.cost,
-    })),
-  );
-};
-
-/** لم أفعل is ما فعلت, and لا أفعل is لست أفعل. */
-export const otherNegations: Rule = (spot) => {
-  const { word, words, language } = spot;
-  const verb = words[word.index + 1];
-  if (word.role !== 'preverb' || verb?.role !== 'verb' || word.clause.mood !== 'indicative')
-    return [];
-  const { reading, agreement } = verb.sense;
-  const negate = (particle: string | undefined, features: Features, cost: number): Paraphrase[] =>
-    withSwaps(
-      { ...spot, word: verb },
-      particle ? language.reinflect(reading, { features }) : undefined,
-    ).map((swap) => ({
-      ...spoken(swap.reading),
-      kind: kindOfSwap(reading, swap.reading),
-      span: 2,
-      text: `${conjunctionOf(word)}${particle} ${swap.reading.text}`,
-      cost: cost + swap.cost,
-    }));
-  const { tense, mood } = reading.features;
-  switch (lemmaOf(spot)) {
-    case 'لم':
-      return word.clause.link === 'adverbial' && !word.clause.hasInna
-        ? []
-        : negate('مَا', { tense: 'past', mood: undefined }, 0.8);
-    case 'ما':
-      return tense === 'past' ? negate('لَمْ', { tense: 'present', mood: 'jussive' }, 0.8) : [];
-    case 'لن':
-      return ['لَا', NOT_BEING[agreement]].flatMap((particle) =>
-        negate(particle, { mood: 'indicative' }, 1.2),
-      );
-    case 'لا':
-      return mood === 'indicative' ? negate(NOT_BEING[agreement], {}, 0.7) : [];
-    default:
-      return [];
-  }
-};
+export const otherParticles: Rule = (spot) =>
+  listed('form', 1, alternatives(spot)).map((each) => ({
+    ...each,
+    pronoun: spoken(spot.word.sense.reading).pronoun,
+    text: conjunctionOf(spot.word) + each.text,
+  }));

@@ -1,18 +1,15 @@
 import { byCost } from '../../meter/reader';
-import { otherNumber, ownOrDefinite, shortened } from './nounForms';
+import { doubled, pointedAt, stressedPronoun } from './echoes';
+import { namesOfGod, otherNumber, otherVowelling, ownOrDefinite, shortened } from './nounForms';
 import type { Rule } from './paraphrase';
-import { freedPrefixes, otherNegations, otherParticles } from './particles';
+import { otherParticles } from './particles';
 import { setPhrases, synonyms } from './swaps';
+import { otherNegations, otherTenses, participles } from './verbForms';
 
 const RULES = [
-  synonyms,
-  setPhrases,
-  otherParticles,
-  freedPrefixes,
-  otherNegations,
-  shortened,
-  ownOrDefinite,
-  otherNumber,
+  ...[synonyms, setPhrases, otherParticles, otherTenses, otherNegations, participles],
+  ...[shortened, otherVowelling, ownOrDefinite, otherNumber, namesOfGod],
+  ...[doubled, pointedAt, stressedPronoun],
 ];
 
 /** Every other way to say a fuṣḥā word, or the few words that start with it, cheapest first. */

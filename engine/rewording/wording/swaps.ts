@@ -1,33 +1,67 @@
 /** Synonyms and set phrases, where nothing else in the sentence depends on the old word. */
 import { stripMarks } from '../../text/marks';
 import type { Reading } from '../../words/types';
+import { profileOf } from '../lexicon/fluency';
 import type { Swap } from '../lexicon/synonyms';
 import { keyOf } from '../lexicon/wordSet';
 import type { ParsedWord } from '../syntax/parse';
-import { isCopula, isLocative, isQuantifier } from '../syntax/wordClasses';
+import { isLocative, isQuantifier } from '../syntax/wordClasses';
+import { remembering } from '../work';
 import { conjunctionOf, spoken, withoutConjunction } from './paraphrase';
 import type { Paraphrase, Rule, Spot } from './paraphrase';
 
 const LONGEST_PHRASE = 3;
 const SET_PHRASE_COST = 1.1;
 
-const describes = ({ role, sense }: ParsedWord) =>
+const profile = remembering((reading: Reading) => profileOf(reading.text, reading));
+
+export const describes = ({ role, sense }: ParsedWord) =>
   role === 'adjective' ||
   (['predicate', 'state', 'conjunct'].includes(role) && sense.adjectiveCost < 1);
 
+/** Whether an adjective is said of a person. One that stands as a noun usually is. */
+function describesPerson({ word, words }: Spot): boolean {
+  if (!describes(word)) return true;
+  const { subject, topic } = word.clause;
+  const head = words.slice(0, word.index).findLast((earlier) => earlier.role !== 'adjective');
+  const described =
+    word.role === 'adjective' && head && !describes(head) ? head.sense : (subject ?? topic);
+  return !described || described.isPerson || described.job !== 'noun';
+}
+
+/** Poets' habits tell which synonyms go with the neighbouring words. */
+function oddness(
+  { word, words, language: { affinity } }: Spot,
+  made: Reading,
+  old: Reading,
+): number {
+  const [before, after] = [-1, 1].map((offset) => words[word.index + offset]?.sense.reading);
+  const fit = (reading: Reading) =>
+    (before ? affinity(profile(before), profile(reading)) : 0) +
+    (after ? affinity(profile(reading), profile(after)) : 0);
+  return Math.max(-0.5, Math.min(1, 0.25 * (fit(old) - fit(made))));
+}
+
 /** The word itself at no cost, and then its synonyms. */
-export function withSwaps({ word, language }: Spot, reading: Reading | undefined): Swap[] {
+export function withSwaps(spot: Spot, reading: Reading | undefined): Swap[] {
   if (!reading) return [];
+  const { word, language } = spot;
   const { lemma, wordClass } = reading;
+  const isAdverb = ['adjunct', 'lead'].includes(word.role) && !word.sense.hasPreposition;
   const isGrammatical =
     wordClass === 'verb'
-      ? isCopula(lemma) && /^(?:كان|ليس|زال|دام)$/.test(stripMarks(lemma))
-      : isLocative(lemma) ||
-        isQuantifier(lemma) ||
-        (['adjunct', 'lead'].includes(word.role) && !word.sense.hasPreposition);
+      ? /^(?:كان|ليس|زال|دام)$/.test(stripMarks(lemma))
+      : isLocative(lemma) || isQuantifier(lemma) || isAdverb;
   const swaps =
     isGrammatical || word.sense.isStandIn ? [] : language.swapsOf(reading, describes(word));
-  return [{ reading, cost: 0 }, ...swaps];
+  return [
+    { reading, cost: 0 },
+    ...swaps
+      .filter(
+        ({ suitsPeople }) => suitsPeople === undefined || suitsPeople === describesPerson(spot),
+      )
+      .map((swap) => ({ ...swap, cost: swap.cost + oddness(spot, swap.reading, reading) })),
+  ];
 }
 
 export const kindOfSwap = (old: Reading, made: Reading) =>
@@ -65,12 +99,17 @@ export function withAgreement(spot: Spot, made: Reading, cost: number): Paraphra
     ...spoken(made),
   };
   const { number, gender } = made.features;
-  const isFeminine = number === 'plural' && !isPerson ? true : gender === 'feminine';
+  const isFeminine =
+    (number === 'plural' && !isPerson && agreement !== '3mp') || gender === 'feminine';
   const wasFeminine =
     number === 'dual' ? reading.features.gender === 'feminine' : agreement.includes('f');
   if (made.wordClass === 'verb' || describes(word) || isFeminine === wasFeminine)
     return [paraphrase];
-  if (isAgreedWith(spot)) return [];
+  if (
+    isAgreedWith(spot) ||
+    (made.text.includes(' ') && words[word.index + 1]?.role === 'adjective')
+  )
+    return [];
   const [next, afterNext] = words.slice(word.index + 1);
   const isDescribed = (later?: ParsedWord) =>
     later?.role === 'adjective' || (later?.role === 'conjunct' && describes(later));

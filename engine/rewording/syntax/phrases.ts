@@ -1,9 +1,9 @@
 /** A parsed text as runs of phrases, and the orders in which grammar lets those stand. */
 import { Trait } from '../../words/types';
-import type { ParsedWord } from '../syntax/parse';
-import type { PhraseRole, Role } from '../syntax/state';
-import { isAdverbial } from '../syntax/wordClasses';
-import { toneOf, type Tone } from '../wording/lightWords';
+import type { ParsedWord } from './parse';
+import type { PhraseRole, Role } from './state';
+import { isAdverbial } from './wordClasses';
+import { toneOf, type Tone } from './tone';
 
 export interface Phrase {
   role: PhraseRole;
@@ -18,8 +18,6 @@ export interface Run {
   opensClause: boolean;
   /** The next run hangs on its last phrase, as a relative clause does. */
   isHeld: boolean;
-  /** Nothing before or after it belongs to its clause. */
-  isWhole: boolean;
 }
 
 const INNER_ROLES: Role[] = ['governed', 'adjective', 'apposition', 'conjunct'];
@@ -77,8 +75,10 @@ export function runsOf(all: ParsedWord[]): Run[] {
         words,
         tone,
         opensClause: words[0] === clause[0],
-        isHeld: last.leansOnNext || (isOuter && next.clause.link === 'describing'),
-        isWhole: words.length === clause.length && !isOuter,
+        isHeld:
+          last.leansOnNext ||
+          (next?.sense.job === 'fusedRelative' && last.sense.job === 'noun') ||
+          (isOuter && next.clause.link === 'describing'),
       });
     }
     return runs;
@@ -119,10 +119,17 @@ export function overtakingCost(mover: Phrase, passed: Phrase, { tone, opensClaus
     case 'adjunct topic':
     case 'calling topic':
       return hasInna && tone.verb ? Infinity : 1.3;
+    case 'object verb':
+      return isFree &&
+        !tone.hasTopic &&
+        !tone.isNegative &&
+        showsCase(mover) &&
+        tone.verb?.sense.agreement[0] !== '3'
+        ? 3
+        : Infinity;
     case 'topic adjunct':
       return isDefinite(mover) ? 0.8 : Infinity;
     case 'object object':
-    case 'object verb':
     case 'object topic':
     case 'state topic':
     case 'subject topic':

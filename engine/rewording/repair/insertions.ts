@@ -1,0 +1,86 @@
+/** The light words that may enter a fuṣḥā line, by where they would stand. */
+import type { ParsedWord } from '../syntax/parse';
+import { toneOf } from '../syntax/tone';
+import { asides, beforeVerb, stressedSubjects, supposedSubjects } from '../wording/lightWords';
+import { conjunctionOf, listed, spoken, type Paraphrase, type Rule } from '../wording/paraphrase';
+
+const OPENINGS = listed(
+  'added',
+  0,
+  'أَلَا 2.2, لَعَمْرُكَ 2.8, لَعَمْرِي 2.8, أَجَلْ 3, خَلِيلَيَّ 3.4, يَا صَاحِ 3.2, يَا صَاحِبِي 3.2, صَاحِ 3.3, وَ+ 0.8, فَ+ 1.7',
+);
+const CONJUNCTIONS = listed('added', 0, 'وَ+ 1.1, فَ+ 2.2');
+/** Particles that a poet may have forgotten to type. */
+const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 3.4, فِي 3.4').map((each) => ({
+  ...each,
+  doubt: each.isGlued ? 0.2 : 1.6,
+}));
+/** Dearer asides are a last resort that a poet's own line does not need. */
+const DEAREST_ASIDE = 4;
+
+const toneAt = ({ clause }: ParsedWord, all: ParsedWord[]) =>
+  toneOf(
+    all.filter((each) => each.clause.id === clause.id),
+    all,
+  );
+
+/** Whether two neighbours belong to one phrase, so that nothing may come between them. */
+export const areBound = (before: ParsedWord | undefined, word: ParsedWord | undefined) =>
+  !!before &&
+  (before.leansOnNext ||
+    (before.role === 'lead' && before.sense.job !== 'noun' && !before.sense.pronoun) ||
+    ['adjective', 'apposition', 'governed'].includes(word?.role ?? ''));
+
+export function insertionsAt(all: ParsedWord[], index: number, closesLine: boolean): Paraphrase[] {
+  const [before, word]: (ParsedWord | undefined)[] = [all[index - 1], all[index]];
+  const isVerb = word?.role === 'verb' && !closesLine;
+  const isJoined =
+    !word || closesLine || !!word.sense.conjunction || word.sense.job === 'conjunction';
+  const forgotten =
+    isJoined || (before?.leansOnNext && before.sense.job !== 'noun')
+      ? []
+      : FORGOTTEN.filter(
+          ({ isGlued }) => isGlued || (word.sense.job === 'noun' && !word.sense.hasPreposition),
+        );
+  if (areBound(before, word))
+    return [...forgotten, ...(isVerb ? supposedSubjects(before, word) : [])];
+  const insertions = before
+    ? asides(toneAt(before, all)).filter(({ cost }) => cost < DEAREST_ASIDE)
+    : [];
+  if (isJoined) return insertions;
+  const tone = toneAt(word, all);
+  const opensClause = !all.slice(0, index).some(({ clause }) => clause.id === word.clause.id);
+  const isAnswer = before?.clause.outer?.id === word.clause.id;
+  if (!before) insertions.push(...OPENINGS);
+  else if (opensClause && (tone.isMain || word.sense.job === 'condition') && !isAnswer)
+    insertions.push(...CONJUNCTIONS);
+  else insertions.push(...forgotten);
+  if (isVerb && !isAnswer) insertions.push(...beforeVerb(tone, opensClause, before));
+  if (opensClause && !isAnswer && (isVerb || word.role === 'preverb'))
+    insertions.push(...stressedSubjects(tone));
+  return insertions;
+}
+
+/** إنّ before a topic, which turns accusative. */
+export const withInna: Rule = ({ word, words, language }) => {
+  const { isMain, isStatement, hasLead } = toneAt(word, words);
+  const { reading, job } = word.sense;
+  const opens = words[word.index - 1]?.clause.id !== word.clause.id;
+  const isAlone = !['adjective', 'conjunct'].includes(words[word.index + 1]?.role);
+  if (word.role !== 'topic' || job !== 'noun' || reading.features.state === 'indefinite') return [];
+  if (!opens || !isAlone || !isMain || !isStatement || hasLead) return [];
+  const proclitics = reading.proclitics.filter((each) => each === 'al');
+  const made = language.reinflect(reading, { proclitics, features: { case: 'accusative' } });
+  return made
+    ? [
+        {
+          ...spoken(made),
+          kind: 'added',
+          span: 1,
+          kept: 1,
+          text: `${conjunctionOf(word)}إِنَّ ${made.text}`,
+          cost: 1,
+        },
+      ]
+    : [];
+};

@@ -1,0 +1,48 @@
+/** Paraphrases as steps of the search, with what each adds to the user's words and takes away. */
+import { hashText } from '../../meter/hash';
+import { foldSpelling } from '../../text/fold';
+import { gluedTerm, type Wording } from '../search/graph';
+import { vowelledTerm } from '../search/vowelledTerm';
+import type { Token } from '../syntax/advance';
+import type { ChangeKind } from '../types';
+import { changeOf, type Paraphrase } from '../wording/paraphrase';
+
+const SHORTEST_STEM = 3;
+/** It takes this many of the user's words to earn an added one, so losing one uses up its share. */
+export const WORDS_PER_ADDED = 3;
+
+/** The openings of the stems of some words. Particles have none. */
+export const stemsOf = (words: Token[]) =>
+  words
+    .map(({ text }) =>
+      foldSpelling(text)
+        .replace(/^[وف]?(?:[بك]?ال|لل)?/, '')
+        .slice(0, SHORTEST_STEM),
+    )
+    .filter((stem) => stem.length === SHORTEST_STEM);
+
+export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
+  const { kind, span, text, cost, pronoun, isGlued, kept } = paraphrase;
+  const change = changeOf(
+    paraphrase,
+    replaced.map((word) => word.text),
+  );
+  const growth = (isGlued || !text ? 0 : text.split(' ').length) - span;
+  const folded = foldSpelling(text);
+  return {
+    term: isGlued ? gluedTerm(text) : text ? vowelledTerm(text, pronoun) : undefined,
+    cost,
+    isGlued,
+    kept,
+    changes: foldSpelling(change.from) === folded ? [] : [change],
+    added: growth > 0 ? growth : -growth / WORDS_PER_ADDED,
+    lost: stemsOf(replaced).filter((stem) => !folded.includes(stem)).length,
+    stamp:
+      kind === 'added' && cost >= 2
+        ? 1 << (hashText(change.to.replace(/^يا |^ب/, '').slice(0, 2)) % 30)
+        : 0,
+  };
+}
+
+export const omission = (words: Token[], cost: number, kind: ChangeKind = 'leftOut') =>
+  toWording({ kind, span: words.length, text: '', cost }, words);
