@@ -115,6 +115,8 @@ export interface VerseScan {
   hasTadwir: boolean;
   /** The forms that came close, best first. One that is absent fits far worse. */
   costs: FormCost[];
+  /** In a vernacular scan: how much likelier its words are dialect than fuṣḥā, in nats. */
+  dialectOdds?: number;
 }
 
 export interface WordReadingOption {

@@ -124,7 +124,7 @@ function mayFollow(
   return !opensStill && sound !== SILENT;
 }
 
-function narrow(choices: Choice[], isKept: (sound: Sound) => boolean): Choice[] {
+export function narrow(choices: Choice[], isKept: (sound: Sound) => boolean): Choice[] {
   const kept = choices.filter(({ sound }) => isKept(sound));
   return kept.length ? kept : choices;
 }

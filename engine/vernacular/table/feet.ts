@@ -1,6 +1,6 @@
-import { variation, type VariationId } from '../meter/classical/feet';
-import { shape, type Shape, type Slot } from '../meter/table';
-import type { Variation } from '../meter/types';
+import { variation, type VariationId } from '../../meter/classical/feet';
+import { shape, type Shape, type Slot } from '../../meter/table';
+import type { Variation } from '../../meter/types';
 
 /** Prior counts. Most meters are too rare in the corpus to learn their variations from it alone. */
 const USUAL = 30;
@@ -13,7 +13,7 @@ const FILLED: Variation = {
   name: 'مدّ القصير',
   explanation: 'مقطع طويل في موضع القصير من أول الوتد، يجيزه اللحن وليس من زحافات الخليل.',
 };
-const PAUSE: Variation = {
+export const PAUSE: Variation = {
   id: 'pause',
   name: 'الوقفة',
   explanation: 'سكتة في وسط الشطر، يجوز عندها أن يلتقي ساكنان.',
@@ -40,7 +40,11 @@ function withExtraStill(plain: Shape): Shape {
 const closing = (shapes: Slot): Slot => [...shapes, ...shapes.map(withExtraStill)];
 
 /** The same shapes, for a ṣadr that seldom ends so in its meter. */
-export const seldom = (shapes: Slot): Slot => shapes.map((each) => ({ ...each, priorCount: RARE }));
+export const seldom = (shapes: Slot): Slot =>
+  shapes.map((each) => ({
+    ...each,
+    priorCount: (each.priorCount ?? USUAL) * (OCCASIONAL / USUAL),
+  }));
 
 /** A hemistich's first foot, where nearly all of Nabaṭī verse's freedom lies. */
 export const FIRST = {
@@ -48,7 +52,7 @@ export const FIRST = {
   failatun: foot('فَاعِلَاتُنْ', ['فَعِلَاتُنْ', OCCASIONAL, 'khabn']),
   failun: foot('فَاعِلُنْ', ['فَعِلُنْ', OCCASIONAL, 'khabn']),
   mafailun: foot('مَفَاعِيلُنْ', ['مَفْعُولَاتُنْ', RARE, FILLED], ['مَفْعُولُنْ', RARE, 'kharm']),
-  faulun: foot('فَعُولُنْ', ['فَعُولُ', RARE, 'qabd'], ['عُولُنْ', RARE, 'kharm']),
+  faulun: foot('فَعُولُنْ', ['فَعُولُ', RARE, 'qabd']),
   wanna: foot(
     'مُسْتَفْعِلُنْ',
     ['مُتَفْعِلُنْ', COMMON, 'khabn'],
@@ -64,6 +68,8 @@ export const INNER = {
   mafailun: foot('مَفَاعِيلُنْ'),
   faulun: foot('فَعُولُنْ', ['فَعُولُ', RARE, 'qabd']),
 };
+
+export const KHARM = slot('فَعُولُنْ', ['عُولُنْ', OCCASIONAL, 'kharm']);
 
 /** Wāfir's own foot, which ʿatābā and abūdhiyya keep now and then. */
 export const MUFAALATUN = slot('مُفَاعَلَتُنْ', ['مُفَاعَلَتُنْ', RARE]);
@@ -90,7 +96,6 @@ export const LAST = {
     slot('فَاعِلَاتُنْ', ['فَاعِلُنْ', USUAL, 'hadhf'], ['فَعِلُنْ', RARE, 'khabn', 'hadhf']),
   ),
   ramalFalun: closing(slot('فَاعِلَاتُنْ', ['فَعْلُنْ', USUAL, 'batr'])),
-  ramalMafulun: closing(slot('فَاعِلَاتُنْ', ['مَفْعُولُنْ', USUAL, 'tashith'])),
   failun: closing(foot('فَاعِلُنْ')),
   falun: closing(slot('فَاعِلُنْ', ['فَعْلُنْ', USUAL, 'qat'])),
   mafailun: closing(foot('مَفَاعِيلُنْ')),
