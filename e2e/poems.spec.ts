@@ -77,7 +77,7 @@ test('a pasted poem is copied and shared as text', async ({ page }) => {
   expect(await sharedText(page, 'شارك القصيدة')).toBe(text);
 
   await sadr(page, 1).fill('ب'.repeat(1e6));
-  await expect(shown(page, 'أطول من أن يُلصق')).toBeVisible();
+  await expect(shown(page, 'أطول من أن يكون شطرًا')).toBeVisible();
   await expect(sadr(page, 1)).toHaveValue(SHAFII.verses[0].sadr);
 });
 
