@@ -1,5 +1,13 @@
 import { button, expect, expectBalance, field, shown, test } from './support/app';
-import { ajuz, FLAWED, MUTANABBI, scanWholePoem, seedPoems } from './support/poems';
+import {
+  ajuz,
+  COLLOQUIAL,
+  FLAWED,
+  MUTANABBI,
+  scanWholePoem,
+  seedPoems,
+  startScan,
+} from './support/poems';
 import { seedBalance } from './support/seed';
 
 const FIXED_AJUZ = 'علي بأنواع الهموم ليبتلي';
@@ -44,6 +52,18 @@ test('a marked verse opens in Meter free, and its fix comes back marked', async 
   await expect(summary(page)).toContainText('موزون: ٤');
 });
 
+test('a Nabaṭī poem scanned as fuṣḥā is offered the other mode', async ({ page }) => {
+  await seedPoems(page, [COLLOQUIAL]);
+  await page.goto('/poems/poem-1');
+  await startScan(page);
+  await button(page, 'زِنه عامّيًا').click();
+  // Hemistichs that went unrecognised, and so unpaid, are asked for now.
+  const sadrRhyme = shown(page, 'رويّ صدورها الراء');
+  await sadrRhyme.or(button(page, 'ابدأ')).click();
+  await expect(sadrRhyme).toBeVisible();
+  await expectBalance(page, 76);
+});
+
 test('a scan that costs more than the balance opens the Store', async ({ page }) => {
   await seedBalance(page, 5);
   await seedPoems(page, [MUTANABBI]);
@@ -57,8 +77,7 @@ test('a cancelled scan costs nothing', async ({ page }) => {
   await seedBalance(page, 4000);
   await seedPoems(page, [{ verses: Array(2000).fill(FLAWED.verses[2]) }]);
   await page.goto('/poems/poem-1');
-  await button(page, 'زِن القصيدة').click();
-  await button(page, 'ابدأ').click();
+  await startScan(page);
   await expect(page.getByRole('progressbar', { name: 'نزن الأبيات' })).toBeVisible();
   await button(page, 'إلغاء').dispatchEvent('click');
   await expect(shown(page, 'أُلغي الوزن')).toBeVisible();

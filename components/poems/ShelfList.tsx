@@ -20,6 +20,9 @@ interface Props {
   contentStyle?: ViewStyle;
 }
 
+/** Each letter of a search redraws every row, so few are kept beyond the screen. */
+const DRAW_DISTANCE = 100;
+
 function NothingListed({ query, emptyHint }: Pick<Props, 'query' | 'emptyHint'>) {
   const poems = usePoems();
   const shelf = useShelf();
@@ -60,6 +63,7 @@ export function ShelfList({ query, favouritesOnly, emptyHint, renderPoem, conten
     <FlashList
       ref={list}
       data={listed}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => renderPoem(item)}
       // An edited poem moves to the head of the list, where it should be seen.
       maintainVisibleContentPosition={{ disabled: true }}

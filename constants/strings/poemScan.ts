@@ -46,7 +46,8 @@ export const POEM_SCAN = {
   cancelled: 'أُلغي الوزن، ولم يُخصم شيء',
   nothingWritten: 'اكتب بيتًا بالعربية لنزنه',
   nothingChanged: 'لم يتغيّر بيت منذ آخر وزن',
-  unrecognised: 'لم نتعرّف على بحر القصيدة، ولم يُخصم شيء. راجع كلماتها ونوعها: فصيح أم عامّي.',
+  unrecognised:
+    'لم نتعرّف على بحر القصيدة، ولم يُخصم شيء. راجع كلماتها، أو اختر البحر الذي قصدته لنزنها عليه.',
   meterChanged: (name: string) => `أبياتها على ${name}، فجعلناه بحرها`,
 
   rawi: (rawi: string | null, sadrRawi: string | null) =>
@@ -54,6 +55,7 @@ export const POEM_SCAN = {
     (sadrRawi ? `، ورويّ صدورها ${named(sadrRawi)}` : ''),
   findings: {
     sound: 'موزون',
+    counted: 'يُعدّ بالمقاطع',
     broken: 'مكسور',
     unrecognised: 'خارج البحر',
     strayRhyme: 'خالف الرويّ',
@@ -61,14 +63,11 @@ export const POEM_SCAN = {
     waiting: 'لم يُوزن بعد',
   },
   count: (finding: string, count: number) => `${finding}: ${arabicDigits(count)}`,
-  otherMode: {
-    classical: 'إن كانت عامّية فاختر «عامّي» وزِنها من جديد؛ لا نخصم عن شطر مرّتين.',
-    vernacular: 'إن كانت فصيحة فاختر «فصيح» وزِنها من جديد؛ لا نخصم عن شطر مرّتين.',
-  },
 
   openMark: (verdict: string, verse: string) => `${verdict}: افتح تقطيع ${verse}`,
   brokenAt: (halves: string[], word: string | null) =>
     `كسر في ${halves.join(' و')}${word ? ` عند «${word}»` : ''}`,
+  syllables: (counts: number[]) => `عدد مقاطعه: ${counts.map(arabicDigits).join(' و')}`,
   qafiya: 'القافية',
   verseRawi: (rawi: string) => `الرويّ ${named(rawi)}`,
   strays: (rawi: string, kept: string) => `رويّه ${named(rawi)}، ورويّ القصيدة ${named(kept)}`,

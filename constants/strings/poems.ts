@@ -51,7 +51,6 @@ export const EDITOR = {
   tooLargeToSave: 'القصيدة أطول من أن تُحفظ. انسخ بعض أبياتها إلى قصيدة أخرى ثم احذفها من هنا.',
 
   paste: { caption: 'الصق', label: 'الصق قصيدة' },
-  image: { caption: 'صورة', label: 'اصنع صورة' },
   copy: { caption: 'انسخ', label: 'انسخ القصيدة' },
   share: { caption: 'شارك', label: 'شارك القصيدة' },
   shareFailed: 'تعذّرت المشاركة. جرّب نسخ القصيدة.',

@@ -1,6 +1,7 @@
 import { button, expect, field, shown } from '../support/app';
 import { scan } from '../support/meter';
 import {
+  COLLOQUIAL,
   FLAWED,
   importFile,
   MUTANABBI,
@@ -9,6 +10,7 @@ import {
   seedPoems,
   setDiskFull,
   SHAFII,
+  startScan,
 } from '../support/poems';
 import { seedBalance } from '../support/seed';
 
@@ -118,13 +120,18 @@ export const scenes = {
     await seedBalance(page, 4000);
     await seedPoems(page, [{ ...FLAWED, verses: Array(500).fill(FLAWED.verses).flat() }]);
     await page.goto('/poems/poem-1');
-    await button(page, 'زِن القصيدة').click();
-    await button(page, 'ابدأ').click();
+    await startScan(page);
     await sees(page, 'نزن الأبيات');
   },
   async scanned(page) {
     await open(page, '/poems/poem-3');
     await scanWholePoem(page);
+  },
+  async 'other-mode'(page) {
+    await seedPoems(page, [COLLOQUIAL]);
+    await page.goto('/poems/poem-1');
+    await startScan(page);
+    await sees(page, 'زِنه عامّيًا');
   },
   async 'scanned-flaws'(page) {
     await scenes.scanned(page);

@@ -3,7 +3,7 @@ import { finished, newPoem } from '../../services/poems/poem';
 import { button } from './app';
 import { seedRecords } from './seed';
 
-export { FLAWED, MUTANABBI, SHAFII } from '../../test/support/poems';
+export { COLLOQUIAL, FLAWED, MUTANABBI, SHAFII } from '../../test/support/poems';
 
 /** The records of these poems, which get the ids poem-1, poem-2 and so on. */
 export function poemRecords(contents) {
@@ -18,9 +18,13 @@ const half = (page, name, number) =>
 export const sadr = (page, number) => half(page, 'صدر', number);
 export const ajuz = (page, number) => half(page, 'عجز', number);
 
-export async function scanWholePoem(page) {
+export async function startScan(page) {
   await button(page, 'زِن القصيدة').click();
   await button(page, 'ابدأ').click();
+}
+
+export async function scanWholePoem(page) {
+  await startScan(page);
   await page.getByTestId('scan-summary').waitFor({ timeout: 0 });
 }
 

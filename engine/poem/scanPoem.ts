@@ -17,7 +17,8 @@ export interface PoemScan {
 /** Pauses after each verse, yielding how much is done. */
 type Work<Result> = Generator<number, Result, void>;
 
-const LEAST_RECOGNISED_SHARE = 1 / 3;
+export const soundShare = ({ verdicts }: PoemScan) =>
+  verdicts.filter(isSound).length / verdicts.length;
 
 function* between<Result>(from: number, to: number, work: Work<Result>): Work<Result> {
   let step = work.next();
@@ -31,7 +32,7 @@ function* eachLine<Result>(lines: readonly Line[], task: (line: Line, index: num
   return results;
 }
 
-/** Held to one meter, even prose has lines with a single break. */
+/** A line of prose often passes for broken verse, but its lines do not agree on a meter. */
 const asUnrecognised = ({ halves }: Verdict): Verdict => ({
   halves: halves.map(() => 'unrecognised'),
   brokenWord: null,
@@ -51,16 +52,14 @@ function* settle(scanner: Scanner, lines: readonly Line[], meter?: string): Work
   const scans = yield* between(0.85, 1, eachLine(lines, scanInBest));
 
   const { form, formName } = (scans.find(isInBest) ?? scans[0]).nearest;
-  const recognisedCount = alone.filter((scan) => scan.meter).length;
-  const isVerse = Boolean(meter) || recognisedCount >= lines.length * LEAST_RECOGNISED_SHARE;
-  const verdicts = scans.map(verdictOf);
-  return {
+  const scan = {
     settled: { meter: meter ?? best.meter, form, formName },
-    verdicts: isVerse ? verdicts : verdicts.map(asUnrecognised),
+    verdicts: scans.map(verdictOf),
   };
+  const agreeing = alone.filter((line) => line.meter?.id === best.meter);
+  const isVerse = meter || agreeing.length * 2 >= lines.length || soundShare(scan) > 1 / 3;
+  return isVerse ? scan : { ...scan, verdicts: scan.verdicts.map(asUnrecognised) };
 }
-
-const soundShare = ({ verdicts }: PoemScan) => verdicts.filter(isSound).length / verdicts.length;
 
 /**
  * Settles one meter and form from all the lines (one at least), then judges each line in it. The

@@ -2,6 +2,7 @@ import type { HemistichScan, VerseScan } from '../meter/types';
 import { qafiyaOf } from '../rhyme/qafiya';
 
 export type HalfVerdict = 'sound' | 'broken' | 'unrecognised';
+export type OverallVerdict = HalfVerdict | 'counted';
 
 /** What a poem keeps of one verse's scan. */
 export interface Verdict {
@@ -9,6 +10,8 @@ export interface Verdict {
   /** The likeliest cause of the first break. */
   brokenWord: string | null;
   qafiya: string | null;
+  /** Of each half, in a meter that is only counted and so cannot break. */
+  syllables?: number[];
 }
 
 function halfVerdict({ isRecognised, brokenFootIndexes }: HemistichScan): HalfVerdict {
@@ -23,6 +26,7 @@ export function verdictOf({ hemistichs }: VerseScan): Verdict {
     halves,
     brokenWord: hemistichs[halves.indexOf('broken')]?.breaks[0]?.word ?? null,
     qafiya: last.isRecognised ? qafiyaOf(last) : null,
+    syllables: last.syllables && hemistichs.flatMap(({ syllables }) => syllables?.count ?? []),
   };
 }
 
@@ -32,7 +36,8 @@ export const recognisedHalves = ({ halves }: Verdict) =>
   halves.filter((half) => half !== 'unrecognised').length;
 
 /** One half that is not in the poem's meter at all breaks the verse. */
-export function overallVerdict(verdict: Verdict): HalfVerdict {
+export function overallVerdict(verdict: Verdict): OverallVerdict {
+  if (verdict.syllables) return 'counted';
   if (isSound(verdict)) return 'sound';
   return recognisedHalves(verdict) > 0 ? 'broken' : 'unrecognised';
 }

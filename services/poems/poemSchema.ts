@@ -18,6 +18,7 @@ const verdictSchema = z.object({
   halves: z.array(z.enum(['sound', 'broken', 'unrecognised'])),
   brokenWord: z.string().nullable(),
   qafiya: z.string().nullable(),
+  syllables: z.array(z.int()).optional(),
 });
 
 const markSchema = z.object({

@@ -10,7 +10,7 @@ import { wordsOf } from './search';
 
 const INDEX_PARTS = 32;
 const POEMS_PER_READ = 25;
-const WORDS_PER_READ = 200;
+const WORDS_PER_READ = 100;
 
 const partOf = (id: string) => String(fingerprint(id) % INDEX_PARTS);
 

@@ -1,4 +1,4 @@
-import { overallVerdict, type HalfVerdict, type Verdict } from '../../engine/poem/verdict';
+import { overallVerdict, type OverallVerdict, type Verdict } from '../../engine/poem/verdict';
 import {
   classicalRhyme,
   vernacularRhyme,
@@ -15,7 +15,7 @@ export interface VerseReview {
 }
 
 /** `waiting` is a verse written or changed since the scan. */
-export type Finding = HalfVerdict | 'strayRhyme' | 'unscannable' | 'waiting';
+export type Finding = OverallVerdict | 'strayRhyme' | 'unscannable' | 'waiting';
 
 /** What the last scan says of the poem as it now stands. */
 export interface PoemReview extends Pick<PoemRhyme, 'rawi' | 'sadrRawi'> {
@@ -34,6 +34,7 @@ export function reviewPoem(poem: Poem): PoemReview | null {
   const verses: PoemReview['verses'] = new Map();
   const places: PoemReview['places'] = {
     sound: [],
+    counted: [],
     broken: [],
     unrecognised: [],
     strayRhyme: [],

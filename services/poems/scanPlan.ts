@@ -38,8 +38,10 @@ export function planScan(poem: Poem): ScanPlan {
   return { dialect: poem.dialect, meter: poem.meter, verses, kept, cost };
 }
 
+export const linesOf = ({ verses }: ScanPlan) => verses.map(({ line }) => line);
+
 export function runPlan(scanner: Scanner, plan: ScanPlan): SlicedWork<PoemScan> {
-  const lines = plan.verses.map(({ line }) => line);
+  const lines = linesOf(plan);
   return plan.kept
     ? scanInSettled(scanner, lines, plan.kept)
     : scanPoem(scanner, lines, plan.meter);

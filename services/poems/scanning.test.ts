@@ -1,8 +1,18 @@
 import { describe, expect, test, vi } from 'vitest';
 
 import { createClassicalScanner } from '../../engine/meter/classical/scanner';
+import { isInOtherMode } from '../../engine/poem/otherMode';
+import { createVernacularScanner } from '../../engine/vernacular/scanner';
 import { readAsset } from '../../scripts/dataFiles';
-import { FLAWED, launchPoems, MUTANABBI, SHAFII, verses } from '../../test/support/poems';
+import {
+  COLLOQUIAL,
+  FLAWED,
+  launchPoems,
+  MUTANABBI,
+  RAKAN,
+  SHAFII,
+  verses,
+} from '../../test/support/poems';
 import { runInSlices } from '../slices';
 import { addVerses, changeVerse, inDialect, moveVerse, newPoem } from './poem';
 import { readPoemVerse, saveVerse, writePoemVerse } from './poemVerse';
@@ -105,6 +115,32 @@ test('after an edit only that verse is scanned and charged', async () => {
   const { poem, charge } = await scanned(edited, { scan });
   expect(scan).toHaveBeenCalledExactlyOnceWith({ ...FIX, meter: 'tawil', form: 'tamm' });
   expect([charge, reviewPoem(poem).places.sound]).toEqual([2, [0, 1, 2, 3]]);
+});
+
+describe('a vernacular poem', () => {
+  const vernacular = createVernacularScanner(readAsset('engine/vernacular.bin'));
+  const inVernacular = (content) =>
+    scanned(newPoem('a', { ...content, dialect: 'vernacular' }), vernacular);
+
+  test('gets its meter and both its rhymes', async () => {
+    const { poem } = await inVernacular(RAKAN);
+    expect(poem.meter).toBe('mashub');
+    expect(reviewPoem(poem)).toMatchObject({ rawi: 'ل', sadrRawi: 'ل', places: { sound: [0, 1] } });
+  });
+
+  test('is told from a classical one', async () => {
+    const isMisfiled = (poem) =>
+      runInSlices(
+        isInOtherMode({ classical: scanner, vernacular }, 'classical', poem.verses),
+        new AbortController(),
+      );
+    expect([await isMisfiled(COLLOQUIAL), await isMisfiled(FLAWED)]).toEqual([true, false]);
+  });
+
+  test('in qarrādī is counted, and not called sound', async () => {
+    const { poem } = await inVernacular({ ...RAKAN, meter: 'qarradi' });
+    expect(reviewPoem(poem).places).toMatchObject({ sound: [], counted: [0, 1] });
+  });
 });
 
 describe('a verse on the Meter screen', () => {

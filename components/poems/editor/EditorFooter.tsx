@@ -1,6 +1,7 @@
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { COMMON } from '../../../constants/strings/common';
+import { METER } from '../../../constants/strings/meter';
 import { EDITOR, POEMS_TEXT } from '../../../constants/strings/poems';
 import { POEM_SCAN } from '../../../constants/strings/poemScan';
 import { SPACE } from '../../../constants/theme';
@@ -25,7 +26,7 @@ interface Props {
 export function EditorFooter({ draft, hasChanges, onAddVerse, onSettled }: Props) {
   const saveFailure = useObserved(draft.failure);
   const scan = usePoemScan(draft, onSettled);
-  const { offered } = scan;
+  const { offered, likelierMode } = scan;
 
   function startScan() {
     Keyboard.dismiss();
@@ -40,7 +41,17 @@ export function EditorFooter({ draft, hasChanges, onAddVerse, onSettled }: Props
           <Button compact label={COMMON.retry} onPress={draft.save} />
         </Notice>
       )}
-      {scan.failure !== null && <Notice tone="error" message={scan.failure} />}
+      {scan.hasFailed && <Notice tone="error" message={COMMON.actionFailed} />}
+      {scan.isUnrecognised && <Notice message={POEM_SCAN.unrecognised} />}
+      {likelierMode && (
+        <Notice message={METER.otherMode[likelierMode]}>
+          <Button
+            compact
+            label={METER.switchMode[likelierMode]}
+            onPress={() => scan.startIn(likelierMode)}
+          />
+        </Notice>
+      )}
       {scan.progress === null ? (
         <Cluster>
           <Button

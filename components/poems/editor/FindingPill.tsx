@@ -10,6 +10,7 @@ import { ACTION_ICONS } from '../../wallet/actionIcons';
 
 const LOOKS: Record<Finding, { icon: IconName; ground: ColorName; content: ColorName }> = {
   sound: { icon: 'check', ground: 'soundTint', content: 'sound' },
+  counted: { icon: 'hash', ground: 'wash', content: 'ink' },
   broken: { icon: 'alert-circle', ground: 'brokenTint', content: 'broken' },
   unrecognised: { icon: 'help-circle', ground: 'brokenTint', content: 'broken' },
   strayRhyme: { icon: 'flag', ground: 'brokenTint', content: 'broken' },

@@ -37,9 +37,7 @@ export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: nu
     <View style={styles.header}>
       <PoemDetails draft={draft} />
       <PoemTools draft={draft} />
-      {review && (
-        <ScanSummary review={review} dialect={outline.dialect} onShowVerse={actions.show} />
-      )}
+      {review && <ScanSummary review={review} onShowVerse={actions.show} />}
       <Section
         title={EDITOR.verses}
         aside={

@@ -1,7 +1,6 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Mode } from '../../../constants/meters';
 import { POEM_SCAN } from '../../../constants/strings/poemScan';
 import { SPACE } from '../../../constants/theme';
 import type { Finding, PoemReview } from '../../../services/poems/review';
@@ -12,16 +11,14 @@ import { FindingPill } from './FindingPill';
 
 interface Props {
   review: PoemReview;
-  dialect: Mode;
   onShowVerse(place: number): void;
 }
 
 /** The poem's meter and rhyme, and a count of each finding that leads to its verses in turn. */
-export function ScanSummary({ review, dialect, onShowVerse }: Props) {
+export function ScanSummary({ review, onShowVerse }: Props) {
   const { formName, rawi, sadrRawi, places } = review;
   const lastShown = useRef<Partial<Record<Finding, number>>>({});
   const findings = (Object.keys(places) as Finding[]).filter((name) => places[name].length > 0);
-  const isMostlyUnsound = places.broken.length + places.unrecognised.length > places.sound.length;
 
   function showNext(finding: Finding) {
     const last = lastShown.current[finding] ?? -1;
@@ -48,11 +45,6 @@ export function ScanSummary({ review, dialect, onShowVerse }: Props) {
           />
         ))}
       </Cluster>
-      {isMostlyUnsound && (
-        <Text variant="caption" color="muted">
-          {POEM_SCAN.otherMode[dialect]}
-        </Text>
-      )}
     </Card>
   );
 }

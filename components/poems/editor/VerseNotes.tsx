@@ -33,6 +33,11 @@ export function VerseNotes({ verdict, rhyme, rawi, sadrRawi }: Props) {
           {POEM_SCAN.verseRawi(rhyme.last.rawi)}
         </Text>
       </Cluster>
+      {verdict.syllables && (
+        <Text variant="caption" color="muted">
+          {POEM_SCAN.syllables(verdict.syllables)}
+        </Text>
+      )}
       {overallVerdict(verdict) === 'broken' && (
         <FieldError message={POEM_SCAN.brokenAt(faultyHalves, verdict.brokenWord)} />
       )}

@@ -1,17 +1,20 @@
 import { useEffect, useState } from 'react';
 
-import { COMMON } from '../../../constants/strings/common';
+import type { Mode } from '../../../constants/meters';
 import { POEM_SCAN } from '../../../constants/strings/poemScan';
 import { useEngines } from '../../../contexts/EnginesContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useToast } from '../../../contexts/ToastContext';
-import { isSound } from '../../../engine/poem/verdict';
+import { isInOtherMode } from '../../../engine/poem/otherMode';
+import { soundShare, type PoemScan } from '../../../engine/poem/scanPoem';
 import { usePaidAction } from '../../../hooks/usePaidAction';
 import { useSlicedWork } from '../../../hooks/useSlicedWork';
 import type { Draft } from '../../../services/poems/draft';
+import { inDialect } from '../../../services/poems/poem';
 import {
   chargeFor,
   foundNoMeter,
+  linesOf,
   planScan,
   runPlan,
   withMarks,
@@ -27,8 +30,35 @@ export function usePoemScan(draft: Draft, onSettled: () => void) {
   const { run, cancel, progress } = useSlicedWork();
   const [offered, setOffered] = useState<ScanPlan | null>(null);
   const [isUnrecognised, setUnrecognised] = useState(false);
+  const [likelierMode, setLikelierMode] = useState<Mode | null>(null);
 
-  useEffect(() => draft.poem.subscribe(() => setUnrecognised(false)), [draft]);
+  useEffect(
+    () =>
+      draft.poem.subscribe(() => {
+        setUnrecognised(false);
+        setLikelierMode(null);
+      }),
+    [draft],
+  );
+
+  function mark(plan: ScanPlan, scan: PoemScan) {
+    draft.change((poem) => withMarks(poem, plan, scan));
+    void draft.save();
+    if (soundShare(scan) === 1) haptics.success();
+    else haptics.warning();
+    if (plan.meter && plan.meter !== scan.settled.meter) {
+      toast(POEM_SCAN.meterChanged(scan.settled.formName));
+    }
+    if (!plan.kept) onSettled();
+  }
+
+  async function weighOtherMode(plan: ScanPlan) {
+    const both = { classical: await scanners.classical(), vernacular: await scanners.vernacular() };
+    if (await run(isInOtherMode(both, plan.dialect, linesOf(plan)))) {
+      setUnrecognised(false);
+      setLikelierMode(plan.dialect === 'classical' ? 'vernacular' : 'classical');
+    }
+  }
 
   async function carryOut(plan: ScanPlan) {
     setOffered(null);
@@ -38,20 +68,13 @@ export function usePoemScan(draft: Draft, onSettled: () => void) {
       return { result, charge: result ? chargeFor(plan, result) : 0 };
     });
     if (!scan) return;
-    if (foundNoMeter(plan, scan)) return setUnrecognised(true);
-
-    draft.change((poem) => withMarks(poem, plan, scan));
-    void draft.save();
-    if (scan.verdicts.every(isSound)) haptics.success();
-    else haptics.warning();
-    if (plan.meter && plan.meter !== scan.settled.meter) {
-      toast(POEM_SCAN.meterChanged(scan.settled.formName));
-    }
-    if (!plan.kept) onSettled();
+    if (foundNoMeter(plan, scan)) setUnrecognised(true);
+    else mark(plan, scan);
+    // The marks stand even if the other mode's weights cannot be read.
+    if (!plan.kept && soundShare(scan) <= 0.5) await weighOtherMode(plan).catch(() => {});
   }
 
   function start() {
-    setUnrecognised(false);
     const plan = planScan(draft.poem.get());
     if (plan.verses.length === 0) {
       toast(plan.kept ? POEM_SCAN.nothingChanged : POEM_SCAN.nothingWritten);
@@ -59,14 +82,22 @@ export function usePoemScan(draft: Draft, onSettled: () => void) {
     else void carryOut(plan);
   }
 
+  function startIn(mode: Mode) {
+    draft.change((poem) => inDialect(poem, mode));
+    start();
+  }
+
   return {
     start,
+    startIn,
     offered,
     accept: carryOut,
     decline: () => setOffered(null),
     isBusy,
     progress,
     cancel,
-    failure: hasFailed ? COMMON.actionFailed : isUnrecognised ? POEM_SCAN.unrecognised : null,
+    hasFailed,
+    isUnrecognised,
+    likelierMode,
   };
 }
