@@ -1,5 +1,14 @@
 import { button, expect, expectBalance, field, shown, test } from './support/app';
-import { BROKEN_AJUZ, result, scan, scanButton, SOUND_AJUZ, SOUND_SADR } from './support/meter';
+import {
+  BROKEN_AJUZ,
+  NABATI,
+  pinMeter,
+  result,
+  scan,
+  scanButton,
+  SOUND_AJUZ,
+  SOUND_SADR,
+} from './support/meter';
 import { seedBalance } from './support/seed';
 
 async function openMeter(page, balance = 80) {
@@ -60,11 +69,9 @@ test('another meter, another reading and a recent scan are free', async ({ page 
   await scan(page, SOUND_SADR, SOUND_AJUZ);
   await expectBalance(page, 78);
 
-  await button(page, /^البحر/).click();
-  await page.getByRole('radio', { name: 'البسيط' }).click();
+  await pinMeter(page, 'البسيط');
   await expect(result(page)).toContainText('البسيط');
-  await button(page, /^البحر/).click();
-  await page.getByRole('radio', { name: 'تلقائي' }).click();
+  await pinMeter(page, 'تلقائي');
 
   await result(page).getByRole('button', { name: 'قراءات «قدر»' }).click();
   await page.getByRole('dialog').getByRole('radio', { checked: false }).first().click();
@@ -75,6 +82,18 @@ test('another meter, another reading and a recent scan are free', async ({ page 
   await button(page, 'الطويل · مكسور').click();
   await expect(result(page, 'ajuz')).toContainText('موزون');
   await expectBalance(page, 78);
+});
+
+test('vernacular verse scanned as classical is offered the switch, free', async ({ page }) => {
+  await openMeter(page);
+  await scan(page, ...NABATI);
+  const offer = button(page, 'زِنه عامّيًا');
+  await expect(offer).toBeVisible();
+  const balance = await button(page, 'رصيدك').textContent();
+  await offer.click();
+  await expect(page.getByRole('radio', { name: 'عامّي' })).toBeChecked();
+  await expect(result(page)).toContainText(/المسحوب.*موزون/);
+  await expect(button(page, 'رصيدك')).toHaveText(balance);
 });
 
 test('vowel keys write at the caret', async ({ page }) => {

@@ -6,11 +6,12 @@ import { Suggestions } from '../repairs/Suggestions';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 import { HemistichCard } from './HemistichCard';
+import { OtherModeOffer } from './OtherModeOffer';
 import { VerseNotes } from './VerseNotes';
 
 interface Props {
   outcome: ScanOutcome;
-  /** Judges the same verse again, free, in another meter or reading. */
+  /** Judges the same verse again, free, in another mode, meter or reading. */
   onRejudge(query: ScanQuery): void;
   /** Fills a field with a suggestion. */
   onReplace(half: Half, text: string): void;
@@ -20,6 +21,7 @@ export function ScanResult({ outcome, onRejudge, onReplace }: Props) {
   const { query, scan } = outcome;
   return (
     <>
+      <OtherModeOffer query={query} onAccept={onRejudge} />
       {filledHalves(query).map((half, index) => (
         <HemistichCard
           key={half}

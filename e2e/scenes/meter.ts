@@ -1,5 +1,5 @@
 import { button, expect, shown } from '../support/app';
-import { BROKEN_AJUZ, result, scan, SOUND_SADR } from '../support/meter';
+import { BROKEN_AJUZ, NABATI, pinMeter, result, scan, SOUND_SADR } from '../support/meter';
 
 async function scanned(page, ...verse) {
   await page.goto('/meter');
@@ -30,6 +30,22 @@ export const scenes = {
   },
   unrecognised: (page) =>
     scanned(page, 'اجتمعت اللجنة الاقتصادية لمناقشة الاستثمارات والميزانيات الجديدة للمستشفيات'),
+  async 'other-mode'(page) {
+    await scanned(page, ...NABATI);
+    await expect(button(page, 'زِنه عامّيًا')).toBeVisible();
+  },
+  async vernacular(page) {
+    await scenes['other-mode'](page);
+    await button(page, 'زِنه عامّيًا').click();
+    await expect(result(page)).toContainText('المسحوب');
+  },
+  async qarradi(page) {
+    await page.goto('/meter');
+    await page.getByRole('radio', { name: 'عامّي' }).click();
+    await pinMeter(page, 'القرّادي');
+    await scan(page, 'يا حلوه طلي علينا');
+    await expect(result(page)).toContainText('عدد مقاطعه');
+  },
   async invalid(page) {
     await page.goto('/meter');
     await scan(page, 'hello');

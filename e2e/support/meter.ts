@@ -13,3 +13,11 @@ export async function scan(page, sadr, ajuz = '') {
   await field(page, 'العجز').fill(ajuz);
   await scanButton(page).click();
 }
+
+/** A model-written masḥūb verse. */
+export const NABATI = ['يا صاحبي وش فيك ما عاد تسأل', 'وانا اللي ابغى شوفتك كل ليله'];
+
+export async function pinMeter(page, name) {
+  await button(page, /^البحر/).click();
+  await page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+}

@@ -1,4 +1,5 @@
 import type { ScanRequest, VerseScan } from '../../engine/meter/types';
+import { belongsToOtherMode } from '../../engine/vernacular/otherMode';
 import type { Engines } from '../engines';
 import type { RecentScan, ScanQuery } from './scanSchema';
 import { filledHalves, type Half } from './typedVerse';
@@ -17,6 +18,15 @@ export function toRequest(query: ScanQuery): ScanRequest {
 export async function scanVerse(engines: Engines, query: ScanQuery): Promise<ScanOutcome> {
   const scanner = await engines.scanners[query.mode]();
   return { query, scan: scanner.scan(toRequest(query)) };
+}
+
+/** The same verse in the other mode, if that is plainly where it belongs. */
+export async function inFitterMode(engines: Engines, { sadr, ajuz, mode }: ScanQuery) {
+  const classical = await scanVerse(engines, { sadr, ajuz, mode: 'classical' });
+  const vernacular = await scanVerse(engines, { sadr, ajuz, mode: 'vernacular' });
+  const other = mode === 'classical' ? vernacular : classical;
+  const scans = { classical: classical.scan, vernacular: vernacular.scan };
+  return belongsToOtherMode(mode, scans) ? other.query : null;
 }
 
 const QUERY_FIELDS = ['sadr', 'ajuz', 'mode', 'meter', 'form'] as const;
