@@ -38,8 +38,12 @@ export type AnalysisProblem = WordProblem | 'unknown' | 'wrongMarks';
 export type AnalysisOutcome =
   { word: string; analyses: WordAnalysis[] } | { problem: AnalysisProblem };
 
-/** Wide enough that an unlikely alternative still comes with its rival case endings. */
-const BEAM = NEW_ROOT_MARGIN + 3;
+/** Common misspellings that change a word's length, tried when it is unknown: شاطىء، جرئ، كتبو. */
+const RESPELLINGS: [slip: RegExp, right: string][] = [
+  [/[ىي]ء/, 'ئ'],
+  [/ي?ئ$/, 'يء'],
+  [/و$/, 'وا'],
+];
 
 export class WordAnalyser {
   private readonly meanings: Meanings;
@@ -56,8 +60,13 @@ export class WordAnalyser {
     const checked = checkWord(input);
     if ('problem' in checked) return checked;
     const { word } = checked;
-    const parse = (text: string) => this.morphology.reader.parse(parseTyped(text), BEAM);
-    const drafts = alternativesOf(parse(word)).map((alternative) => this.describe(alternative));
+    const parse = (text: string) => this.morphology.reader.parse(parseTyped(text), NEW_ROOT_MARGIN);
+    const parses = RESPELLINGS.reduce(
+      (found, [slip, right]) =>
+        found.length || !slip.test(word) ? found : parse(word.replace(slip, right)),
+      parse(word),
+    );
+    const drafts = alternativesOf(parses).map((alternative) => this.describe(alternative));
     if (!drafts.length)
       return { problem: parse(stripMarks(word)).length ? 'wrongMarks' : 'unknown' };
     const labels = tabLabels(drafts.map(({ facts }) => facts));

@@ -12,13 +12,18 @@ import {
   PROCLITICS,
 } from './grammar/clitics';
 import { VERB_INFLECTIONS } from './grammar/conjugation';
-import { NOUN_INFLECTIONS, NounSlot } from './grammar/declension';
+import { NOUN_INFLECTIONS, NOUN_LICENCES, NounSlot } from './grammar/declension';
 import { type Inflection, UNINFLECTED } from './grammar/inflection';
 import { STEM_KINDS } from './grammar/stems';
 import { groupBy } from './groupBy';
 import { keyOfSounds } from './typedWord';
 
-export const INFLECTIONS = [...VERB_INFLECTIONS, ...NOUN_INFLECTIONS, UNINFLECTED];
+export const INFLECTIONS = [
+  ...VERB_INFLECTIONS,
+  ...NOUN_INFLECTIONS,
+  ...NOUN_LICENCES,
+  UNINFLECTED,
+];
 
 /** Whether a word stands alone, has the article or has a pronoun: learned for each lexeme. */
 export const ATTACHMENT_COUNT = 3;
@@ -79,10 +84,13 @@ export interface PricedFrame extends Frame {
   cost: number;
 }
 
+/** People join يا to the next word far more often than the edited corpora do. */
+const JOINED_VOCATIVE_DISCOUNT = 2;
+
 export class FrameIndex {
   private readonly openings: Map<string, Opening[]>;
   private readonly closings: Map<string, Closing[]>;
-  private readonly frames = new Map<string, PricedFrame[][]>();
+  private readonly frames = new Map<string, (kindIndex: number) => PricedFrame[]>();
 
   constructor(private readonly priceChoice: (choice: string) => number) {
     const openings = PROCLITIC_SEQUENCES.flatMap((proclitics) => {
@@ -96,7 +104,7 @@ export class FrameIndex {
       ENCLITIC_SEQUENCES.map((enclitics) => ({ inflections, enclitics, key })),
     );
     this.closings = groupBy(closings, ({ key, enclitics }) => [
-      enclitics[0] === 'i' ? `${key.replace(/[وي]$/, '')}ي` : key + encliticKey(enclitics),
+      (enclitics[0] === 'i' ? key.replace(/[وي]$/, '') : key) + encliticKey(enclitics),
     ]);
   }
 
@@ -110,15 +118,27 @@ export class FrameIndex {
 
   price(frame: Frame): PricedFrame {
     const cost = choicesOf(frame).reduce((sum, choice) => sum + this.priceChoice(choice), 0);
-    return { ...frame, attachment: attachmentOf(frame), cost };
+    const { proclitics, inflection, enclitics } = frame;
+    const discount = proclitics.includes('ya') ? JOINED_VOCATIVE_DISCOUNT : 0;
+    return {
+      proclitics,
+      inflection,
+      enclitics,
+      attachment: attachmentOf(frame),
+      cost: cost - discount,
+    };
   }
 
-  /** The frames with these letters before and after a stem of the given kind. */
-  between(opening: string, closing: string, kindIndex: number): PricedFrame[] {
+  /** The frames with these letters before and after a stem, by the stem's kind. */
+  between(opening: string, closing: string): (kindIndex: number) => PricedFrame[] {
     const name = `${opening}-${closing}`;
-    let byKind = this.frames.get(name);
-    if (!byKind) this.frames.set(name, (byKind = []));
-    return (byKind[kindIndex] ??= this.combine(opening, closing, kindIndex));
+    let framesOf = this.frames.get(name);
+    if (!framesOf) {
+      const byKind: PricedFrame[][] = [];
+      framesOf = (kindIndex) => (byKind[kindIndex] ??= this.combine(opening, closing, kindIndex));
+      this.frames.set(name, framesOf);
+    }
+    return framesOf;
   }
 
   private combine(opening: string, closing: string, kindIndex: number): PricedFrame[] {

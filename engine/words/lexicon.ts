@@ -16,7 +16,8 @@ export interface StemMatch {
 /** Stands for a sound radical in the key of a pattern that is open to new roots. */
 export const ANY_RADICAL = '*';
 const NEVER_SOUND_RADICAL = 'اوي';
-const MAY_BE_ADDED = 'اويتمنسطد';
+/** Added letters, and the first radicals that Form VIII's patterns spell out. */
+const MAY_BE_IN_PATTERN = 'اويتمنسطدصضظز';
 const NOUN = STEM_KINDS.indexOf('noun');
 
 const NEW_PAIRING_COST = 7;
@@ -28,7 +29,7 @@ function maskings(key: string): [mask: string, radicals: string][] {
   for (const letter of key) {
     const next: [string, string][] = [];
     for (const [mask, radicals] of partial) {
-      if (MAY_BE_ADDED.includes(letter)) next.push([mask + letter, radicals]);
+      if (MAY_BE_IN_PATTERN.includes(letter)) next.push([mask + letter, radicals]);
       if (!NEVER_SOUND_RADICAL.includes(letter) && radicals.length < 4) {
         next.push([mask + ANY_RADICAL, radicals + letter]);
       }

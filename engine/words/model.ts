@@ -33,7 +33,7 @@ export const packRoot = (root: string) =>
 
 const HEADER_BYTES = 8;
 export const modelSize = (entryCount: number, recordCount: number) =>
-  HEADER_BYTES + entryCount * 8 + recordCount * (10 + COSTS_PER_RECORD);
+  HEADER_BYTES + entryCount * 8 + recordCount * (12 + COSTS_PER_RECORD);
 
 /** Views of the columns, which follow the two counts at the start of the bytes. */
 export function modelColumns({ buffer, byteOffset }: Uint8Array) {
@@ -46,10 +46,10 @@ export function modelColumns({ buffer, byteOffset }: Uint8Array) {
     values: new Uint32Array(buffer, take(entryCount * 4), entryCount),
     /** Records of one root are neighbours. */
     roots: new Uint32Array(buffer, take(recordCount * 4), recordCount),
+    /** The record that a plural or feminine is a form of, or -1. */
+    baseIds: new Int32Array(buffer, take(recordCount * 4), recordCount),
     patterns: new Uint16Array(buffer, take(recordCount * 2), recordCount),
     traits: new Uint16Array(buffer, take(recordCount * 2), recordCount),
-    /** From a plural or feminine to the record that it is a form of; 0 for none. */
-    baseOffsets: new Int16Array(buffer, take(recordCount * 2), recordCount),
     costs: new Uint8Array(buffer, offset, recordCount * COSTS_PER_RECORD),
   };
 }
@@ -125,7 +125,7 @@ export class WordModel {
   }
 
   private readLexeme(id: number): Lexeme {
-    const { roots, patterns, traits, baseOffsets, costs } = this.columns;
+    const { roots, patterns, traits, baseIds, costs } = this.columns;
     let root = '';
     for (let packed = roots[id]; packed; packed >>>= BITS_PER_RADICAL) {
       root += ROOT_ALPHABET[packed % (1 << BITS_PER_RADICAL)];
@@ -136,7 +136,7 @@ export class WordModel {
       pattern: PATTERNS[patterns[id]],
       listed: undefined,
       traits: traits[id],
-      baseId: baseOffsets[id] ? id + baseOffsets[id] : -1,
+      baseId: baseIds[id],
       cost: costs[id * COSTS_PER_RECORD] / COST_STEPS,
     };
   }

@@ -2,7 +2,7 @@
 import { FrameIndex, type PricedFrame } from './frames';
 import { buildWord, type BuiltWord, lettersOf } from './grammar/build';
 import { hasSlot } from './grammar/declension';
-import type { Letter } from './grammar/spelling';
+import { type Letter, writeLetters } from './grammar/spelling';
 import type { Lexicon, StemMatch } from './lexicon';
 import { keyOfLetters, mismatchCost, stemKey } from './typedWord';
 import type { Lexeme } from './types';
@@ -25,6 +25,9 @@ const LONGEST_CLOSING = 8;
 /** A word whose best known reading costs more than this may well be one the corpora lack. */
 const DOUBTFUL_COST = 21;
 
+/** A word at the edge of the beam still brings its other case endings, up to this much further. */
+const CASE_SPREAD = 3;
+
 const byCost = (a: Candidate, b: Candidate) => a.cost - b.cost;
 
 export class Reader {
@@ -34,17 +37,15 @@ export class Reader {
     this.frames = new FrameIndex((choice) => lexicon.model.choiceCost(choice));
   }
 
-  /** The parses that cost at most `beam` more than the best, cheapest first. */
+  /** The parses that cost up to about `beam` more than the best, cheapest first. */
   parse(typed: Letter[], beam: number): Parse[] {
     const known = this.parseKnown(typed, beam);
     const best = known[0]?.cost ?? Infinity;
     if (best <= DOUBTFUL_COST) return known;
-    const isNew = ({ lexeme }: Parse) =>
-      !known.some(
-        (old) => old.lexeme.root === lexeme.root && old.lexeme.pattern === lexeme.pattern,
-      );
+    const knownWords = new Set(known.map(({ letters }) => writeLetters(letters)));
+    const isNew = ({ letters }: Parse) => !knownWords.has(writeLetters(letters));
     const all = known.concat(this.parseGuessed(typed, beam).filter(isNew)).sort(byCost);
-    return all.filter(({ cost }) => cost <= all[0].cost + beam);
+    return all.filter(({ cost }) => cost <= all[0].cost + beam + CASE_SPREAD);
   }
 
   parseKnown(typed: Letter[], beam: number): Parse[] {
@@ -89,8 +90,10 @@ export class Reader {
           const isNew = (match: StemMatch) => !stems.some((other) => isSameStem(match, other));
           stems = stems.concat(find(end + 1).filter(isNew));
         }
+        if (!stems.length) continue;
+        const framesOf = this.frames.between(opening, closing);
         for (const { lexeme, kindIndex } of stems) {
-          for (const frame of this.frames.between(opening, closing, kindIndex)) {
+          for (const frame of framesOf(kindIndex)) {
             const { kind, slot } = frame.inflection;
             if (kind === 'noun' && !hasSlot(lexeme, slot)) continue;
             candidates.push({ lexeme, frame, cost: this.costOf(lexeme, frame) });
@@ -105,7 +108,12 @@ export class Reader {
     const parses: Parse[] = [];
     let limit = Infinity;
     for (const { lexeme, frame, cost } of candidates.sort(byCost)) {
-      if (cost > limit) break;
+      if (cost > limit + CASE_SPREAD) break;
+      if (
+        cost > limit &&
+        !parses.some((other) => other.lexeme === lexeme && other.cost + CASE_SPREAD > cost)
+      )
+        continue;
       const word = buildWord(lexeme, frame);
       if (!word) continue;
       const letters = lettersOf(word);
@@ -116,7 +124,7 @@ export class Reader {
       parses.push({ lexeme, frame, cost: cost + typingCost, word, letters, typingCost });
       limit = Math.min(limit, cost + typingCost + beam);
     }
-    return parses.filter(({ cost }) => cost <= limit).sort(byCost);
+    return parses.filter(({ cost }) => cost <= limit + CASE_SPREAD).sort(byCost);
   }
 }
 

@@ -10,6 +10,7 @@ export function stemKeysOf(lexeme: Lexeme, kind: StemKind): Set<string> {
   const shapes = [sounds, afterLam(sounds), closed?.sounds, lexeme.listed?.particle?.host];
   if (weakEnd && kind !== 'particle') shapes.push(short);
   if (weakEnd === 'a') shapes.push(`${short}ا`, `${short}ى`, short + glide);
+  if (sounds.endsWith('aN')) shapes.push(`${sounds}A`);
   if (sounds.endsWith("A'")) shapes.push(`${short}w`);
   return new Set(shapes.flatMap((shape) => (shape ? [stemKey(keyOfSounds(shape))] : [])));
 }

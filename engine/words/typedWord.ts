@@ -1,6 +1,6 @@
 /** A word as someone typed it, and how far a correctly written word is from it. */
 import { DAGGER_ALIF, SHADDA, SUKUN } from '../text/marks';
-import { ADDED_LETTERS, SILENT_LETTERS, VOWEL_OF_MARK } from './grammar/sounds';
+import { isSilent, letterAt, VOWEL_OF_MARK } from './grammar/sounds';
 import { type Letter, STILL } from './grammar/spelling';
 
 export function parseTyped(word: string): Letter[] {
@@ -45,12 +45,10 @@ export function keyOfLetters(letters: Letter[]): string {
 export function keyOfSounds(sounds: string): string {
   let key = '';
   let previous = '';
-  for (const sound of sounds) {
-    const letter = ADDED_LETTERS[sound] ?? sound;
-    if (letter !== previous && !'aiuN'.includes(sound)) {
-      key += SILENT_LETTERS[sound] ?? KEY_LETTERS[letter] ?? letter;
-    }
-    previous = letter;
+  for (let at = 0; at < sounds.length; at++) {
+    const letter = letterAt(sounds, at);
+    if (letter !== previous && !'aiuN'.includes(letter)) key += KEY_LETTERS[letter] ?? letter;
+    previous = isSilent(sounds[at]) ? '' : letter;
   }
   return key;
 }
@@ -74,12 +72,16 @@ const SLIPS: Record<string, number> = {
   ىي: 4,
   اى: 5,
   ىا: 4,
+  ىئ: 4,
+  يئ: 5,
+  وؤ: 5,
 };
 const HAMZAS = 'ءأإؤئ';
 const WRONG_SEAT = 2;
 const SHORTENED_ALIF = 4;
 const SHADDA_LEFT_OUT = 4;
 const HELPING_VOWEL = 1.5;
+const PAUSE = 2.9;
 
 function letterCost(typed: string, right: string): number {
   const slip = SLIPS[typed + right];
@@ -89,17 +91,23 @@ function letterCost(typed: string, right: string): number {
 
 /** A word's last letter may be stilled in pause, or moved before the next word: قالتِ، هُمُ، لِيَ. */
 function finalVowelCost(typed: string, right: Letter): number {
-  if (typed === STILL) return HELPING_VOWEL;
+  if (typed === STILL) return PAUSE;
   if (right.vowel !== STILL && right.vowel !== '') return Infinity;
   const helpers = { م: 'iu', و: 'u', ي: 'ai', ن: 'ai' }[right.letter] ?? 'i';
   return helpers.includes(typed) ? HELPING_VOWEL : Infinity;
 }
 
-function marksCost(typed: Letter, right: Letter, isFirst: boolean, isLast: boolean): number {
+function marksCost(
+  typed: Letter,
+  right: Letter,
+  before: Letter | undefined,
+  isLast: boolean,
+): number {
   // Recitation texts double a first letter that swallows the last of the word before.
-  if (typed.doubled && !right.doubled && !isFirst) return Infinity;
-  if (!typed.vowel) return 0;
+  if (typed.doubled && !right.doubled && before) return Infinity;
   const shaddaCost = right.doubled && !typed.doubled ? SHADDA_LEFT_OUT : 0;
+  // After a typed kasra, a bare yāʾ is a long vowel: قَلْبِي is not قَلْبِيّ.
+  if (!typed.vowel) return before?.vowel === 'i' && typed.letter === 'ي' ? shaddaCost : 0;
   if (typed.vowel === right.vowel || right.letter === 'آ') return shaddaCost;
   if (!right.vowel && (typed.vowel === STILL || right.letter === 'ا')) return 0;
   return isLast ? finalVowelCost(typed.vowel, right) : Infinity;
@@ -119,7 +127,7 @@ export function mismatchCost(typed: Letter[], right: Letter[]): number {
   const last = count - (endsInPluralAlif ? 2 : 1);
   for (let i = 0; i < count && cost < Infinity; i++) {
     if (typed[i].letter !== right[i].letter) cost += letterCost(typed[i].letter, right[i].letter);
-    cost += marksCost(typed[i], right[i], i === 0, i === last);
+    cost += marksCost(typed[i], right[i], i ? typed[i - 1] : undefined, i === last);
   }
   return cost;
 }

@@ -41,7 +41,7 @@ export const Trait = {
 
 /** A word that the grammar does not derive: a function word, loanword, name or irregular noun. */
 export interface ListedWord {
-  /** Unique among listed words; the model keeps its counts under this name. */
+  /** The model keeps its counts under this name, which the vowellings of one word share. */
   name: string;
   sounds: string;
   /** Its part of speech in school terms, when the pattern does not give it. */

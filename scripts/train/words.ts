@@ -3,30 +3,24 @@ import { writeFileSync } from 'node:fs';
 import { listedLexemes } from '../../engine/words/lists/listedLexemes';
 import { Morphology } from '../../engine/words/morphology';
 import { type Lexeme, Trait } from '../../engine/words/types';
-import { readTable } from '../dataFiles';
 import { corpusWords } from './words/corpus';
 import { type Entry, newEntry, newLexeme, pairingOf } from './words/entries';
 import { priceChoices, priceEntries } from './words/estimate';
 import { firstChoiceCosts } from './words/firstChoices';
 import { Lattice } from './words/lattice';
+import { readDictionaryRoots } from './words/lemmaRows';
 import { openPatterns, priceRoots } from './words/newPairings';
+import { linkNewPlurals } from './words/newPlurals';
 import { packModel } from './words/pack';
 import { seedEntries } from './words/seeds';
 
 const ROUNDS = 4;
 const LISTED_PRIOR = 3;
 /** A pairing that no dictionary gave is kept when this many different vowelled words show it. */
-const FEWEST_WITNESSES = 3;
-/** A dictionary's pairing is kept only if some corpus shows it. */
+const FEWEST_WITNESSES = 2;
+/** A dictionary's pairing is kept only if some corpus shows it or we gloss it. */
 const SMALLEST_COUNT = 0.1;
 const SMALLEST_MODERN_SHARE = 1e-9;
-
-function readDictionaryRoots(dataDir: string): Set<string> {
-  const roots = ['words/reference-root-senses.tsv.gz', 'words/reference-dictionaries.tsv.gz']
-    .flatMap((name) => readTable<'root'>(dataDir, name))
-    .map(({ root }) => root);
-  return new Set(roots.filter((root) => /^[ءبت-غف-وي]{3,4}$/.test(root)));
-}
 
 export function trainWords(dataDir: string): void {
   const dictionaryRoots = readDictionaryRoots(dataDir);
@@ -77,9 +71,10 @@ export function trainWords(dataDir: string): void {
   for (const entry of entries) if (!isShown(entry)) entry.costs[0] = Infinity;
   entries = entries.filter(isShown);
   improve();
+  linkNewPlurals(entries);
 
-  const isMet = ({ lexeme, count, modernShare }: Entry) =>
-    !lexeme.pattern || count >= SMALLEST_COUNT || modernShare >= SMALLEST_MODERN_SHARE;
+  const isMet = ({ lexeme, count, modernShare, isGlossed }: Entry) =>
+    isGlossed || !lexeme.pattern || count >= SMALLEST_COUNT || modernShare >= SMALLEST_MODERN_SHARE;
   const bases = new Set(entries.filter(isMet).map(({ base }) => base));
   entries = entries.filter((entry) => isMet(entry) || bases.has(entry));
   const { bytes } = pack();

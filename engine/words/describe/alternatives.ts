@@ -1,12 +1,13 @@
 /** Gathers parses into the few alternatives that a reader would call different. */
+import { isBrokenPlural } from '../grammar/declension';
 import type { Letter } from '../grammar/spelling';
 import { groupBy } from '../groupBy';
 import type { Parse } from '../reader';
 
 const MOST_ALTERNATIVES = 5;
 /** How much less likely than the best, in nats, an alternative may be; more if its root is new. */
-const SAME_ROOT_MARGIN = 5;
-export const NEW_ROOT_MARGIN = 8;
+const SAME_ROOT_MARGIN = 4;
+export const NEW_ROOT_MARGIN = 7;
 
 export interface Alternative {
   best: Parse;
@@ -15,23 +16,42 @@ export interface Alternative {
   odds: number;
 }
 
-/** Parses that differ only in case, mood or the last vowel share a key, as do homographs. */
-function keyOf({ lexeme, frame, word }: Parse): string[] {
-  const { kind, slot } = frame.inflection;
-  const isSubjectTa = kind.startsWith('past') && /^t.$/.test(word.ending);
-  const ending = kind === 'noun' ? slot : word.ending.replace(/[aiu]/g, '') + isSubjectTa;
-  const proclitics = word.proclitics.map((sounds) => sounds[0]);
-  const enclitics = frame.enclitics.map((enclitic) => (enclitic === 'ki' ? 'ka' : enclitic));
-  const identity = lexeme.listed?.name ?? lexeme.pattern?.kind === 'plural';
-  return [
-    `${lexeme.root} ${identity} ${kind} ${word.stem.sounds} ${ending} ${proclitics} ${enclitics}`,
-  ];
+const sameList = (a: string[], b: string[], same: (x: string, y: string) => boolean) =>
+  a.length === b.length && a.every((sounds, index) => same(sounds, b[index]));
+
+const unvowelled = (sounds: string) => sounds.replace(/[aiu]$/, '');
+const sameButLastVowel = (a: string, b: string) => a === b || unvowelled(a) === unvowelled(b);
+
+/** Parses that differ only in case, mood or a last vowel are one alternative, as are homographs. */
+function areAlike(a: Parse, b: Parse): boolean {
+  const { kind, slot } = a.frame.inflection;
+  if (a.lexeme.root !== b.lexeme.root || kind !== b.frame.inflection.kind) return false;
+  if (a.lexeme.listed?.name !== b.lexeme.listed?.name || slot !== b.frame.inflection.slot)
+    return false;
+  return (
+    (kind === 'particle' || a.word.stem.sounds === b.word.stem.sounds) &&
+    isBrokenPlural(a.lexeme) === isBrokenPlural(b.lexeme) &&
+    (kind === 'noun' || sameButLastVowel(a.word.ending, b.word.ending)) &&
+    sameList(a.word.proclitics, b.word.proclitics, sameButLastVowel) &&
+    sameList(a.word.enclitics, b.word.enclitics, sameButLastVowel)
+  );
+}
+
+function gather(parses: Parse[]): Parse[][] {
+  const groups: Parse[][] = [];
+  for (const parse of parses) {
+    const group = groups.find((others) => areAlike(others[0], parse));
+    if (group) group.push(parse);
+    else groups.push([parse]);
+  }
+  return groups;
 }
 
 function toAlternative(parses: Parse[]): Alternative {
   const [best] = parses;
+  const rivals = parses.filter(({ frame }) => frame.proclitics === best.frame.proclitics);
   const letters = best.letters.map((letter, index) =>
-    parses.every((parse) => parse.letters[index]?.vowel === letter.vowel)
+    rivals.every((parse) => parse.letters[index]?.vowel === letter.vowel)
       ? letter
       : { ...letter, vowel: '' },
   );
@@ -40,7 +60,7 @@ function toAlternative(parses: Parse[]): Alternative {
 
 /** At most five alternatives, the best of the likeliest root first. `parses` come cheapest first. */
 export function alternativesOf(parses: Parse[]): Alternative[] {
-  const all = [...groupBy(parses, keyOf).values()]
+  const all = gather(parses)
     .map(toAlternative)
     .sort((a, b) => b.odds - a.odds);
   const total = (group: Alternative[]) => group.reduce((sum, { odds }) => sum + odds, 0);

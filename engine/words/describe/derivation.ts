@@ -1,5 +1,5 @@
 /** The derivation note: where a word comes from, what its pattern adds, and what its sounds did. */
-import type { Pattern } from '../grammar/patterns';
+import { type Pattern, PATTERNS } from '../grammar/patterns';
 import type { Change } from '../grammar/soundChanges';
 import { fillTemplate } from '../grammar/sounds';
 import { spell, spellStem } from '../grammar/spelling';
@@ -25,6 +25,7 @@ const CHANGES: Record<Change, string> = {
   wawMeetsYa: 'اجتمعت الواو والياء والأولى ساكنة فقُلبت الواو ياءً وأُدغمتا (إعلال وإدغام)',
   middleToAlif: 'قُلبت عينه ألفًا لتحرّكها وانفتاح ما قبلها (إعلال بالقلب)',
   middleToHamza: 'قُلبت عينه همزةً لوقوعها بعد الألف الزائدة (إعلال بالقلب)',
+  wawToHamza: 'أُبدلت الواو المضمومة همزةً لثقلها (إبدال)',
   passiveKasra: 'نُقلت كسرة عينه إلى ما قبلها فصارت ياءَ مدّ (إعلال بالنقل)',
   vowelMoved: 'نُقلت حركة عينه إلى الساكن قبلها (إعلال بالنقل)',
   vowelMovedToAlif: 'نُقلت فتحة عينه إلى الساكن قبلها ثم قُلبت ألفًا (إعلال بالنقل والقلب)',
@@ -52,20 +53,26 @@ const ADDED_NAMES: Record<string, string> = {
   w: 'الواو',
 };
 
-function verbSentence({ template, radicalCount, sense }: Pattern, root: string): string {
-  const size = radicalCount === 3 ? 'ثلاثي' : 'رباعي';
+function describeForm({ template, sense }: Pattern): string {
   const added = [...template].flatMap((sound) => ADDED_NAMES[sound] ?? []);
   if (/(\d).*\1/.test(template)) added.push('التضعيف');
-  const origin = `من الجذر ${quote(spaceOut(root))}`;
-  if (!added.length) return `فعل ${size} مجرّد ${origin}.`;
-  return `فعل ${size} ${origin}، مزيد ب${added.join(' و')}، وتفيد صيغة ${quote(spell(`${weigh(template)}a`))} غالبًا ${sense}.`;
+  if (!sense) return 'مجرّد من الزيادة';
+  return `مزيد ب${added.join(' و')}، وتفيد صيغة ${quote(spell(`${weigh(template)}a`))} غالبًا ${sense}`;
+}
+
+const FORMS = new Map(
+  PATTERNS.filter(({ kind }) => kind === 'verb').map((form) => [form, describeForm(form)]),
+);
+
+function verbSentence(pattern: Pattern, root: string): string {
+  const size = pattern.radicalCount === 3 ? 'ثلاثي' : 'رباعي';
+  return `فعل ${size} من الجذر ${quote(spaceOut(root))}، ${FORMS.get(pattern)}.`;
 }
 
 function nounSentence({ lexeme }: Parse, { type, base, source }: Kin): string {
   const { label, sense } = NOUN_TYPES[type];
   const root = `${lexeme.root.length === 4 ? 'الجذر الرباعي' : 'الجذر'} ${quote(spaceOut(lexeme.root))}`;
-  if (base)
-    return `${type === 'plural' ? 'جمع تكسير مفرده' : 'مؤنث'} ${quote(base.shown)}، من ${root}.`;
+  if (base) return `${type === 'plural' ? 'جمع مفرده' : 'مؤنث'} ${quote(base.shown)}، من ${root}.`;
   if (type === 'nisba' && source)
     return `اسم منسوب إلى ${quote(source.shown)} بياء مشدَّدة، من ${root}.`;
   const origin = source
@@ -95,6 +102,10 @@ function lastRadicalNote({ word, frame }: Parse): string {
 }
 
 function changeSentence(parse: Parse, pattern: Pattern): string {
+  if (!/1.*3/.test(pattern.template)) {
+    const lost = pattern.template.includes('1') ? 'لامه' : 'فاؤه';
+    return `حُذفت ${lost} ${pattern.alwaysTa ? 'وعُوِّض عنها بالتاء' : 'تخفيفًا'} (إعلال بالحذف).`;
+  }
   const notes = parse.word.stem.changes.map((change) => CHANGES[change]);
   if (lostLastRadical(parse)) notes.push(lastRadicalNote(parse));
   return notes.length ? `أصله ${quote(underlying(parse, pattern))}: ${notes.join('، ثم ')}.` : '';
@@ -102,9 +113,10 @@ function changeSentence(parse: Parse, pattern: Pattern): string {
 
 export function derivationOf(parse: Parse, kin: Kin): string {
   const { root, pattern, listed, traits } = parse.lexeme;
-  if (listed?.particle) return 'كلمة جامدة لا تدخل التصريف، فلا يُطلب لها جذر ولا وزن.';
+  if (listed?.particle && root) return `لفظ يلزم صورة واحدة، من الجذر ${quote(spaceOut(root))}.`;
+  if (listed?.particle) return 'لفظ لا يدخله التصريف، فلا يُطلب له جذر ولا وزن.';
   if (!root)
-    return `${traits & Trait.name ? 'علم غير مشتق من أصل عربي' : 'كلمة دخلت العربية من لغة أخرى'}، فلا جذر ولا وزن.`;
+    return `${traits & Trait.name ? 'علم لا يُعرف له اشتقاق عربي' : 'كلمة دخلت العربية من لغة أخرى'}، فلا جذر ولا وزن.`;
   const opening = pattern?.kind === 'verb' ? verbSentence(pattern, root) : nounSentence(parse, kin);
   return `${opening} ${pattern ? changeSentence(parse, pattern) : `${listed?.note}.`}`.trim();
 }

@@ -1,10 +1,9 @@
-import { lemmaKey } from '../lemmaKey';
 import type { Lexicon } from '../lexicon';
 import { Trait } from '../types';
 import { type Kin, kinOf, type Relative } from './kin';
 import { NOUN_TYPES } from './nounTypes';
 import { quote, spaceOut } from './quote';
-import { rowsWithKey } from './sortedLines';
+import { findRow } from './sortedLines';
 
 /** The files of assets/lexicon, as bytes. */
 export interface MeaningFiles {
@@ -42,7 +41,7 @@ export class Meanings {
     }
     if (base) {
       const { text } = this.of(kinOf(base.lexeme, this.lexicon));
-      return { text: text && `${relation} ${quote(base.shown)}، وهو ${text}`, isApproximate: true };
+      return { text: text && `${relation} ${quote(base.shown)}، ${text}`, isApproximate: true };
     }
     const sourceGloss = source && this.gloss(source);
     if (!sourceGloss) return { text: this.fromRoot(kin), isApproximate: true };
@@ -50,14 +49,18 @@ export class Meanings {
     if (type === 'nisba')
       return { text: `منسوب إلى ${explained}`, isApproximate: !self.lexeme.listed };
     if (type === 'verbalNoun') return { text: `مصدر ${explained}`, isApproximate: true };
-    return { text: `${NOUN_TYPES[type].sense} ${explained}`, isApproximate: true };
+    return { text: `${NOUN_TYPES[type].label} من ${explained}`, isApproximate: true };
   }
 
   private gloss({ lexeme, citation }: Relative): string | undefined {
     if (lexeme.listed) return lexeme.traits & Trait.nisba ? undefined : lexeme.listed.meaning;
     const file = lexeme.pattern?.kind === 'verb' ? this.files.verbGlosses : this.files.nounGlosses;
-    const key = lemmaKey(citation);
-    return rowsWithKey(file, lexeme.root).find(([lemma]) => lemmaKey(lemma) === key)?.[1];
+    // A word like ندى is written with either alif, and glossed once.
+    const otherAlif = citation.replace(/[اى]$/, (alif) => (alif === 'ا' ? 'ى' : 'ا'));
+    return (
+      findRow(file, lexeme.root, citation) ??
+      (otherAlif === citation ? undefined : findRow(file, lexeme.root, otherAlif))
+    );
   }
 
   /** A gloss filed under these letters belongs to the singular that is spelled alike, if any. */
@@ -68,11 +71,13 @@ export class Meanings {
   }
 
   private fromRoot({ self: { lexeme }, type }: Kin): string {
-    const rootSense = rowsWithKey(this.files.rootSenses, lexeme.root)[0]?.[0];
+    const rootSense = findRow(this.files.rootSenses, lexeme.root);
     if (!rootSense) return '';
     const origin = `من مادة ${quote(spaceOut(lexeme.root))}، ومعناها: ${rootSense}`;
     const { pattern } = lexeme;
-    if (pattern?.kind === 'verb') return `فعل ${origin}. وتفيد صيغته ${pattern.sense}.`;
+    if (pattern?.kind === 'verb')
+      return `فعل ${origin}.${pattern.sense ? ` وتفيد صيغته ${pattern.sense}.` : ''}`;
+    if (type === 'plural') return `جمع ${origin}.`;
     const { sense } = NOUN_TYPES[type];
     return `${type === 'name' ? 'اسم علم' : 'اسم'} ${origin}.${sense && ` وتدل صيغته على ${sense}.`}`;
   }

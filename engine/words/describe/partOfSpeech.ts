@@ -25,7 +25,9 @@ export function partOfSpeech({ lexeme, frame }: Parse, nounType: NounType): stri
     ].filter(Boolean);
   }
   const name = (nounType !== 'nisba' && lexeme.listed?.label) || NOUN_TYPES[nounType].label;
+  if (name === 'حرف جر' && frame.enclitics.length) return ['جار ومجرور'];
   const addsTa = slot === NounSlot.ta && !(lexeme.traits & Trait.ta);
-  const isFeminine = addsTa || (lexeme.baseId >= 0 && !isBrokenPlural(lexeme));
+  const isFeminine =
+    (addsTa && nounType !== 'plain') || (lexeme.baseId >= 0 && !isBrokenPlural(lexeme));
   return [name, SLOT_NAMES[slot] ?? (isFeminine ? 'مؤنث' : '')].filter(Boolean);
 }

@@ -1,5 +1,5 @@
 import { isBrokenPlural, NounSlot } from '../grammar/declension';
-import { spell } from '../grammar/spelling';
+import { spell, spellStem } from '../grammar/spelling';
 import { templateOf, toImperative } from '../grammar/stems';
 import { waznOf, weigh } from '../grammar/wazn';
 import type { Parse } from '../reader';
@@ -31,6 +31,9 @@ export function patternShown(parse: Parse): string {
     );
   }
   if (kind === 'noun') {
+    if (hasTa && word.stem.changes.includes('alifReplacedByTa') && !(traits & Trait.nisba)) {
+      return spellStem(`${weigh(template)}aH`);
+    }
     return waznOf(
       hasTa && !isBrokenPlural(lexeme) ? { ...lexeme, traits: traits | Trait.ta } : lexeme,
     );

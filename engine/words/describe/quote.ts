@@ -1,4 +1,8 @@
 export const quote = (text: string) => `«${text}»`;
 
 /** A root as it is printed, with its letters apart. */
-export const spaceOut = (root: string) => root.split('').join(' ');
+export function spaceOut(root: string): string {
+  let spaced = root.slice(0, 1);
+  for (let i = 1; i < root.length; i++) spaced += ` ${root[i]}`;
+  return spaced;
+}

@@ -12,24 +12,22 @@ function compare(bytes: Uint8Array, at: number, prefix: Uint8Array): number {
 }
 
 function lineAfter(bytes: Uint8Array, at: number): number {
-  const end = bytes.indexOf(NEWLINE, at);
-  return end < 0 ? bytes.length : end + 1;
+  while (at < bytes.length && bytes[at] !== NEWLINE) at++;
+  return at + 1;
 }
 
-/** The other cells of each row whose first cell is `key`, in a UTF-8 table sorted by its bytes. */
-export function rowsWithKey(bytes: Uint8Array, key: string): string[][] {
-  const prefix = encoder.encode(`${key}\t`);
+/** The last cell of the row that starts with these cells, in a UTF-8 table sorted by its bytes. */
+export function findRow(bytes: Uint8Array, ...cells: string[]): string | undefined {
+  const prefix = encoder.encode(`${cells.join('\t')}\t`);
   let low = 0;
   let high = bytes.length;
   while (low < high) {
     const middle = (low + high) >>> 1;
-    const line = middle > low ? bytes.lastIndexOf(NEWLINE, middle - 1) + 1 : low;
-    if (compare(bytes, line, prefix) < 0) low = lineAfter(bytes, line);
+    let line = middle;
+    while (line > low && bytes[line - 1] !== NEWLINE) line--;
+    if (compare(bytes, line, prefix) < 0) low = lineAfter(bytes, middle);
     else high = line;
   }
-  let end = low;
-  while (end < bytes.length && compare(bytes, end, prefix) === 0) end = lineAfter(bytes, end);
-  if (end === low) return [];
-  const lines = decoder.decode(bytes.subarray(low, end)).trimEnd().split('\n');
-  return lines.map((line) => line.split('\t').slice(1));
+  if (compare(bytes, low, prefix) !== 0) return undefined;
+  return decoder.decode(bytes.subarray(low + prefix.length, lineAfter(bytes, low))).trimEnd();
 }

@@ -11,9 +11,9 @@ interface Described {
 export function tabLabels(analyses: Described[]): string[] {
   const name = ({ terms }: Described) => terms[0].split(' أو ')[0];
   const details: ((analysis: Described) => string)[] = [
+    ({ terms }) => terms.slice(1).join(' '),
     ({ word }) => word,
     ({ root }) => root,
-    ({ terms }) => terms.slice(1).join(' '),
     ({ cut }) => cut,
   ];
   return analyses.map((analysis) => {

@@ -3,7 +3,7 @@ import { type Enclitic, ENCLITICS, hasPreposition, type Proclitic, PROCLITICS } 
 import { conjugate } from './conjugation';
 import { decline, NounSlot } from './declension';
 import type { Inflection, Joined } from './inflection';
-import { ADDED_LETTERS } from './sounds';
+import { letterAt } from './sounds';
 import { type Letter, spellStem, toLetters } from './spelling';
 import { type Stem, stemKindsOf, stemOf } from './stems';
 
@@ -25,7 +25,7 @@ const SUN_LETTERS = 'تثدذرزسشصضطظلن';
 
 function article(body: string): string {
   if (body[0] === 'E') return 'Eli';
-  return SUN_LETTERS.includes(ADDED_LETTERS[body[0]] ?? body[0]) ? `EL${body[0]}` : 'El';
+  return SUN_LETTERS.includes(letterAt(body, 0)) ? `EL${body[0]}` : 'El';
 }
 
 /** After the particle لـ the article loses its alif, and its lām too before another: لِلَّيْل. */
@@ -41,6 +41,7 @@ function attachProclitics(word: BuiltWord, proclitics: readonly Proclitic[]): vo
     previous = sounds;
   }
   if (previous === 'li' || previous === 'la') word.body = afterLam(word.body);
+  if (previous === 'wa' || previous === 'fa') word.body = word.body.replace(/^E[iu](?=ء[^t])/, '');
   if (previous === "'a") word.body = word.body.replace(/^E[iu]/, '');
 }
 
@@ -63,6 +64,7 @@ function attachEnclitics(word: BuiltWord, { enclitics, inflection }: Frame): voi
     if (enclitic === 'i') return attachSpeakerYa(word, inflection);
     let { sounds } = ENCLITICS[enclitic];
     if (sounds.startsWith('hu') && /[iyي]$/.test(before)) sounds = `hi${sounds.slice(2)}`;
+    if (enclitics[index - 1] === 'i' && word.enclitics[0] === 'iy') sounds = `a${sounds}`;
     if (enclitic === 'kum' && index < enclitics.length - 1) sounds += 'uw';
     word.enclitics.push(sounds);
     before = sounds;
@@ -72,9 +74,11 @@ function attachEnclitics(word: BuiltWord, { enclitics, inflection }: Frame): voi
 function joinParticle({ particle }: ListedWord, stem: Stem, frame: Frame): Joined | undefined {
   if (!particle || (hasPreposition(frame.proclitics) && !particle.afterPreposition))
     return undefined;
+  // هو and هي lose their first vowel only after a conjunction: وَهْوَ.
+  if (/^ه[وي]/.test(stem.sounds) && !frame.proclitics.length) return undefined;
   const enclitic: Enclitic | undefined = frame.enclitics[0];
   // A word of one letter is never written alone.
-  if (!enclitic)
+  if (!enclitic || enclitic === 'rhymeAlif')
     return stem.sounds.length > 2 ? { stem, body: stem.sounds, ending: '' } : undefined;
   const isSpeaker = enclitic === 'i' || enclitic === 'ni';
   if (!particle.host || (isSpeaker && !particle.firstPerson.includes(enclitic))) return undefined;
@@ -93,7 +97,11 @@ export function buildWord(lexeme: Lexeme, frame: Frame): BuiltWord | undefined {
   const joined = join(lexeme, frame);
   if (!joined) return undefined;
   const { stem, body, ending } = joined;
-  if (frame.enclitics[0] === 'rhymeAlif' && !ending.endsWith('a')) return undefined;
+  if (
+    frame.enclitics[0] === 'rhymeAlif' &&
+    !(lexeme.listed?.particle ? body : ending).endsWith('a')
+  )
+    return undefined;
   const personPrefix = frame.inflection.prefix;
   const word: BuiltWord = { proclitics: [], personPrefix, stem, body, ending, enclitics: [] };
   if (frame.enclitics.length) attachEnclitics(word, frame);
@@ -102,9 +110,12 @@ export function buildWord(lexeme: Lexeme, frame: Frame): BuiltWord | undefined {
 }
 
 export function lettersOf(word: BuiltWord): Letter[] {
-  const before = word.proclitics.join('');
-  const sounds = before + word.personPrefix + word.body + word.ending + word.enclitics.join('');
-  return toLetters(sounds, before.length);
+  let sounds = '';
+  for (const proclitic of word.proclitics) sounds += proclitic;
+  const wordStart = sounds.length;
+  sounds += word.personPrefix + word.body + word.ending;
+  for (const enclitic of word.enclitics) sounds += enclitic;
+  return toLetters(sounds, wordStart);
 }
 
 export function withTa(sounds: string): string {

@@ -4,10 +4,11 @@ import type { Inflection } from './inflection';
 export const PROCLITICS = {
   question: { sounds: "'a", role: 'استفهام' },
   wa: { sounds: 'wa', role: 'عطف' },
-  fa: { sounds: 'fa', role: 'عطف أو استئناف' },
+  fa: { sounds: 'fa', role: 'عطف أو ربط' },
   bi: { sounds: 'bi', role: 'حرف جر' },
   ka: { sounds: 'ka', role: 'جر وتشبيه' },
   li: { sounds: 'li', role: 'حرف جر' },
+  oath: { sounds: 'wa', role: 'واو القسم' },
   emphasis: { sounds: 'la', role: 'لام التوكيد' },
   purpose: { sounds: 'li', role: 'لام التعليل' },
   command: { sounds: 'li', role: 'لام الأمر' },
@@ -22,6 +23,7 @@ export type Proclitic = keyof typeof PROCLITICS;
 export const ENCLITICS = {
   i: { sounds: 'iy', role: 'ياء المتكلم' },
   ni: { sounds: 'niy', role: 'نون الوقاية وياء المتكلم' },
+  n: { sounds: 'ni', role: 'نون الوقاية، وياء المتكلم محذوفة' },
   na: { sounds: 'naA', role: 'ضمير المتكلمين' },
   ka: { sounds: 'ka', role: 'ضمير المخاطب' },
   ki: { sounds: 'ki', role: 'ضمير المخاطبة' },
@@ -37,7 +39,7 @@ export const ENCLITICS = {
 };
 export type Enclitic = keyof typeof ENCLITICS;
 
-const PREPOSITIONS: Proclitic[] = ['bi', 'ka', 'li'];
+const PREPOSITIONS: Proclitic[] = ['bi', 'ka', 'li', 'oath'];
 export const hasPreposition = (proclitics: readonly Proclitic[]) =>
   proclitics.some((proclitic) => PREPOSITIONS.includes(proclitic));
 
@@ -57,13 +59,19 @@ export const PROCLITIC_SEQUENCES = sequences<Proclitic>([
   ['wa', 'fa'],
   [...PREPOSITIONS, 'emphasis', 'purpose', 'command', 'future', 'ya', 'ma', 'la'],
   ['al'],
-]);
+]).filter(
+  // A lone wāw of oath cannot be told from the conjunction, and a question takes no emphatic lām.
+  ([first, second]) =>
+    first !== 'oath' && !(first === 'question' && (second === 'oath' || second === 'emphasis')),
+);
 
 const FIRST_OBJECTS: Enclitic[] = ['ni', 'na', 'ka', 'kum'];
 const SECOND_OBJECTS: Enclitic[] = ['hu', 'ha', 'hum'];
 
 export const ENCLITIC_SEQUENCES: Enclitic[][] = [
   ...sequences([Object.keys(ENCLITICS) as Enclitic[]]),
+  ['ka', 'rhymeAlif'],
+  ['i', 'rhymeAlif'],
   ...FIRST_OBJECTS.flatMap((first) => SECOND_OBJECTS.map((second) => [first, second])),
 ];
 
@@ -72,6 +80,7 @@ function allowsProclitic(proclitic: Proclitic, { kind, features }: Inflection): 
     case 'bi':
     case 'ka':
     case 'li':
+    case 'oath':
       return kind === 'particle' || features.case === 'genitive';
     case 'emphasis':
       return kind !== 'imperative' && features.case !== 'genitive' && !isGoverned(features);
@@ -106,11 +115,13 @@ export function allowsEnclitics(enclitics: readonly Enclitic[], inflection: Infl
   const [first] = enclitics;
   const { kind, features, ending } = inflection;
   if (!first) return true;
-  if (first === 'rhymeAlif') return /[^H]a$|^a$/.test(ending) && features.state !== 'construct';
-  if (kind === 'particle') return enclitics.length === 1;
-  if (kind === 'noun') {
-    return enclitics.length === 1 && first !== 'ni' && features.state === 'construct';
-  }
+  if (first === 'rhymeAlif')
+    return /[^H]a$|^aN?$|^$/.test(ending) && features.state !== 'construct';
+  // The speaker's yāʾ may fall away at a rhyme or pause: فَاتَّقُونِ، دَعَانِ.
+  if (first === 'n') return features.voice === 'active' && features.person !== 1;
+  const isOnePronoun = !hasPronoun(enclitics.slice(1));
+  if (kind === 'particle') return isOnePronoun;
+  if (kind === 'noun') return isOnePronoun && first !== 'ni' && features.state === 'construct';
   // "You" is never its own object, and only verbs of thinking let "I" be.
   return first !== 'i' && !(features.person === 2 && first[0] === 'k');
 }

@@ -49,6 +49,10 @@ export const NOUN_INFLECTIONS: Inflection[] = ENDINGS.flatMap(([gender, number, 
   ),
 );
 
+export const NOUN_LICENCES: Inflection[] = NOUN_INFLECTIONS.filter(
+  ({ slot, features }) => slot <= NounSlot.ta && features.state === 'indefinite',
+).map((inflection) => ({ ...inflection, name: `${inflection.name} licence`, isLicence: true }));
+
 export const isBrokenPlural = ({ pattern, listed, traits }: Lexeme) =>
   (pattern?.kind === 'plural' || listed?.singular !== undefined) && !(traits & Trait.nisba);
 
@@ -66,8 +70,11 @@ const FEMININE_ALIF = /[34](iy)?a(A'?|Y)$/;
 function isDiptote({ pattern, traits }: Lexeme): boolean {
   if (traits & Trait.nisba) return false;
   if (traits & Trait.diptote) return true;
-  if (!pattern || traits & Trait.ta) return false;
+  if (!pattern) return false;
   const { kind, template } = pattern;
+  const isDiptoteName = traits & (Trait.ta | Trait.feminine) || /aAn$|^1u2a3$|^y/.test(template);
+  if (traits & Trait.name && isDiptoteName) return true;
+  if (traits & Trait.ta) return false;
   if (kind === 'elative' || FEMININE_ALIF.test(template)) return true;
   if (kind === 'plural') return LONGEST_PLURAL.test(template);
   return template === '1a23aAn' && (traits & Trait.adjective) !== 0;
@@ -77,16 +84,14 @@ function isDiptote({ pattern, traits }: Lexeme): boolean {
 const LONG_CASE_NOUNS = ['ءaب', 'ءaخ', 'حaم'];
 const LONG_CASES: Record<string, string> = { u: 'uw', a: 'aA', i: 'iy' };
 
-function declineBare(lexeme: Lexeme, stem: Stem, inflection: Inflection): Joined {
+function declineBare(lexeme: Lexeme, stem: Stem, inflection: Inflection, ending: string): Joined {
   const { sounds, weakEnd } = stem;
   const vowel = inflection.ending[0];
   const isIndefinite = inflection.features.state === 'indefinite';
-  const refusesTanwin = isIndefinite && isDiptote(lexeme);
-  const ending = refusesTanwin ? vowel.replace('i', 'a') : inflection.ending;
   if (weakEnd && !lexeme.root) return { stem, body: sounds, ending: '' };
   if (weakEnd === 'a') {
     const withTanwin = `${sounds.slice(0, -1)}N${sounds.slice(-1)}`;
-    return { stem, body: isIndefinite && !refusesTanwin ? withTanwin : sounds, ending: '' };
+    return { stem, body: ending.endsWith('N') ? withTanwin : sounds, ending: '' };
   }
   if (weakEnd === 'i' && vowel !== 'a') {
     return { stem, body: isIndefinite ? `${sounds.slice(0, -1)}N` : sounds, ending: '' };
@@ -106,9 +111,14 @@ function openMiddle({ root, traits }: Lexeme, { sounds, template }: Stem): strin
 }
 
 export function decline(lexeme: Lexeme, stem: Stem, inflection: Inflection): Joined | undefined {
-  const { slot, ending } = inflection;
-  if (!hasSlot(lexeme, slot)) return undefined;
-  if (slot === NounSlot.bare) return declineBare(lexeme, stem, inflection);
+  const { slot, features, isLicence } = inflection;
+  const refusesTanwin = slot <= NounSlot.ta && features.state === 'indefinite' && isDiptote(lexeme);
+  if (!hasSlot(lexeme, slot) || (isLicence && (!refusesTanwin || stem.weakEnd))) return undefined;
+  const ending =
+    refusesTanwin && !isLicence
+      ? inflection.ending.replace('iN', 'a').replace('N', '')
+      : inflection.ending;
+  if (slot === NounSlot.bare) return declineBare(lexeme, stem, inflection, ending);
   const { sounds, weakEnd } = stem;
   const addsTa = slot === NounSlot.ta || slot === NounSlot.taDual;
   const isMasculinePlural = slot === NounSlot.masculinePlural;

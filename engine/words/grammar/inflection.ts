@@ -13,6 +13,8 @@ export interface Inflection {
   prefix: string;
   /** The ending as it sounds after a sound stem. */
   ending: string;
+  /** The poets' licence of giving tanwīn to a diptote. */
+  isLicence?: boolean;
 }
 
 export const SLOT_COUNT = 6;

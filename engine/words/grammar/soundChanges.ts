@@ -16,6 +16,7 @@ export type Change =
   | 'wawMeetsYa'
   | 'middleToAlif'
   | 'middleToHamza'
+  | 'wawToHamza'
   | 'passiveKasra'
   | 'vowelMoved'
   | 'vowelMovedToAlif'
@@ -33,15 +34,11 @@ export type Change =
 
 /** A stem on its way from the bare pattern to what is said. */
 export class Draft {
-  readonly radicals: string[];
-
   constructor(
     public template: string,
-    radicals: Iterable<string>,
+    readonly radicals: string[],
     readonly changes: Change[] = [],
-  ) {
-    this.radicals = [...radicals];
-  }
+  ) {}
 
   /** If the template has `shape`, rewrites it and turns the radical at `place` into `letter`. */
   apply(shape: RegExp, result: string, change?: Change, place = 0, letter = ''): boolean {
@@ -55,7 +52,7 @@ export class Draft {
   }
 
   copy(): Draft {
-    return new Draft(this.template, this.radicals, [...this.changes]);
+    return new Draft(this.template, this.radicals.slice(), this.changes.slice());
   }
 
   get sounds(): string {
@@ -82,7 +79,7 @@ function assimilateInfix(draft: Draft, { root }: Word): void {
 function losesFirstWaw({ root, pattern }: Word): boolean {
   if (!isFormOne(pattern) || root[1] === root[2]) return false;
   if (pattern.presentTemplate === 'a12i3') return true;
-  const opensForGuttural = pattern.template === '1a2a3' || root === 'وسع' || root === 'وطء';
+  const opensForGuttural = pattern.template === '1a2a3' || ['وسع', 'وطء', 'وذر'].includes(root);
   return pattern.presentTemplate === 'a12a3' && opensForGuttural;
 }
 
@@ -117,6 +114,7 @@ function changeHollowVerb(draft: Draft): void {
 function changeHollowNoun(draft: Draft, { root, pattern, traits }: Word): void {
   const isWaw = root[1] === 'و';
   if (isWaw) {
+    draft.apply(/^1[au]2uw3/, SAME, 'wawToHamza', 2, 'ء');
     draft.apply(/i2(3|a3$|aA3$)/, SAME, 'wawToYaAfterKasra', 2, 'ي');
     draft.apply(root[0] === 'ي' ? /[1y]2/ : /y2/, SAME, 'wawMeetsYa', 2, 'ي');
   } else if (!draft.apply(/^1u23aY/, SAME, 'yaToWaw', 2, 'و')) {
@@ -125,16 +123,19 @@ function changeHollowNoun(draft: Draft, { root, pattern, traits }: Word): void {
   draft.apply(/a2[ai]3$/, 'a23', 'middleToAlif', 2, 'ا');
   draft.apply(/^1(aw)?aA2i3$/, SAME, 'middleToHamza', 2, 'ء');
   draft.apply(/^ma12uw3$/, isWaw ? 'ma1u23' : 'ma1i23', 'participleWawDropped');
-  if (/^m[au]/.test(draft.template)) moveMiddleVowel(draft);
+  if (/^[my][au]/.test(draft.template)) moveMiddleVowel(draft);
   if (pattern.verb && traits & (Trait.ta | Trait.nisba))
     draft.apply(/12aA3$/, '1aA3', 'alifReplacedByTa');
 }
 
-/** An alif is written ا when it is third and comes from wāw, or follows yāʾ; otherwise ى. */
-function finalAlif({ template, radicals }: Draft): string {
+/**
+ * An alif is written ا when it is third and comes from wāw, or follows yāʾ; otherwise ى.
+ * Custom gives ى to some words of the first kind too: ضُحَى، خُطَى.
+ */
+function finalAlif({ template, radicals }: Draft, { traits }: Word): string {
   const last = radicals.length - 1;
   const isThirdFromWaw = radicals[last] === 'و' && /^1[aiu]2a3$/.test(template);
-  return isThirdFromWaw || radicals[last - 1] === 'ي' ? 'ا' : 'ى';
+  return (isThirdFromWaw && !(traits & Trait.unchanged)) || radicals[last - 1] === 'ي' ? 'ا' : 'ى';
 }
 
 function changeDefectiveNoun(draft: Draft, { root, traits }: Word): void {
@@ -162,10 +163,10 @@ function changeDefectiveNoun(draft: Draft, { root, traits }: Word): void {
   if (draft.radicals[2] === 'ي') draft.apply(/3aY$/, '3aA');
 }
 
-function changeLastRadical(draft: Draft): void {
+function changeLastRadical(draft: Draft, word: Word): void {
   const last = draft.radicals.length;
   if (!isWeak(draft.radicals[last - 1])) return;
-  draft.apply(/a[34]$/, SAME, 'lastToAlif', last, finalAlif(draft));
+  draft.apply(/a[34]$/, SAME, 'lastToAlif', last, finalAlif(draft, word));
   draft.apply(/i[34]$/, SAME, 'wawToYaAfterKasra', last, 'ي');
   draft.apply(/u[34]$/, SAME, 'yaToWaw', last, 'و');
 }
@@ -199,7 +200,7 @@ const MAY_CHANGE = /[ءوي]/;
 /** Pours a root into a template and applies every change but the merging of a verb's twins. */
 export function draftStem(template: string, word: Word): Draft {
   const { root, pattern } = word;
-  const draft = new Draft(template, root);
+  const draft = new Draft(template, [...root]);
   const isVerb = pattern.kind === 'verb';
   if (template.includes('1t')) assimilateInfix(draft, word);
   if (!isVerb) mergeTwins(draft, word);
@@ -210,7 +211,7 @@ export function draftStem(template: string, word: Word): Draft {
   }
   if (isWeak(root[root.length - 1])) {
     if (!isVerb) changeDefectiveNoun(draft, word);
-    changeLastRadical(draft);
+    changeLastRadical(draft, word);
   }
   changeHamzatedRoot(draft, word);
   changeFirstRadical(draft, word);

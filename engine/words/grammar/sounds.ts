@@ -6,7 +6,7 @@
  */
 import { DAMMA, DAMMATAN, FATHA, FATHATAN, KASRA, KASRATAN, SHADDA } from '../../text/marks';
 
-export const ADDED_LETTERS: Record<string, string> = {
+const ADDED_LETTERS: Record<string, string> = {
   "'": 'ء',
   A: 'ا',
   Y: 'ى',
@@ -27,7 +27,18 @@ export const ADDED_LETTERS: Record<string, string> = {
 };
 
 /** Written but not sounded: the waṣl alif, the alif after a plural wāw, the lām before a sun letter. */
-export const SILENT_LETTERS: Record<string, string> = { E: 'ا', O: 'ا', L: 'ل' };
+const SILENT_LETTERS: Record<string, string> = { E: 'ا', O: 'ا', L: 'ل' };
+
+export const isSilent = (sound: string) => sound === 'E' || sound === 'O' || sound === 'L';
+
+/** By character code, because spelling is the analyser's innermost loop. */
+const LETTERS = Array.from({ length: 0x700 }, (_, code) => {
+  const sound = String.fromCharCode(code);
+  return ADDED_LETTERS[sound] ?? SILENT_LETTERS[sound] ?? sound;
+});
+
+/** The letter that writes the sound at this place. */
+export const letterAt = (sounds: string, at: number) => LETTERS[sounds.charCodeAt(at)];
 
 export const VOWEL_MARKS: Record<string, string> = {
   a: FATHA,

@@ -1,5 +1,5 @@
 import { SHADDA, SUKUN } from '../../text/marks';
-import { ADDED_LETTERS, isVowel, SILENT_LETTERS, VOWEL_MARKS } from './sounds';
+import { isSilent, isVowel, letterAt, VOWEL_MARKS } from './sounds';
 
 /** One written letter with its marks. */
 export interface Letter {
@@ -13,7 +13,9 @@ export interface Letter {
 
 export const STILL = '0';
 
-const LENGTHENS: Record<string, string> = { و: 'u', ي: 'i' };
+const lengthens = (letter: string, vowel: string) =>
+  (vowel === 'u' && letter === 'و') || (vowel === 'i' && letter === 'ي');
+
 const NEVER_JOINS_NEXT = 'ادذرزو';
 
 function finalSeat(before: Letter): string {
@@ -58,30 +60,29 @@ function addTanwinAlif(letters: Letter[], at: number): void {
   letters.push({ letter: 'ا', vowel: '', doubled: false, at });
 }
 
-const letterOf = (sound: string) => ADDED_LETTERS[sound] ?? sound;
-
 /** Sounds as written letters. `wordStart` is where the proclitics end: a hamza there is initial. */
 export function toLetters(sounds: string, wordStart = 0): Letter[] {
   const letters: Letter[] = [];
   let hasHamza = false;
   let previousVowel = '';
   for (let i = 0; i < sounds.length;) {
-    const at = i;
-    const sound = sounds[i++];
-    const silent = SILENT_LETTERS[sound];
-    const letter = silent ?? letterOf(sound);
+    const at = i++;
+    const silent = isSilent(sounds[at]);
+    const letter = letterAt(sounds, at);
     const isAlif = letter === 'ا' || letter === 'ى';
-    const doubled = !silent && !isAlif && i < sounds.length && letterOf(sounds[i]) === letter;
+    const doubled = !silent && !isAlif && i < sounds.length && letterAt(sounds, i) === letter;
     if (doubled) i++;
-    let vowel = isVowel(sounds[i]) ? sounds[i++] : '';
-    if (sounds[i] === 'N') vowel += sounds[i++];
-    if (silent) vowel = '';
-    else if (!vowel && !isAlif && !doubled && LENGTHENS[letter] !== previousVowel) vowel = STILL;
+    let vowel = i < sounds.length && isVowel(sounds[i]) ? sounds[i++] : '';
+    if (i < sounds.length && sounds[i] === 'N') vowel += sounds[i++];
+    if (!vowel && !silent && !isAlif && !doubled && !lengthens(letter, previousVowel))
+      vowel = STILL;
     hasHamza ||= letter === 'ء';
     previousVowel = vowel;
     letters.push({ letter, vowel, doubled, at });
   }
   if (hasHamza) seatHamzas(letters, wordStart);
+  // A waṣl's vowel seats a hamza (ائْتِلَاف) but is not written, since only a pause before it sounds it.
+  for (const written of letters) if (written.letter === 'ا') written.vowel = '';
   addTanwinAlif(letters, sounds.length - 1);
   return letters;
 }

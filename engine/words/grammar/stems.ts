@@ -68,7 +68,7 @@ const weakEndOf = (sounds: string) => (WEAK_END.test(sounds) ? sounds[sounds.len
 
 function finish(draft: Draft, root: string, closed?: Stem): Stem {
   const { sounds, template, changes } = draft;
-  const glide = root[2] === 'و' && /^1[aiu]2a3$/.test(template) ? 'و' : 'ي';
+  const glide = root[2] === 'و' && sounds.endsWith('ا') && /^1[aiu]2a3$/.test(template) ? 'و' : 'ي';
   const mayEndWeak = isWeak(root[root.length - 1]) || root[2] === 'ء' || /[AYy]$/.test(template);
   return { sounds, template, changes, weakEnd: mayEndWeak ? weakEndOf(sounds) : '', glide, closed };
 }
@@ -87,8 +87,8 @@ export const LAYSA = 'ليس';
 
 function verbStem(word: Word, kind: StemKind): Stem {
   if (word.root === LAYSA) {
-    const closed = finish(new Draft('1a3', LAYSA, ['middleDropped']), LAYSA);
-    return finish(new Draft('1a23', LAYSA), LAYSA, closed);
+    const closed = finish(new Draft('1a3', [...LAYSA], ['middleDropped']), LAYSA);
+    return finish(new Draft('1a23', [...LAYSA]), LAYSA, closed);
   }
   const open = draftStem(templateOf(word.pattern, kind), word);
   const closed = open.copy();
@@ -125,12 +125,12 @@ function makeStem(lexeme: Lexeme, kind: StemKind): Stem {
   return traits & Trait.nisba ? addNisba(stem, lexeme) : stem;
 }
 
-const stemsByLexeme = new WeakMap<Lexeme, Partial<Record<StemKind, Stem>>>();
+const stemsByLexeme = new WeakMap<Lexeme, Stem[]>();
 
 export function stemOf(lexeme: Lexeme, kind: StemKind): Stem {
   let stems = stemsByLexeme.get(lexeme);
-  if (!stems) stemsByLexeme.set(lexeme, (stems = {}));
-  return (stems[kind] ??= makeStem(lexeme, kind));
+  if (!stems) stemsByLexeme.set(lexeme, (stems = []));
+  return (stems[STEM_KINDS.indexOf(kind)] ??= makeStem(lexeme, kind));
 }
 
 export function stemKindsOf({ root, pattern, listed }: Lexeme): StemKind[] {

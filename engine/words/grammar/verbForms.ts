@@ -1,21 +1,19 @@
 export interface VerbForm {
   past: string;
   present: string;
-  /** What the form adds to its root's meaning. */
-  sense: string;
+  /** What an augmented form adds to its root's meaning. */
+  sense?: string;
   /** Active participle, passive participle, then the verbal nouns. Form I lists its own as nouns. */
   nouns?: string;
 }
 
-const BARE = 'أصل الحدث بلا زيادة';
-
 export const TRILITERAL_FORMS: VerbForm[] = [
-  { past: 'فَعَل', present: 'يَفْعُل', sense: BARE },
-  { past: 'فَعَل', present: 'يَفْعِل', sense: BARE },
-  { past: 'فَعَل', present: 'يَفْعَل', sense: BARE },
-  { past: 'فَعِل', present: 'يَفْعَل', sense: BARE },
-  { past: 'فَعُل', present: 'يَفْعُل', sense: BARE },
-  { past: 'فَعِل', present: 'يَفْعِل', sense: BARE },
+  { past: 'فَعَل', present: 'يَفْعُل' },
+  { past: 'فَعَل', present: 'يَفْعِل' },
+  { past: 'فَعَل', present: 'يَفْعَل' },
+  { past: 'فَعِل', present: 'يَفْعَل' },
+  { past: 'فَعُل', present: 'يَفْعُل' },
+  { past: 'فَعِل', present: 'يَفْعِل' },
   { past: 'فَعَّل', present: 'يُفَعِّل', nouns: 'مُفَعِّل مُفَعَّل تَفْعِيل تَفْعِلَة', sense: 'التعدية أو التكثير' },
   { past: 'فَاعَل', present: 'يُفَاعِل', nouns: 'مُفَاعِل مُفَاعَل مُفَاعَلَة', sense: 'المشاركة أو الموالاة' },
   { past: 'أَفْعَل', present: 'يُفْعِل', nouns: 'مُفْعِل مُفْعَل إِفْعَال', sense: 'التعدية أو الدخول في الشيء' },
@@ -54,7 +52,7 @@ export const TRILITERAL_FORMS: VerbForm[] = [
 ];
 
 export const QUADRILITERAL_FORMS: VerbForm[] = [
-  { past: 'فَعْلَل', present: 'يُفَعْلِل', nouns: 'مُفَعْلِل مُفَعْلَل', sense: BARE },
+  { past: 'فَعْلَل', present: 'يُفَعْلِل', nouns: 'مُفَعْلِل مُفَعْلَل' },
   {
     past: 'تَفَعْلَل',
     present: 'يَتَفَعْلَل',

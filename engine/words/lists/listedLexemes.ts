@@ -1,3 +1,4 @@
+import { DAMMA, FATHA, KASRA, stripMarks } from '../../text/marks';
 import type { Enclitic } from '../grammar/clitics';
 import { toSounds } from '../grammar/sounds';
 import { type GrammaticalNumber, type Lexeme, type ListedWord, Trait } from '../types';
@@ -22,7 +23,7 @@ function rowsOf(list: string): { cells: string[]; heading: string[] }[] {
 
 function listedLexeme(
   word: string,
-  details: Omit<ListedWord, 'name' | 'sounds'>,
+  details: Omit<ListedWord, 'name' | 'sounds'> & { name?: string },
   traits = 0,
   root = '',
 ): Lexeme {
@@ -34,12 +35,26 @@ function listedLexeme(
 }
 
 function functionWords(): Lexeme[] {
-  return rowsOf(PARTICLES.trimEnd() + PRONOUNS).map(({ cells, heading: [label, governed] }) => {
-    const [word, meaning, host, speaker = 'ي'] = cells;
+  return rowsOf(PARTICLES.trimEnd() + PRONOUNS).flatMap(({ cells, heading: [label, governed] }) => {
+    const [head, meaning, host, speaker = 'ي'] = cells;
+    const [word, root] = head.split('=');
     const firstPerson = speaker.split(' ').map((form): Enclitic => (form === 'ي' ? 'i' : 'ni'));
-    const particle = { afterPreposition: !!governed, host: host && toSounds(host), firstPerson };
-    return listedLexeme(word, { label, meaning, particle });
+    return (word.endsWith('~') ? [KASRA, DAMMA, FATHA] : [KASRA]).map((vowel) => {
+      const particle = {
+        afterPreposition: !!governed && vowel === KASRA,
+        host: host && toSounds(host.replace('~', vowel)),
+        firstPerson,
+      };
+      const details = { name: `${stripMarks(word)} ${meaning}`, label, meaning, particle };
+      return listedLexeme(word.replace('~', vowel), details, 0, root);
+    });
   });
+}
+
+/** The label of a plural that has a sound plural's ending on an irregular stem. */
+function soundPluralLabel(wazn: string): string {
+  if (wazn.endsWith('ات')) return 'جمع مؤنث سالم';
+  return /[وي]ن$/.test(wazn) ? 'ملحق بجمع المذكر السالم' : '';
 }
 
 function irregularNouns(): Lexeme[] {
@@ -52,7 +67,7 @@ function irregularNouns(): Lexeme[] {
     );
     return listedLexeme(
       word,
-      { label: '', meaning, wazn, note, singular, onlyNumber },
+      { label: soundPluralLabel(wazn), meaning, wazn, note, singular, onlyNumber },
       traits,
       root,
     );
@@ -76,9 +91,7 @@ function names(): Lexeme[] {
   return rowsOf(NAMES).flatMap(({ cells: [meaning, words] }) =>
     words
       .split(' ')
-      .map((word) =>
-        listedLexeme(word, { label: 'علم أعجمي', meaning }, Trait.name | Trait.diptote),
-      ),
+      .map((word) => listedLexeme(word, { label: 'اسم علم', meaning }, Trait.name | Trait.diptote)),
   );
 }
 

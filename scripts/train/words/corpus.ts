@@ -7,6 +7,9 @@ export const DAMPING = 0.7;
 /** The prose is mostly hadith and law, full of names, and larger than the verse. */
 const PROSE_WEIGHT = 0.35;
 
+/** An unvowelled word is weaker evidence, and would let a rare homograph feed on a common word. */
+const UNVOWELLED_WEIGHT = 0.5;
+
 export const isWellVowelled = (word: string) => word.length >= 1.6 * stripMarks(word).length;
 
 /** The word forms of the verse and prose corpora, each with its weight in training. */
@@ -25,7 +28,8 @@ export function corpusWords(dataDir: string): Map<string, number> {
       weights.set(word, (weights.get(word) ?? 0) + weight);
   };
   for (const [word, count] of counts) {
-    if (count > 1 || isWellVowelled(word)) add(word, count ** DAMPING);
+    if (isWellVowelled(word)) add(word, count ** DAMPING);
+    else if (count > 1) add(word, UNVOWELLED_WEIGHT * count ** DAMPING);
   }
   for (const row of readTable<'form' | 'count_prose'>(dataDir, 'words/frequencies.tsv.gz')) {
     add(cleanText(row.form), PROSE_WEIGHT * Number(row.count_prose) ** DAMPING);

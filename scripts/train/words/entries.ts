@@ -12,6 +12,7 @@ export interface Entry {
   /** A pseudo-count for being in a dictionary. */
   prior: number;
   takesObject: boolean;
+  isGlossed?: boolean;
   count: number;
   /** Counts by slot, then by attachment. */
   uses: number[];

@@ -6,10 +6,15 @@ import { wordClassOf } from '../../../engine/words/lexemes';
 import { Trait } from '../../../engine/words/types';
 import { type Entry, pairingOf } from './entries';
 
-const MODERN_WEIGHT = 0.35;
+const MODERN_WEIGHT = 0.25;
 /** How many uses a word needs before its own habits outweigh those of words like it. */
 const HABIT_STRENGTH = 6;
 const NEVER = 30;
+/** Counts cannot part two homographs, so the one that we gloss as common is favoured. */
+const UNGLOSSED_COST = 0.4;
+
+const hasMeaning = ({ lexeme, isGlossed, base }: Entry) =>
+  lexeme.listed || isGlossed || base?.isGlossed;
 
 export const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 
@@ -57,7 +62,7 @@ export function priceEntries(entries: Entry[]): void {
     const share =
       (1 - MODERN_WEIGHT) * ((entry.count + entry.prior) / total) +
       MODERN_WEIGHT * (modern[index] / modernTotal);
-    entry.costs = [-Math.log(share)];
+    entry.costs = [-Math.log(share) + (hasMeaning(entry) ? 0 : UNGLOSSED_COST)];
   });
   for (const alike of groupBy(entries, likeness).values()) {
     const habits = normalise(

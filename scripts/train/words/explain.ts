@@ -2,6 +2,7 @@
 import { citationOf } from '../../../engine/words/grammar/build';
 import { type Pattern, PATTERNS } from '../../../engine/words/grammar/patterns';
 import { toSounds } from '../../../engine/words/grammar/sounds';
+import { LAYSA } from '../../../engine/words/grammar/stems';
 import { lemmaKey } from '../../../engine/words/lemmaKey';
 import { type Lexeme, Trait } from '../../../engine/words/types';
 import { newLexeme } from './entries';
@@ -13,8 +14,9 @@ function takesEnding({ kind, alwaysTa }: Pattern, ending: number): boolean {
 }
 
 /** Patterns that drop a radical drop only a weak one, or the hāʾ of شفة. */
-function takesRoot({ radicalCount, template }: Pattern, root: string): boolean {
+function takesRoot({ kind, radicalCount, template }: Pattern, root: string): boolean {
   if (radicalCount !== root.length) return false;
+  if (root === LAYSA && kind === 'verb') return template === '1a2i3';
   if (!template.includes('1')) return root[0] === 'و';
   return template.includes('3') || 'ويه'.includes(root[2]);
 }
@@ -42,10 +44,27 @@ export function explain(word: string, root: string): Lexeme[] {
           .map((pattern) => newLexeme(root, pattern, ending | trait)),
       )
       .filter((lexeme) => lemmaKey(citationOf(lexeme)) === key);
-  const regular = matching(0, patterns);
+  const regular = matching(0, patterns).map((lexeme) =>
+    word.endsWith('ى') && lexeme.root.endsWith('و') && citationOf(lexeme).endsWith('ا')
+      ? { ...lexeme, traits: lexeme.traits | Trait.unchanged }
+      : lexeme,
+  );
   if (!/[وي]|(.)\1$/.test(root) && !word.includes('ائ')) return regular;
   const others = patterns.filter(
     (pattern) => !regular.some((lexeme) => lexeme.pattern === pattern),
   );
   return [...regular, ...matching(Trait.unchanged, others)];
+}
+
+export const isVerb = ({ pattern }: Lexeme) => pattern?.kind === 'verb';
+
+/** The roots that differ from this one in one weak letter or hamza: dictionaries disagree on them. */
+export function weakTwins(root: string): string[] {
+  return [...root].flatMap((radical, place) =>
+    'ويء'.includes(radical)
+      ? [...'ويء'.replace(radical, '')].map(
+          (other) => root.slice(0, place) + other + root.slice(place + 1),
+        )
+      : [],
+  );
 }

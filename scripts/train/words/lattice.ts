@@ -2,14 +2,28 @@
 import { stripMarks } from '../../../engine/text/marks';
 import { choicesOf, type PricedFrame } from '../../../engine/words/frames';
 import { SLOT_COUNT } from '../../../engine/words/grammar/inflection';
-import type { Reader } from '../../../engine/words/reader';
+import type { Parse, Reader } from '../../../engine/words/reader';
 import { parseTyped } from '../../../engine/words/typedWord';
 import type { Lexeme } from '../../../engine/words/types';
 import { isWellVowelled } from './corpus';
 import { type Entry, noUses } from './entries';
 import { sum } from './estimate';
 
-const BEAM = 9;
+const BEAM = 8;
+/** A word is not new for having lost a hamza, a shadda or its last vowel. */
+const SMALL_SLIP = 4.5;
+const CLEAR_SHARE = 0.4;
+
+/** Only a vowelled word that no dictionary explains may vouch for a new pairing. */
+function parseOrGuess(text: string, reader: Reader): Parse[] {
+  const typed = parseTyped(text);
+  const all = reader.parseKnown(typed, BEAM);
+  // A word that is right as written must not count for another that it misspells.
+  const closest = Math.min(...all.map(({ typingCost }) => typingCost));
+  const known = all.filter(({ typingCost }) => typingCost <= closest + 1);
+  if (!isWellVowelled(text) || closest < SMALL_SLIP) return known;
+  return known.concat(reader.parseGuessed(typed, BEAM).filter(({ typingCost }) => !typingCost));
+}
 
 export class Lattice {
   private readonly words: { text: string; weight: number; start: number; end: number }[] = [];
@@ -26,7 +40,7 @@ export class Lattice {
     const ids = new Map<PricedFrame, number>();
     for (const [text, weight] of corpus) {
       const start = this.entries.length;
-      for (const { lexeme, frame, typingCost } of reader.parse(parseTyped(text), BEAM)) {
+      for (const { lexeme, frame, typingCost } of parseOrGuess(text, reader)) {
         const entry = entryOf(lexeme);
         if (!entry) continue;
         if (!ids.has(frame)) ids.set(frame, ids.size);
@@ -69,7 +83,7 @@ export class Lattice {
         entry.uses[inflection.slot] += share * weight;
         entry.uses[SLOT_COUNT + attachment] += share * weight;
         frameCounts[this.frameIds[i]] += share * weight;
-        if (!entry.prior && share > 0.5 && isWellVowelled(text)) {
+        if (!entry.prior && share > CLEAR_SHARE) {
           witnesses.set(entry, (witnesses.get(entry) ?? new Set<string>()).add(stripMarks(text)));
         }
       }

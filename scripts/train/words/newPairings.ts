@@ -1,4 +1,5 @@
 /** Prices the pairings of root and pattern that no corpus showed. */
+import { LAYSA } from '../../../engine/words/grammar/stems';
 import { groupBy } from '../../../engine/words/groupBy';
 import { type Lexeme, Trait } from '../../../engine/words/types';
 import { type Entry, newEntry, newLexeme, pairingOf, SHAPE_TRAITS } from './entries';
@@ -37,6 +38,8 @@ export function openPatterns(entries: Entry[]): Entry[] {
       const lexeme = opened(group[0].lexeme);
       const adjectives = group.filter((entry) => entry.lexeme.traits & Trait.adjective);
       if (adjectives.length * 2 > group.length) lexeme.traits |= Trait.adjective;
+      if (lexeme.pattern!.kind === 'elative' && !(lexeme.traits & SHAPE_TRAITS))
+        lexeme.traits |= Trait.elative;
       const costs = group[0].costs.map(
         (_, index) =>
           -Math.log(sum(group.map((entry) => Math.exp(-entry.costs[index]))) / group.length),
@@ -52,6 +55,8 @@ export function priceRoots(entries: Entry[], dictionaryRoots: Set<string>): Map<
   for (const { lexeme, count, prior } of entries) {
     if (lexeme.root) counts.set(lexeme.root, (counts.get(lexeme.root) ?? 0) + count + prior);
   }
+  // Its one word is irregular, so no other is to be guessed.
+  counts.delete(LAYSA);
   const total = sum([...counts.values()].map(Math.sqrt));
   return new Map([...counts].map(([root, count]) => [root, -Math.log(Math.sqrt(count) / total)]));
 }

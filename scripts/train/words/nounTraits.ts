@@ -4,7 +4,6 @@ import { type Lexeme, Trait } from '../../../engine/words/types';
 export type LemmaRow = Record<
   | 'lemma_id'
   | 'lemma'
-  | 'bare'
   | 'pos'
   | 'root'
   | 'imperfect_vowel'
@@ -15,7 +14,7 @@ export type LemmaRow = Record<
   | 'gloss_en'
   | 'logprob',
   string
->;
+> & { isGlossed?: boolean };
 
 const NEVER_MET = -99;
 const COMMON_NAME = -9;
@@ -37,7 +36,7 @@ function isVerbalNoun({ pattern, traits }: Lexeme, nouns: LemmaRow[], verbs: Lem
     ).length;
     const acts = glosses.filter((gloss) => NAMES_AN_ACT.test(gloss)).length;
     return row.broken_plurals
-      ? echoes > 0 && acts > 0 && !(traits & Trait.ta)
+      ? echoes > 0 && acts === glosses.length
       : echoes > 0 || acts * 2 > glosses.length;
   });
 }
@@ -54,7 +53,10 @@ export function nounTraits(
   const common = rows.filter((row) => row.pos !== 'noun_prop');
   const bestCommon = best(/^(?!noun_prop)/);
   const isName = !common.length || (bestCommon === NEVER_MET && best(/prop/) > COMMON_NAME);
-  const isAdjective = !isName && best(/^adj/) + 1 >= bestCommon;
+  // The list leaves out most elatives, so one that only our own lists have is taken for an elative.
+  const isUnlistedElative =
+    lexeme.pattern!.kind === 'elative' && !isName && common.every((row) => !row.lemma_id);
+  const isAdjective = isUnlistedElative || (!isName && best(/^adj/) + 1 >= bestCommon);
   const isFeminine = /3a(A'|Y)$/.test(lexeme.pattern!.template) && !(lexeme.traits & Trait.nisba);
   const isHuman = common.some((row) => row.rational === 'r');
   const traits: [number, boolean][] = [
@@ -63,7 +65,8 @@ export function nounTraits(
     [Trait.human, isHuman],
     [
       Trait.elative,
-      rows.some((row) => row.pos === 'adj_comp' || /\b(more|most)_/.test(row.gloss_en)),
+      isUnlistedElative ||
+        rows.some((row) => row.pos === 'adj_comp' || /\b(more|most)_/.test(row.gloss_en)),
     ],
     [
       Trait.feminine,

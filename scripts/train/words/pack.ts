@@ -57,7 +57,7 @@ export function packModel(
     columns.roots[id] = roots.get(entry)!;
     columns.patterns[id] = pattern ? PATTERNS.indexOf(pattern) : NO_PATTERN;
     columns.traits[id] = traits;
-    columns.baseOffsets[id] = entry.base ? (ids.get(entry.base) ?? id) - id : 0;
+    columns.baseIds[id] = (entry.base && ids.get(entry.base)) ?? -1;
     columns.costs.set(entry.costs.map(toSteps), id * COSTS_PER_RECORD);
   });
   return { bytes, records };

@@ -1,51 +1,22 @@
 /** The pairings of root and pattern that training starts from, found in the lemma list. */
 import { citationOf } from '../../../engine/words/grammar/build';
+import { isBrokenPlural } from '../../../engine/words/grammar/declension';
 import { isFormOne } from '../../../engine/words/grammar/patterns';
 import { groupBy } from '../../../engine/words/groupBy';
 import { lemmaKey } from '../../../engine/words/lemmaKey';
 import { type Lexeme, Trait } from '../../../engine/words/types';
-import { weakTwins } from '../../../engine/words/weakTwins';
 import { readTable } from '../../dataFiles';
 import { DAMPING } from './corpus';
 import { type Entry, newEntry, pairingOf } from './entries';
-import { explain } from './explain';
+import { explain, isVerb, weakTwins } from './explain';
+import { explainRow, readLemmaRows } from './lemmaRows';
 import { type LemmaRow, nounTraits } from './nounTraits';
 
 const DICTIONARY_PRIOR = 0.5;
 const PLURAL_SHARE = 0.3;
+/** The list's frequencies come from news, where names are far commoner than among words looked up. */
+const NAME_SHARE = 0.2;
 const INFLECTING = /^(noun|adj|verb$|verb_pseudo)/;
-
-const isVerb = ({ pattern }: Lexeme) => pattern?.kind === 'verb';
-const isPlural = ({ pattern, traits }: Lexeme) =>
-  pattern?.kind === 'plural' && !(traits & Trait.nisba);
-
-/** Where a weak root hides the past's vowel, the present's tells it: خاف يخاف is فَعِل. */
-function pickVerb(verbs: Lexeme[], row: LemmaRow): Lexeme | undefined {
-  if (!verbs.every(({ pattern }) => isFormOne(pattern!))) {
-    const augmented = verbs.filter(({ pattern }) => !isFormOne(pattern!));
-    const isFormThree = /^ي.ؤ.?ا/.test(row.imperfect);
-    return isFormThree ? augmented[0] : augmented.at(-1);
-  }
-  const vowel = row.imperfect_vowel[0] ?? 'u';
-  const fitting = verbs.filter(({ pattern }) => pattern!.presentTemplate === `a12${vowel}3`);
-  return (vowel === 'a' ? fitting.at(-1) : fitting[0]) ?? verbs[0];
-}
-
-function explainRow(row: LemmaRow, dictionaryRoots: Set<string>): Lexeme | undefined {
-  const twins = weakTwins(row.root).filter((root) => dictionaryRoots.has(root));
-  const roots = dictionaryRoots.has(row.root) ? [row.root, ...twins] : [...twins, row.root];
-  // Two-letter nouns such as يد have lost a weak last radical.
-  if (row.bare.length === 2) roots.push(`${row.bare}ي`);
-  for (const root of roots) {
-    const found = explain(row.lemma.replace(/\u064E$/, ''), root);
-    const nouns = found.filter((lexeme) => !isVerb(lexeme));
-    const lexeme = row.pos.startsWith('verb')
-      ? pickVerb(found.filter(isVerb), row)
-      : (nouns.find((noun) => !isPlural(noun)) ?? nouns[0]);
-    if (lexeme) return lexeme;
-  }
-  return undefined;
-}
 
 /** The stems that the tables mark as feminine singulars, by lemma. */
 function feminineStems(dataDir: string): Map<string, { diac: string }[]> {
@@ -70,10 +41,11 @@ function formEntries(
     .filter((word) => word && !isListed(word))
     .flatMap(
       (word) =>
-        [root, ...weakTwins(root)].flatMap((twin) => explain(word, twin)).find(isPlural) ?? [],
+        [root, ...weakTwins(root)].flatMap((twin) => explain(word, twin)).find(isBrokenPlural) ??
+        [],
     );
   const hasFeminineAlif = (lexeme: Lexeme) =>
-    !isPlural(lexeme) && /3a(A'|Y)$/.test(lexeme.pattern!.template);
+    !isBrokenPlural(lexeme) && /3a(A'|Y)$/.test(lexeme.pattern!.template);
   const others = feminines
     .filter((word) => lemmaKey(word) !== lemmaKey(rows[0].lemma))
     .flatMap((word) => explain(word, root).find(hasFeminineAlif) ?? [])
@@ -92,9 +64,12 @@ export function seedEntries(
 ): Entry[] {
   const listedByKey = groupBy(listed, ({ lexeme }) => [lemmaKey(citationOf(lexeme))]);
   const isListed = (word: string) =>
-    !!listedByKey.get(lemmaKey(word))?.some(({ lexeme }) => !lexeme.listed?.particle);
-  const shareOf = (row: LemmaRow) => Math.exp(Number(row.logprob) * DAMPING);
-  const rows: LemmaRow[] = readTable(dataDir, 'words/lemmas.tsv.gz');
+    !!listedByKey
+      .get(lemmaKey(word))
+      ?.some(({ lexeme }) => !lexeme.listed?.particle && !lexeme.listed?.onlyNumber);
+  const shareOf = (row: LemmaRow) =>
+    Math.exp(Number(row.logprob) * DAMPING) * (row.pos === 'noun_prop' ? NAME_SHARE : 1);
+  const rows = readLemmaRows(dataDir);
   for (const row of rows) {
     for (const entry of listedByKey.get(lemmaKey(row.lemma)) ?? []) {
       entry.modernShare = Math.max(entry.modernShare, shareOf(row));
@@ -113,13 +88,14 @@ export function seedEntries(
   );
   const feminine = feminineStems(dataDir);
 
-  return [...groupBy(explained, ({ lexeme }) => [pairingOf(lexeme)]).values()].flatMap(
+  const entries = [...groupBy(explained, ({ lexeme }) => [pairingOf(lexeme)]).values()].flatMap(
     (homographs) => {
       const { lexeme } = homographs[0];
       const own = homographs.map(({ row }) => row);
       const entry = {
         ...newEntry(lexeme, DICTIONARY_PRIOR),
         modernShare: Math.max(...own.map(shareOf)),
+        isGlossed: own.some((row) => row.isGlossed),
       };
       if (isVerb(lexeme))
         return [{ ...entry, takesObject: own.some((row) => row.transitivity !== 'intrans') }];
@@ -133,4 +109,12 @@ export function seedEntries(
       return [entry, ...formEntries(entry, own, [...new Set(feminines)], isListed)];
     },
   );
+  // A name that is also a common word, such as رياض, is analysed as that word.
+  const isName = ({ lexeme, isGlossed }: Entry) => lexeme.traits & Trait.name && !isGlossed;
+  const common = new Set(
+    entries
+      .filter((entry) => !isName(entry) && !isVerb(entry.lexeme))
+      .map(({ lexeme }) => citationOf(lexeme)),
+  );
+  return entries.filter((entry) => !isName(entry) || !common.has(citationOf(entry.lexeme)));
 }
