@@ -74,7 +74,7 @@ export function StructureCard({ analysis }: { analysis: WordAnalysis }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: SPACE.xs },
-  fact: { ...ROW, gap: SPACE.md, minHeight: 52, paddingVertical: SPACE.xs },
+  fact: { ...ROW, gap: SPACE.md, minHeight: 52, paddingVertical: 6 },
   value: { flex: 1, justifyContent: 'flex-end' },
   pos: { flexShrink: 1 },
 });

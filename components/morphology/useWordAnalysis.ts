@@ -62,6 +62,7 @@ export function useWordAnalysis() {
     await remember(outcome);
   }
 
-  const isFree = paidBefore !== undefined;
+  // Beside the result just paid for, "free" would read as if it had cost nothing.
+  const isFree = paidBefore !== undefined && paidBefore.id !== result?.id;
   return { input, problem, result, recents, isFree, isBusy, hasFailed, type, analyse, reopen };
 }

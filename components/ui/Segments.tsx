@@ -62,6 +62,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   wrapping: { flexWrap: 'wrap' },
-  fitted: { flexBasis: 'auto', paddingHorizontal: SPACE.md },
+  fitted: { flexBasis: 'auto', minWidth: '30%', paddingHorizontal: SPACE.md },
   chosen: { backgroundColor: colors.raised, boxShadow: SHADOW },
 }));
