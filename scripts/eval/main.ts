@@ -1,4 +1,5 @@
 import { runAreas } from '../runAreas';
 import { evalPoems } from './poems';
+import { evalWords } from './words';
 
-void runAreas({ poems: evalPoems });
+void runAreas({ poems: evalPoems, words: evalWords });
