@@ -66,13 +66,21 @@ for (const [deviceScaleFactor, shape, aspect] of [
   test.describe(`at density ${deviceScaleFactor}`, () => {
     test.use({ deviceScaleFactor });
     test(`a ${shape} card is at least 1080 wide and matches its preview`, async ({ page }) => {
-      await openComposer(page, { look: { ...PLAIN.look, fontId: 'cairo', textColor: '#000000' } });
+      await openComposer(page, {
+        look: {
+          ...PLAIN.look,
+          fontId: 'cairo',
+          textColor: '#000000',
+          background: { type: 'color', color: '#9BE3DC' },
+        },
+      });
       await choice(page, COMPOSER.shapes[shape]).click();
       await render(page);
       const png = await delivered(page, COMPOSER.share);
       expect(png.width).toBeGreaterThanOrEqual(1080);
       expect(png.height / png.width).toBeCloseTo(aspect, 2);
 
+      expect([...png.data.subarray(0, 3)]).toEqual([0x9b, 0xe3, 0xdc]);
       const preview = PNG.sync.read(await painting(page).screenshot());
       expect(shareOf(png, isDark)).toBeGreaterThan(0.005);
       for (let band = 0; band < 10; band++) {

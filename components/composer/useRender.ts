@@ -28,17 +28,16 @@ export function useRender(record: Autosaved<Design>, card: Card) {
     const size = captureSize(card.size, PixelRatio.get());
     const picture = cardPicture([card.backdrop, card.words], strokes, size);
     const view = await new Promise<View | null>((onReady) => setJob({ size, picture, onReady }));
-    const png = view && (await captureCard(() => captureView(view), picture, size));
-    setJob(null);
-    setWasBlank(!png);
-    const file = png ? await images.add(png, 'png') : null;
+    const file =
+      view && (await captureCard({ take: () => captureView(view), picture, size }, images));
+    setWasBlank(!file);
     return { result: file, charge: file ? RENDER_COST : 0 };
   }
 
   async function render() {
     const design = record.state.get().value;
     setWasBlank(false);
-    const file = await pay(RENDER_COST, () => capture(design));
+    const file = await pay(RENDER_COST, () => capture(design).finally(() => setJob(null)));
     if (!file) return;
     record.change((held) => ({ ...held, rendered: { file, of: cardPrint(design, card.passage) } }));
     haptics.success();

@@ -1,12 +1,17 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { EXAMPLE_VERSES } from '../../constants/exampleVerses';
 import { readFont } from '../../test/support/headlessSkia';
+import { memoryImageFiles } from '../../test/support/memoryImages';
+import { memoryServices } from '../../test/support/memoryServices';
 import { backdropPicture, versePicture } from '../looks/draw/pictures';
 import { colorOf, pixelsOf, rasterise } from '../looks/draw/skia';
+import { createImageStore } from '../looks/imageStore';
 import { READY_LOOKS } from '../looks/readyLooks';
 import { setStage } from '../looks/stage';
 import { createTypecase } from '../looks/type/typecase';
+import { createAutosaves } from '../storage/autosaves';
+import { createRecords } from '../storage/records';
 import { captureCard, captureSize } from './capture';
 import { CARD_SIZES } from './design';
 import { cardPicture } from './drawCard';
@@ -28,14 +33,16 @@ async function cardIn(look, verse = EXAMPLE_VERSES[0]) {
   return cardPicture([backdropPicture(stage, null), words], [], square);
 }
 
-async function captured(capture, picture) {
-  const result = captureCard(capture, picture, square);
-  await vi.runAllTimersAsync();
-  return result;
+async function captured(take, picture) {
+  const services = { ...memoryServices(), imageFiles: memoryImageFiles() };
+  const records = createRecords(services);
+  const images = createImageStore(services, records, createAutosaves(records));
+  const file = await captureCard({ take, picture, size: square }, images);
+  expect(await services.imageFiles.list()).toEqual(file ? [file] : []);
+  return file;
 }
 
-beforeEach(() => void vi.useFakeTimers());
-afterEach(() => void vi.useRealTimers());
+vi.stubGlobal('requestAnimationFrame', setImmediate);
 
 test.each([1, 1.5, 2, 2.625, 2.75, 3, 3.5])(
   'at density %d every shape is captured at 1080 or more',
@@ -54,8 +61,8 @@ test.each(READY_LOOKS.filter(({ look }) => look.ornament === null))(
   async ({ look }) => {
     const picture = await cardIn({ ...look, fontSize: 50 }, { sadr: 'قفا نبك', ajuz: null });
     const bare = shot((canvas) => canvas.drawColor(colorOf(setStage(look, square).inks.ground)));
-    expect((await captured(async () => shotOf(picture), picture)) !== null).toBe(true);
-    expect((await captured(async () => bare, picture)) === null).toBe(true);
+    expect(await captured(async () => shotOf(picture), picture)).not.toBeNull();
+    expect(await captured(async () => bare, picture)).toBeNull();
   },
 );
 
@@ -68,7 +75,7 @@ test('a capture that is clear, small, undecodable or refused gives nothing', asy
     (image) => image.encodeToBase64(),
   );
   for (const png of [clear, shotOf(cardPicture([picture], [], half), half), 'AAAA']) {
-    expect((await captured(async () => png, picture)) === null).toBe(true);
+    expect(await captured(async () => png, picture)).toBeNull();
   }
   expect(await captured(() => Promise.reject(new Error('no view')), picture)).toBeNull();
 });
@@ -79,7 +86,7 @@ test('a canvas that had not drawn yet is captured again', async () => {
     .fn()
     .mockResolvedValueOnce(shot(() => {}))
     .mockResolvedValue(shotOf(picture));
-  expect((await captured(capture, picture)) !== null).toBe(true);
+  expect(await captured(capture, picture)).not.toBeNull();
   expect(capture).toHaveBeenCalledTimes(2);
 });
 

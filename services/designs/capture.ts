@@ -2,11 +2,12 @@ import { Skia, type SkPicture } from '@shopify/react-native-skia';
 
 import { brightnessAt, decodeImage, drawImageIn, pixelsOf, type Draw } from '../looks/draw/skia';
 import { times, type Size } from '../looks/geometry';
+import type { ImageStore } from '../looks/imageStore';
 import { CARD_WIDTH } from './design';
 import { looksAlike } from './likeness';
 
 /** A canvas gives no sign that it has drawn, so each try waits longer than the last. */
-const WAITS_MS = [60, 250, 700];
+const FRAMES_TO_WAIT = [5, 15, 40];
 /** A capture and its picture are compared as copies this many pixels wide. */
 const GRID_WIDTH = 144;
 /** Pixels are averaged in squares, since fine lines never fall on quite the same ones. */
@@ -36,10 +37,10 @@ function brightnessGrid(size: Size, draw: Draw): number[] | null {
 }
 
 /** view-shot can report success and return a blank image, so the pixels are checked. */
-function showsPicture(png: string, picture: SkPicture, view: Size): boolean {
+function showsPicture(png: Uint8Array, picture: SkPicture, view: Size): boolean {
   const scale = GRID_WIDTH / view.width;
   const grid = { width: GRID_WIDTH, height: Math.round(view.height * scale) };
-  const image = decodeImage(Skia.Data.fromBase64(png));
+  const image = decodeImage(Skia.Data.fromBytes(png));
   const isSharp = image.width() >= CARD_WIDTH;
   const found = brightnessGrid(grid, (canvas) => drawImageIn(canvas, image, grid));
   image.dispose();
@@ -50,14 +51,26 @@ function showsPicture(png: string, picture: SkPicture, view: Size): boolean {
   return isSharp && found !== null && wanted !== null && looksAlike(wanted, found);
 }
 
-/** The view that shows this picture, as a PNG in base64, or null if no capture showed it. */
-export async function captureCard(capture: () => Promise<string>, picture: SkPicture, view: Size) {
-  for (const wait of WAITS_MS) {
-    await new Promise((resume) => setTimeout(resume, wait));
-    const png = await capture()
-      .then((taken) => (showsPicture(taken, picture, view) ? taken : null))
-      .catch(() => null);
-    if (png) return png;
+interface Capture {
+  /** Gives the view as a PNG in base64. */
+  take(): Promise<string>;
+  /** What the view should show, and its size. */
+  picture: SkPicture;
+  size: Size;
+}
+
+/** Stores a capture and checks the file itself. Gives its name, or null if none showed the card. */
+export async function captureCard({ take, picture, size }: Capture, images: ImageStore) {
+  for (const frames of FRAMES_TO_WAIT) {
+    for (let frame = 0; frame < frames; frame++)
+      await new Promise((resume) => requestAnimationFrame(resume));
+    const png = await take().catch(() => null);
+    if (!png) continue;
+    const file = await images.add(png, 'png');
+    const check = images.read(file).then((bytes) => showsPicture(bytes, picture, size));
+    if (await check.catch(() => false)) return file;
+    images.settle(file);
+    await images.sweep();
   }
   return null;
 }

@@ -34,7 +34,8 @@ export const gallery: Gallery = {
     if (!assets) return null;
     const copy = await scaledCopy(assets[0].uri, longestSide);
     const base64 = await copy.base64();
-    copy.delete();
+    // Both are in the app's cache: the picker hands over a copy, never the original.
+    [copy, new File(assets[0].uri)].forEach((file) => file.delete());
     return base64;
   },
   async add(name) {

@@ -42,6 +42,7 @@ export function createImageStore(
 
   return {
     sweep,
+    read: (file: string) => imageFiles.read(file),
     /** No sweep touches the new file until it is settled, or the app is next opened. */
     async add(base64: string, extension: 'jpg' | 'png') {
       const file = `watad-${crypto.randomId()}.${extension}`;

@@ -1,6 +1,6 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 
-import type { Services } from '../ports';
+import type { Gallery } from '../ports';
 import { BLACK, toHex, washNeeded, WHITE } from './colors';
 import { brightnessAt, decodeImage, drawImageIn, pixelsOf } from './draw/skia';
 import { clamp, times } from './geometry';
@@ -25,17 +25,14 @@ function extremesOf(image: SkImage) {
   return { shadow, highlight };
 }
 
-export function createPhotos(
-  { gallery, imageFiles }: Pick<Services, 'gallery' | 'imageFiles'>,
-  images: ImageStore,
-) {
+export function createPhotos(gallery: Gallery, images: ImageStore) {
   // A decoded photo takes some 20 MB, so only the last one asked for is held.
   let held: { file: string; image: SkImage } | null = null;
 
   return {
     async load(file: string): Promise<SkImage> {
       if (held?.file === file) return held.image;
-      const image = decodeImage(Skia.Data.fromBytes(await imageFiles.read(file)));
+      const image = decodeImage(Skia.Data.fromBytes(await images.read(file)));
       held = { file, image };
       return image;
     },

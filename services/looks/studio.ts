@@ -10,7 +10,7 @@ import { createTypecase } from './type/typecase';
 export function createStudio(services: Services, records: Records) {
   const autosaves = createAutosaves(records);
   const images = createImageStore(services, records, autosaves);
-  const photos = createPhotos(services, images);
+  const photos = createPhotos(services.gallery, images);
   const loadType = createTypecase(services.readAsset);
   const swatches = createSwatches({ loadType, loadPhoto: photos.load });
   return { autosaves, images, photos, loadType, swatches };
