@@ -127,3 +127,23 @@ test('any whole interval can be typed, and one out of range changes nothing', as
   await field(page, DISPLAY.minutes).fill('٣٧');
   await expect(button(page, DISPLAY.pace(37))).toBeVisible();
 });
+
+test('one verse fades into the next', async ({ page }) => {
+  const look = { ...lookNamed('صفاء'), fontId: 'cairo', textColor: '#000000' };
+  await page.clock.install();
+  await openDisplay(page, '/display', { look });
+  const ink = async (isInk) =>
+    shareOf(PNG.sync.read(await page.screenshot()), isInk, [0, 0.4, 1, 0.6]);
+  const isBlack = (red) => red < 30;
+  await expect.poll(() => ink(isBlack)).toBeGreaterThan(0.01);
+  await button(page, DISPLAY.pause).click();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button(page, DISPLAY.next).click();
+  await expectVerse(page, SECOND);
+
+  const blackAfterAFewFrames = () => page.clock.runFor(100).then(() => ink(isBlack));
+  await expect.poll(blackAfterAFewFrames, { intervals: [10] }).toBe(0);
+  expect(await ink((red) => red < 220)).toBeGreaterThan(0.01);
+  await page.clock.resume();
+  await expect.poll(() => ink(isBlack)).toBeGreaterThan(0.01);
+});

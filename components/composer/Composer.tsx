@@ -91,6 +91,7 @@ export function Composer({ poem, record, wardrobe }: Props) {
           </>
         }
         advice={trouble ? { message: trouble } : null}
+        hint={tool === 'font' && card.isHeldBack ? { message: COMPOSER.largest } : null}
         actions={
           isDrawing && room.height < ROOMY_HEIGHT ? null : (
             <CardActions

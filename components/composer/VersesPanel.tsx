@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMPOSER } from '../../constants/strings/composer';
 import { ROW, SPACE } from '../../constants/theme';
 import { reshaped, writtenVerses } from '../../services/designs/card';
 import { SHAPES, type Design } from '../../services/designs/design';
-import { shownVerse } from '../../services/poems/poem';
-import type { Poem, Verse } from '../../services/poems/poemSchema';
+import type { Poem } from '../../services/poems/poemSchema';
 import { optionsOf } from '../looks/controls/optionsOf';
 import { Toggle } from '../looks/controls/Toggle';
 import { Cluster } from '../ui/Cluster';
@@ -28,6 +28,7 @@ interface Props {
 export function VersesPanel({ poem, design, onChange }: Props) {
   const verses = writtenVerses(poem);
   const chosen = new Set(design.verseIds);
+  const hasAll = verses.every(({ id }) => chosen.has(id));
   const set = (changes: Partial<Design>) => onChange((held) => ({ ...held, ...changes }));
   const toggle = (id: string) =>
     set({
@@ -57,12 +58,18 @@ export function VersesPanel({ poem, design, onChange }: Props) {
             onChange={(showsPoet) => set({ showsPoet })}
           />
         )}
-        <Toggle
-          label={COMPOSER.allVerses}
-          isOn={verses.every(({ id }) => chosen.has(id))}
-          onChange={(isOn) => set({ verseIds: isOn ? verses.map(({ id }) => id) : [] })}
-        />
       </Cluster>
+      <View>
+        <Choice
+          isChosen={hasAll}
+          onPress={() => set({ verseIds: hasAll ? [] : verses.map(({ id }) => id) })}
+        >
+          <Text variant="label" style={styles.all}>
+            {COMPOSER.allVerses}
+          </Text>
+        </Choice>
+        <Rule />
+      </View>
     </View>
   );
 
@@ -71,7 +78,11 @@ export function VersesPanel({ poem, design, onChange }: Props) {
       data={verses}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
-        <VerseChoice verse={item} isChosen={chosen.has(item.id)} onToggle={toggle} />
+        <Choice isChosen={chosen.has(item.id)} onPress={() => toggle(item.id)}>
+          <Text variant="verseSmall" numberOfLines={1} style={styles.words}>
+            {[item.sadr, item.ajuz].filter(Boolean).join('  ·  ')}
+          </Text>
+        </Choice>
       )}
       ListHeaderComponent={header}
       ItemSeparatorComponent={Rule}
@@ -80,33 +91,24 @@ export function VersesPanel({ poem, design, onChange }: Props) {
   );
 }
 
-interface ChoiceProps {
-  verse: Verse;
+interface ChoiceProps extends PropsWithChildren {
   isChosen: boolean;
-  onToggle(id: string): void;
+  onPress(): void;
 }
 
-function VerseChoice({ verse, isChosen, onToggle }: ChoiceProps) {
-  const { sadr, ajuz } = shownVerse(verse);
-  const color = isChosen ? 'ink' : 'muted';
+function Choice({ isChosen, onPress, children }: ChoiceProps) {
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChosen}
-      onPress={() => onToggle(verse.id)}
-      style={styles.verse}
-    >
-      <Icon name={isChosen ? 'check-circle' : 'circle'} color={color} />
-      <Text variant="verseSmall" color={color} numberOfLines={1} style={styles.words}>
-        {ajuz ? `${sadr}  ·  ${ajuz}` : sadr}
-      </Text>
+    <Touchable role="checkbox" aria-checked={isChosen} onPress={onPress} style={styles.choice}>
+      <Icon name={isChosen ? 'check-circle' : 'circle'} color={isChosen ? 'ink' : 'faint'} />
+      {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACE.page, paddingVertical: SPACE.md },
-  header: { gap: SPACE.md, paddingBottom: SPACE.sm },
-  verse: { ...ROW, gap: SPACE.sm, paddingVertical: SPACE.xs },
+  header: { gap: SPACE.sm },
+  all: { paddingHorizontal: SPACE.xs },
+  choice: { ...ROW, gap: SPACE.sm, paddingVertical: SPACE.xs },
   words: { flex: 1 },
 });

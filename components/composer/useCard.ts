@@ -33,6 +33,7 @@ export function useCard(poem: Poem, { look, shape, verseIds, showsTitle, showsPo
     words,
     photo,
     textColor: stage.inks.text,
+    isHeldBack: setting?.isHeldBack === true,
     /** Why the card cannot be rendered as it is. */
     obstacle: fault ?? unfit,
     canRender: isReady && unfit === null,

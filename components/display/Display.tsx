@@ -53,7 +53,7 @@ export function Display({ settings }: { settings: DisplaySettings }) {
       <VerseWall look={settings.look} verse={verse} width={width} height={height} />
       <Pressable
         role="button"
-        aria-label={isPaused ? DISPLAY.hideControls : DISPLAY.pause}
+        aria-label={isPaused ? DISPLAY.unpause : DISPLAY.pause}
         onPress={isPaused ? resume : pause}
         style={StyleSheet.absoluteFill}
       />

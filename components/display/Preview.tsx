@@ -55,8 +55,10 @@ export function Preview(props: Props) {
   const screen = useWindowDimensions();
   const room = usePageRoom();
   const [wantsTrueShape, setWantsTrueShape] = useState<boolean | null>(null);
-  // A photo is cropped by the screen's shape, so that is the shape to place it in.
-  const isTrueShape = wantsTrueShape ?? (props.movesPhoto && props.assets.photo !== null);
+  // The screen's shape decides how a photo is cropped, and where enlarged text breaks.
+  const needsTrueShape =
+    (props.movesPhoto && props.assets.photo !== null) || props.editor.look.fontSize > 100;
+  const isTrueShape = wantsTrueShape ?? needsTrueShape;
 
   const size = { width: room.width, height: Math.round(room.height * SHARE_OF_HEIGHT) };
   const ratio = Math.min(screen.width, screen.height) / Math.max(screen.width, screen.height);

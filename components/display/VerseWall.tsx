@@ -9,6 +9,7 @@ import { readingOf, type PoetsVerse } from '../../services/looks/type/passage';
 import { Painting } from '../looks/Painting';
 import { useLookAssets } from '../looks/useLookAssets';
 import { useStage } from '../looks/useStage';
+import { Notice } from '../ui/Notice';
 import { CrossFade } from './CrossFade';
 
 interface Props extends Size {
@@ -19,7 +20,7 @@ interface Props extends Size {
 /** The whole screen in a look. The verse has a canvas of its own, so a fade redraws nothing else. */
 export function VerseWall({ look, verse, width, height }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const { type, photo } = useLookAssets(look);
+  const { type, photo, fault } = useLookAssets(look);
   const stage = useStage(look, width, height, Math.max(left, right), Math.max(top, bottom));
   const backdrop = backdropPicture(stage, photo);
   return (
@@ -38,6 +39,15 @@ export function VerseWall({ look, verse, width, height }: Props) {
           picture={versePicture(stage, verse, type)}
         />
       )}
+      {fault && !type && (
+        <View style={styles.fault}>
+          <Notice tone="error" message={fault} />
+        </View>
+      )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fault: { position: 'absolute', top: '45%', alignSelf: 'center', width: '80%' },
+});

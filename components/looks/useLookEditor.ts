@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useStudio } from '../../contexts/StudioContext';
 import { useObserved } from '../../hooks/useObserved';
@@ -18,11 +18,21 @@ export function useLookEditor<Dressed extends { look: Look }>(
   const [picking, setPicking] = useState<'done' | 'busy' | 'denied' | 'failed'>('done');
   const [lastPhoto, setLastPhoto] = useState(photoOf(look));
 
-  useEffect(() => () => void images.sweep(), [images]);
+  const isOpen = useRef(false);
+
+  useEffect(() => {
+    isOpen.current = true;
+    return () => {
+      isOpen.current = false;
+      void images.sweep();
+    };
+  }, [images]);
 
   const currentPhoto = () => photoOf(record.state.get().value.look);
 
   function change(changes: Partial<Look>) {
+    // An undo can outlast the screen, and would bring back a photo that has been swept.
+    if (!isOpen.current) return;
     const photo = currentPhoto();
     if (photo) setLastPhoto(photo);
     record.change((value) => ({ ...value, look: { ...value.look, ...changes } }));

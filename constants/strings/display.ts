@@ -30,7 +30,7 @@ export const DISPLAY = {
   tapHint: 'المس الشاشة للإيقاف أو الخروج',
   pause: 'إيقاف مؤقّت',
   resume: 'تابِع',
-  hideControls: 'إخفاء الأزرار',
+  unpause: 'متابعة العرض',
   previous: 'البيت السابق',
   next: 'البيت التالي',
   exit: 'إنهاء العرض',

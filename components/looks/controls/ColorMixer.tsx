@@ -39,37 +39,26 @@ export function ColorMixer({ color, onChange }: Props) {
     if (parsed && parsed !== color) onChange(parsed);
   }
 
+  const midtone = (s: number) => toHex({ h: hsl.h, s, l: 50 });
+  const channels = [
+    { channel: 'h', label: LOOKS.hue, max: 359, spectrum: HUES },
+    { channel: 's', label: LOOKS.saturation, max: 100, spectrum: [midtone(0), midtone(100)] },
+    { channel: 'l', label: LOOKS.lightness, max: 100, spectrum: [BLACK, midtone(hsl.s), WHITE] },
+  ] as const;
   const isWrong = !parseHex(code.text) && (code.isDone || code.text.replace('#', '').length >= 6);
 
   return (
     <Card style={styles.card}>
-      <Slider
-        label={LOOKS.hue}
-        value={hsl.h}
-        min={0}
-        max={359}
-        step={1}
-        spectrum={HUES}
-        onChange={(h) => slide({ h })}
-      />
-      <Slider
-        label={LOOKS.saturation}
-        value={hsl.s}
-        min={0}
-        max={100}
-        step={1}
-        spectrum={[toHex({ h: hsl.h, s: 0, l: 50 }), toHex({ h: hsl.h, s: 100, l: 50 })]}
-        onChange={(s) => slide({ s })}
-      />
-      <Slider
-        label={LOOKS.lightness}
-        value={hsl.l}
-        min={0}
-        max={100}
-        step={1}
-        spectrum={[BLACK, toHex({ ...hsl, l: 50 }), WHITE]}
-        onChange={(l) => slide({ l })}
-      />
+      {channels.map(({ channel, ...slider }) => (
+        <Slider
+          key={channel}
+          {...slider}
+          min={0}
+          step={1}
+          value={hsl[channel]}
+          onChange={(value) => slide({ [channel]: value })}
+        />
+      ))}
       <View style={styles.code}>
         <Text variant="caption" color="muted" style={styles.label}>
           {LOOKS.hex}

@@ -10,7 +10,7 @@ import type { Setting } from '../type/typeset';
 import { drawFigures } from './figures';
 import { colorOf, paintOf, rectOf } from './skia';
 
-const VEIL_SOFTNESS = 20;
+const VEIL_SOFTNESS = 32;
 /** Dividers are drawn for text of this size. */
 const DIVIDER_SIZE = 24;
 

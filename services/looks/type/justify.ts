@@ -1,9 +1,8 @@
+import type { FaceMetrics } from './fit';
 import type { Measure } from './wrap';
 
 const TATWEEL = '\u0640';
 const MAX_TATWEELS_A_WORD = 4;
-/** In ems. Past this a line reads as loose words, and is better left short. */
-const MAX_WORD_GAP = 0.55;
 
 /** A letter that joins the next one, with its marks. Lām and alif are one shape, never parted. */
 const JOIN = /(?:[بتثجحخسشصضطظعغفقكمنهيئ]\p{M}*(?=[آ-غف-ي])|ل\p{M}*(?=[ؤئب-غف-ي]))/gu;
@@ -61,14 +60,13 @@ export const unjustified = (text: string, measure: Measure): Justified => ({
 export function justify(
   line: string,
   width: number,
-  measure: Measure,
-  takesKashida: boolean,
+  { measure, takesKashida }: FaceMetrics,
+  maxWordGap: number,
 ): Justified {
   const spaces = line.split(' ').length - 1;
   const isNearlyFull = width - measure(line) < 0.08 * spaces;
   const text = takesKashida && !isNearlyFull ? drawOut(line, width, measure) : line;
   const wordGap = (width - measure(text)) / spaces;
-  return spaces > 0 && wordGap <= MAX_WORD_GAP
-    ? { text, wordGap, width }
-    : unjustified(line, measure);
+  if (spaces > 0 && wordGap <= maxWordGap) return { text, wordGap, width };
+  return unjustified(line, measure);
 }

@@ -12,11 +12,11 @@ import { FACES } from '../../../constants/faces';
 import { FACE_IDS, type FaceId } from '../../../constants/lookIds';
 import { lazily } from '../../lazily';
 import type { ReadAsset } from '../../ports';
-import type { FaceMetrics, SetLine } from './typeset';
+import type { FaceMetrics } from './fit';
+import type { SetLine } from './typeset';
 
 /** A loaded face, able to measure and write a line. */
 export interface Type extends FaceMetrics {
-  id: FaceId;
   write(canvas: SkCanvas, line: SetLine, style: Pick<SkTextStyle, 'color' | 'shadows'>): void;
 }
 
@@ -79,7 +79,6 @@ function createType(cuts: Cut[]): Type {
   }
 
   return {
-    id,
     takesKashida,
     rise: rise * opticalSize,
     lineHeight: (rise + drop) * opticalSize,

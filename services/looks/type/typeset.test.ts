@@ -104,9 +104,9 @@ test('marks can be hidden', async () => {
 });
 
 test('kashida keeps every letter, and parts neither lām-alif nor the name of God', async () => {
-  const { measure } = await loadType('amiri');
+  const amiri = await loadType('amiri');
   const line = 'سَلَامٌ عَلَيْكُمْ وَاللَّهِ دَارُ';
-  const { text } = justify(line, measure(line) + 1, measure, true);
+  const { text } = justify(line, amiri.measure(line) + 1, amiri, 0.5);
   expect(text).toContain('ـ');
   expect(text.replaceAll('ـ', '')).toBe(line);
   expect(text).toMatch(/لَا.* وَاللَّهِ دَارُ$/);
