@@ -12,7 +12,7 @@ import tajawal from '@expo-google-fonts/tajawal/500Medium/Tajawal_500Medium.ttf'
 
 import type { FaceId } from './lookIds';
 
-export interface Face {
+interface Face {
   file: number;
   /** The makers' name for it. Every face is under the SIL Open Font License 1.1. */
   family: string;
@@ -36,7 +36,7 @@ const EVEN = { wordGap: 0.06, takesKashida: true, understudy: 'plex' } as const;
 // prettier-ignore
 export const FACES: Record<FaceId, Face> = {
   amiri: { ...NASKH, file: amiri, family: 'Amiri', opticalSize: 1, rise: 1.35, drop: 0.78 },
-  ruqaa: { ...CURSIVE, file: ruqaa, family: 'Aref Ruqaa', opticalSize: 1.05, rise: 1.65, drop: 0.65 },
+  ruqaa: { ...CURSIVE, file: ruqaa, family: 'Aref Ruqaa', opticalSize: 1.05, rise: 1.72, drop: 0.65 },
   kufi: { ...EVEN, file: kufi, family: 'Reem Kufi', opticalSize: 0.92, rise: 1.45, drop: 0.7, wordGap: 0.18 },
   nastaliq: { ...CURSIVE, file: nastaliq, family: 'Noto Nastaliq Urdu', opticalSize: 0.8, rise: 2.2, drop: 0.85 },
   scheherazade: { ...NASKH, file: scheherazade, family: 'Scheherazade New', opticalSize: 0.95, rise: 1.35, drop: 0.87 },

@@ -16,7 +16,7 @@ const COLUMNS = 4;
 const RING = 2;
 const MAX_DENSITY = 2.5;
 
-export interface SwatchOption<Value> {
+interface SwatchOption<Value> {
   value: Value;
   name: string;
   swatch: Omit<Swatch, keyof Size>;

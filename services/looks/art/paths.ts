@@ -4,7 +4,7 @@ export const pair = ([x, y]: Point) => `${Math.round(x * 100) / 100} ${Math.roun
 
 export const polyline = (points: Point[]) => `M${points.map(pair).join('L')}`;
 
-export const polygon = (points: Point[]) => `${polyline(points)}Z`;
+const polygon = (points: Point[]) => `${polyline(points)}Z`;
 
 /** A curve that rounds each corner of the polyline, and keeps its two ends. */
 export function smooth(points: Point[]): string {
