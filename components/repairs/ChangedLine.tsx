@@ -1,22 +1,25 @@
 import { Fragment } from 'react';
-import { Text as NativeText, type StyleProp, type TextStyle } from 'react-native';
+import { Text as NativeText, useWindowDimensions } from 'react-native';
 
 import { SPACE } from '../../constants/theme';
 import type { ShownWord } from '../../engine/rewording/types';
 import { themedStyles } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 
+/** Below this width a hemistich at the usual size would wrap. */
+const NARROW_PHONE = 360;
+
 interface Props {
   words: ShownWord[];
   centred?: boolean;
-  style?: StyleProp<TextStyle>;
 }
 
 /** A hemistich in which the words that are not the user's own stand out. */
 export function ChangedLine({ words, ...props }: Props) {
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   return (
-    <Text variant="verse" {...props}>
+    <Text variant={width < NARROW_PHONE ? 'verseSmall' : 'verse'} {...props}>
       {words.map(({ text, isChanged }, index) => (
         <Fragment key={index}>
           {index > 0 && ' '}

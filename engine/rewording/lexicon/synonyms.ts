@@ -5,7 +5,7 @@ import type { Morphology } from '../../words/morphology';
 import { Trait, type Features, type Form, type Lexeme, type Reading } from '../../words/types';
 import { remembering } from '../work';
 import type { Entry, Member, Thesaurus } from './thesaurus';
-import { keyOf } from './wordSet';
+import { keyOf, stemKey } from './wordSet';
 
 export interface Swap {
   reading: Reading;
@@ -30,8 +30,6 @@ const SIDE_SENSE_COST = 0.9;
 /** A word rarer than this, in nats, is felt as far-fetched. */
 const FAMILIAR_COST = 10;
 const SOUND_PLURAL = /(?:ات|ون)$/;
-
-const stemKey = (citation: string) => keyOf(citation).replace(/َ(ّ?)$/, '$1');
 
 export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Synonyms {
   const nouns = remembering((citation: string) => morphology.lookUp(citation, 'noun'));

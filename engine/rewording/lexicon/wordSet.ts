@@ -2,6 +2,8 @@ import { lemmaKey } from '../../words/lemmaKey';
 import { remembering } from '../work';
 
 export const keyOf = remembering(lemmaKey);
+/** The same for a verb with its last fatḥa and without. */
+export const stemKey = (citation: string) => keyOf(citation).replace(/\u064E(?=\u0651?$)/, '');
 /** Verbs are told apart well enough by their letters and shadda. */
 export const skeletonOf = remembering((lemma: string) =>
   lemma.replace(/[\u064B-\u0650\u0652]/g, ''),

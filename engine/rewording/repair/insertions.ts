@@ -9,6 +9,7 @@ const OPENINGS = listed(
   0,
   'أَلَا 2.2, لَعَمْرُكَ 2.8, لَعَمْرِي 2.8, أَجَلْ 3, خَلِيلَيَّ 3.4, يَا صَاحِ 3.2, يَا صَاحِبِي 3.2, صَاحِ 3.3, وَ+ 0.8, فَ+ 1.7',
 );
+const ANSWERING_FA = listed('added', 0, 'فَ+ 0.6');
 const CONJUNCTIONS = listed('added', 0, 'وَ+ 1.1, فَ+ 2.2');
 /** Particles that a poet may have forgotten to type. */
 const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 3.4, فِي 3.4').map((each) => ({
@@ -52,6 +53,8 @@ export function insertionsAt(all: ParsedWord[], index: number, closesLine: boole
   const opensClause = !all.slice(0, index).some(({ clause }) => clause.id === word.clause.id);
   const isAnswer = before?.clause.outer?.id === word.clause.id;
   if (!before) insertions.push(...OPENINGS);
+  else if (isAnswer && opensClause)
+    insertions.push(...(word.sense.reading.features.tense === 'past' ? [] : ANSWERING_FA));
   else if (opensClause && (tone.isMain || word.sense.job === 'condition') && !isAnswer)
     insertions.push(...CONJUNCTIONS);
   else insertions.push(...forgotten);

@@ -1,9 +1,8 @@
 /** The one search: the cheapest wordings of a text that walk a meter to the end of a hemistich. */
-import { mix } from '../../meter/hash';
 import { byCost } from '../../meter/reader';
 import type { Work } from '../types';
 import { ANY_WORD, inOrder, openingOf, type Node, type Saying, type Step } from './graph';
-import { walk, type Point } from './track';
+import { walk, type Landing, type Point } from './track';
 
 /** A wording of the text so far. */
 export interface Draft {
@@ -24,6 +23,8 @@ export interface Draft {
 export interface Search {
   graph: Node;
   starts: { point: Point; cost: number }[];
+  /** No wording may cost this much. */
+  bound: number;
   /** Drafts this far behind the best, or beyond this many at one node, are dropped. */
   beam: number;
   width: number;
@@ -37,80 +38,94 @@ export interface Search {
   endHemistich?(draft: Draft): Draft[];
 }
 
+/** A draft that some rhythm can follow, and where that leads it. */
+interface Fit {
+  earlier: Draft;
+  landing: Landing;
+}
+
 const REPEATING_COST = 4;
+/** A long text may run only this far ahead of its share of added words, as its end needs some. */
 const ADVANCE = 3;
+const MOST_AT_ONE_POINT = 3;
+
+function fitsOf(drafts: Draft[], saying: Saying): Fit[] {
+  const opening = openingOf(saying);
+  const fits: Fit[] = [];
+  for (let i = 0; i < drafts.length; i++) {
+    const earlier = drafts[i];
+    if (earlier.next && !(earlier.next & opening)) continue;
+    const landings = walk(earlier.point, saying.beats);
+    for (let j = 0; j < landings.length; j++) fits.push({ earlier, landing: landings[j] });
+  }
+  return fits;
+}
+
+const stateOf = ({ point, next }: Draft) => (point.id << 2) | next;
 
 /** The drafts that reach the graph's end at the end of a hemistich, cheapest first. */
 export function* search(job: Search): Work<Draft[]> {
-  const { beam, width, mostAdded, mostLost, excessCost, listsAll, endHemistich } = job;
+  const { bound, beam, width, mostAdded, mostLost, excessCost, listsAll, endHemistich } = job;
   const nodes = inOrder(job.graph);
   const end = nodes[nodes.length - 1];
-  const best = new Array<number>(end.progress + 1).fill(Infinity);
+  const limits = new Array<number>(end.progress + 1).fill(bound);
   // A draft that has just ended a hemistich can always finish, so those are pruned apart.
-  const bestAtRest = [...best];
-  const waiting = new Map<Node, Map<number, Draft>>();
+  const limitsAtRest = [...limits];
+  const allowances = limits.map(
+    (_, progress) => Math.min(mostAdded, (mostAdded * progress) / end.progress + ADVANCE) + 1e-6,
+  );
+  const waiting = new Map(nodes.map((node) => [node, new Map<number, Draft>()]));
   let serial = 0;
 
-  // A long text may not spend at its start what its end will need.
-  const allowanceAt = ({ progress }: Node) =>
-    Math.min(mostAdded, (mostAdded * progress) / end.progress + ADVANCE) + 1e-6;
-
   function seat(draft: Draft, node: Node): void {
-    let seats = waiting.get(node);
-    if (!seats) waiting.set(node, (seats = new Map()));
-    const state = (draft.point.id << 2) | draft.next;
+    const seats = waiting.get(node);
+    const { progress } = node;
     // A count tells two drafts apart only when it nears its limit.
     const room =
-      4 * Math.min(Math.floor(allowanceAt(node) - draft.added), 2) +
-      Math.max(0, Math.min(mostLost - draft.lost, 3));
-    const key = listsAll ? serial++ : mix(draft.signature, (state << 4) | room);
-    const rival = seats.get(key);
+      4 * Math.min((allowances[progress] - draft.added) | 0, 2) +
+      Math.max(0, Math.min(mostLost - draft.lost, 2));
+    const key = listsAll ? serial++ : draft.signature ^ ((stateOf(draft) << 4) | room);
+    const rival = seats?.get(key);
     if (rival && rival.cost <= draft.cost) return;
-    seats.set(key, draft);
-    if (draft.cost < best[node.progress]) best[node.progress] = draft.cost;
-    if (!draft.next && draft.cost < bestAtRest[node.progress])
-      bestAtRest[node.progress] = draft.cost;
+    seats?.set(key, draft);
+    const limit = draft.cost + beam;
+    if (limit < limits[progress]) limits[progress] = limit;
+    if (!draft.next && limit < limitsAtRest[progress]) limitsAtRest[progress] = limit;
   }
 
   const lossCost = (before: number, lost: number) =>
     before + lost > mostLost && lost ? excessCost * Math.min(lost, before + lost - mostLost) : 0;
 
-  function say(drafts: Draft[], step: Step, saying: Saying): void {
+  function say(fits: Fit[], step: Step, saying: Saying): void {
     const { wording, to } = step;
     const { added = 0, lost = 0, stamp = 0 } = wording;
-    const opening = openingOf(saying);
-    const allowance = allowanceAt(to);
     const price = wording.cost + saying.cost;
-    const limit = best[to.progress] + beam;
-    for (let i = 0; i < drafts.length; i++) {
-      const earlier = drafts[i];
+    const limit = limits[to.progress];
+    for (let i = 0; i < fits.length; i++) {
+      const { earlier, landing } = fits[i];
       if (earlier.cost + price > limit) return;
-      if (earlier.next && !(earlier.next & opening)) continue;
-      const landings = walk(earlier.point, saying.beats);
-      if (!landings.length || earlier.added + added > allowance) continue;
+      const next = landing.point.next & saying.next;
+      if (!next || (landing.crossesCaesura && !saying.mayStraddle)) continue;
+      if ((to === end && next & ANY_WORD) || earlier.added + added > allowances[to.progress])
+        continue;
       const surcharge =
         (lost && lossCost(earlier.lost, lost)) + (earlier.stamps & stamp ? REPEATING_COST : 0);
-      for (let j = 0; j < landings.length; j++) {
-        const { point, cost, crossesCaesura } = landings[j];
-        const next = point.next & saying.next;
-        if (!next || (crossesCaesura && !saying.mayStraddle)) continue;
-        if (to === end && next & ANY_WORD) continue;
-        const draft: Draft = {
-          point,
-          next: next & ANY_WORD,
-          cost: earlier.cost + price + cost + surcharge,
-          added: earlier.added + added,
-          lost: earlier.lost + lost,
-          stamps: earlier.stamps | stamp,
-          signature: earlier.signature,
-          step,
-          saying,
-          earlier,
-        };
-        if (draft.cost >= limit) continue;
-        if (draft.next || !endHemistich) seat(draft, to);
-        else for (const ended of endHemistich(draft)) if (ended.cost < limit) seat(ended, to);
-      }
+      const cost = earlier.cost + price + landing.cost + surcharge;
+      if (cost >= limit) continue;
+      const draft: Draft = {
+        point: landing.point,
+        next: next & ANY_WORD,
+        cost,
+        added: earlier.added + added,
+        lost: earlier.lost + lost,
+        stamps: earlier.stamps | stamp,
+        signature: earlier.signature,
+        step,
+        saying,
+        earlier,
+      };
+      if (draft.next || !endHemistich) seat(draft, to);
+      else for (const ended of endHemistich(draft)) if (ended.cost < limit) seat(ended, to);
     }
   }
 
@@ -119,44 +134,65 @@ export function* search(job: Search): Work<Draft[]> {
     for (const earlier of drafts) {
       const { point, next, stamps, signature } = earlier;
       const added = earlier.added + (wording.added ?? 0);
-      if (added > allowanceAt(to)) continue;
+      const lost = earlier.lost + (wording.lost ?? 0);
       const cost =
         earlier.cost +
         wording.cost +
         (next && (wording.midlineCost ?? 0)) +
         lossCost(earlier.lost, wording.lost ?? 0);
-      const lost = earlier.lost + (wording.lost ?? 0);
-      if (cost >= (next ? best : bestAtRest)[to.progress] + beam || (to === end && next)) continue;
-      seat(
-        { point, next, cost, added, lost, stamps, signature, step, saying: undefined, earlier },
-        to,
-      );
+      if (cost >= (next ? limits : limitsAtRest)[to.progress] || added > allowances[to.progress])
+        continue;
+      if (to !== end || !next)
+        seat(
+          { point, next, cost, added, lost, stamps, signature, step, saying: undefined, earlier },
+          to,
+        );
     }
   }
 
   const draftsAt = (node: Node) => [...(waiting.get(node)?.values() ?? [])].sort(byCost);
+
+  function survivors(node: Node): Draft[] {
+    const all = draftsAt(node);
+    const atRest = all.find(({ next }) => !next);
+    const counts = new Map<number, number>();
+    let kept = 0;
+    return all.filter((draft) => {
+      if (kept >= width || draft.cost > limits[node.progress]) return draft === atRest;
+      const count = listsAll ? 0 : (counts.get(stateOf(draft)) ?? 0);
+      counts.set(stateOf(draft), count + 1);
+      return count < MOST_AT_ONE_POINT && ++kept;
+    });
+  }
+
+  /** Many sayings share a rhythm, so each rhythm is walked once. */
+  function sayAll({ steps }: Node, drafts: Draft[], opensLine: boolean): void {
+    const byRhythm = new Map<string, Fit[]>();
+    for (const step of drafts.length ? steps : []) {
+      if (drafts[0].cost + step.wording.cost > limits[step.to.progress]) continue;
+      for (const saying of step.wording.term?.(opensLine) ?? []) {
+        let fits = byRhythm.get(saying.beats);
+        if (!fits) byRhythm.set(saying.beats, (fits = fitsOf(drafts, saying)));
+        if (fits.length) say(fits, step, saying);
+      }
+    }
+  }
 
   for (const { point, cost } of job.starts) {
     const blank = { step: undefined, saying: undefined, earlier: undefined };
     seat({ point, next: 0, cost, added: 0, lost: 0, stamps: 0, signature: 0, ...blank }, job.graph);
   }
   for (const node of nodes.slice(0, -1)) {
-    const limit = best[node.progress] + beam;
-    const all = draftsAt(node);
-    const atRest = all.find(({ next }) => !next);
-    const drafts = all.filter(
-      (draft, rank) => (rank < width && draft.cost <= limit) || draft === atRest,
-    );
+    const drafts = survivors(node);
     waiting.delete(node);
     if (!drafts.length) continue;
-    const opening = drafts.filter(({ next }) => !next);
-    const midway = drafts.filter(({ next }) => next);
-    for (const step of node.steps) {
-      const { term } = step.wording;
-      if (!term) pass(drafts, step);
-      if (term && opening.length) for (const saying of term(true)) say(opening, step, saying);
-      if (term && midway.length) for (const saying of term(false)) say(midway, step, saying);
-    }
+    for (const step of node.steps) if (!step.wording.term) pass(drafts, step);
+    for (const opensLine of [true, false])
+      sayAll(
+        node,
+        drafts.filter(({ next }) => !next === opensLine),
+        opensLine,
+      );
     yield node.progress / end.progress;
   }
   return draftsAt(end);

@@ -13,6 +13,8 @@ import {
 } from './state';
 import * as classes from './wordClasses';
 
+const DESCRIBING_ROLES = ['adjective', 'predicate', 'state', 'conjunct', 'adjunct'];
+
 const isElative = ({ reading }: Sense) => !!(reading.lexeme.traits & Trait.elative);
 
 function subjectCost(
@@ -24,7 +26,7 @@ function subjectCost(
   const isFeminine = noun.agreement === '3fs' || noun.reading.features.gender === 'feminine';
   let cost = noun.job === 'pronoun' ? 5 : 0;
   if (verb.agreement === '3fs' && !isFeminine) cost += agreementCost(noun, '3fs');
-  if (verb.agreement === '3ms' && isFeminine)
+  if (verb.agreement === '3ms' && isFeminine && !classes.isEitherGender(noun.reading.lemma))
     cost += isPlural ? 1.5 : hasAdjunct || verb.pronoun ? 3 : 5;
   if (topic) cost += 3;
   if (classes.isTime(noun.reading.lemma) && verb.transitivity > 0.3) cost += 2.5;
@@ -34,6 +36,9 @@ function subjectCost(
 
 function predicateCost(topic: Sense | undefined, noun: Sense): number {
   const { state, gender, number } = noun.reading.features;
+  if (classes.isTime(noun.reading.lemma) && !classes.isTime(topic?.reading.lemma ?? 'يَوْم'))
+    return 4;
+  if (noun.pronoun && !noun.isPerson) return 1.2;
   const cost = state === 'definite' ? (topic?.job === 'pronoun' ? 0.5 : 3) : 0;
   if (!topic || noun.adjectiveCost || isElative(noun) || number === 'plural') return cost;
   const clashes = topic.agreement.includes(gender === 'feminine' ? 'ms' : 'fs');
@@ -49,7 +54,7 @@ function nominativeMoves(clause: Clause, noun: Sense): Move[] {
   if (clause.hasPredicate || (clause.hasInna && !topic)) return [];
   if (!topic) {
     const isKnown = noun.isDefinite || noun.isOpen;
-    const cost = clause.hasAdjunct ? Number(isKnown) : isKnown ? 0.3 : 2.5;
+    const cost = clause.hasAdjunct ? (isKnown && !clause.asks ? 2.5 : 0) : isKnown ? 0.3 : 2.5;
     const needsVerb = clause.link === 'adverbial' || clause.link === 'relative';
     return [
       { role: 'topic', cost: cost + (needsVerb ? 3 : 0), clause: { ...clause, topic: noun } },
@@ -123,7 +128,9 @@ function phraseMoves(clause: Clause, noun: Sense, { sense: last }: State): Move[
     // Prose puts an object before a prepositional phrase, unless that is only a pronoun.
     if (move.role === 'object' && clause.hasAdjunct && last?.case === 'genitive')
       move.cost += last.isDefinite ? 1 : 3;
-    if (move.role === 'topic' && noun.reading.lemma === 'مَا') move.cost += 2;
+    if (move.role === 'topic' && noun.job === 'whoever') move.cost += noun.isPerson ? -2.5 : 2;
+    if (move.role === 'predicate' && noun.isOpen && /^تَفَ/.test(noun.reading.pattern))
+      move.cost += 2;
   }
   return moves;
 }
@@ -167,7 +174,7 @@ function adjectiveCost(head: Sense, word: Sense): number {
   const isBroken = features.number === 'plural' && head.reading.features.number === 'plural';
   const agrees =
     isBroken || (isElative(word) && !word.isDefinite) ? 0 : agreementCost(head, word.agreement);
-  return word.adjectiveCost + agrees - 0.7;
+  return word.adjectiveCost + agrees + (isElative(word) && !word.isDefinite ? 1 : -0.7);
 }
 
 /** Adjectives, appositions and measures, which go on with the phrase before them. */
@@ -264,8 +271,9 @@ export function nounMoves(state: State, noun: Sense, hosts: Host[], isAdjacent: 
   const awaits = noun.isOpen ? 'genitive' : undefined;
   // A bare nisba is an adjective far more often than a noun: وطني is "my homeland".
   const isNisba = !!(noun.reading.lexeme.traits & Trait.nisba) && !noun.isDefinite;
+  const isQuality = !noun.adjectiveCost && !isElative(noun) && noun.agreement !== '3mp';
   const misfit = ({ role }: Move) =>
-    isNisba && role !== 'adjective' && role !== 'predicate' ? 5 : 0;
+    DESCRIBING_ROLES.includes(role) ? 0 : isNisba ? 5 : isQuality ? 1.3 : 0;
   return movesOf(state, noun, hosts, isAdjacent)
     .filter(({ cost }) => cost < Infinity)
     .map((move) => ({ awaits, nouns: [noun], ...move, cost: move.cost + misfit(move) }));

@@ -13,21 +13,38 @@ export interface ParsedWord extends Token {
   clause: Clause;
   /** The next word completes it, as a genitive does a preposition. */
   leansOnNext: boolean;
+  /** The user wrote it with و or ف, even if its sense has since been parted from that. */
+  isJoined: boolean;
 }
+
+const repriced = (tokens: Token[], costOf: (sense: Sense, token: Token, index: number) => number) =>
+  tokens.map((token, index) => ({
+    ...token,
+    senses: token.senses
+      .map((sense) => ({ ...sense, cost: sense.cost + costOf(sense, token, index) }))
+      .sort(byCost),
+  }));
 
 /** A text that calls a woman, or a homeland, speaks to her throughout. */
 function addressed(tokens: Token[]): Token[] {
   const called = tokens.find((_, index) => tokens[index - 1]?.senses[0].job === 'calling');
   if (called?.senses.find(({ job }) => job === 'noun')?.agreement !== '3fs') return tokens;
-  const repriced = (sense: Sense) =>
-    sense.agreement === '2ms' || sense.pronoun === '2ms'
-      ? { ...sense, cost: sense.cost + 6 }
-      : sense;
-  return tokens.map((token) => ({ ...token, senses: token.senses.map(repriced).sort(byCost) }));
+  return repriced(tokens, ({ agreement, pronoun }) =>
+    agreement === '2ms' || pronoun === '2ms' ? 6 : 0,
+  );
+}
+
+/** A writer who types hamzas does not leave one out, and no text opens with ف. */
+function byHabit(tokens: Token[]): Token[] {
+  const typesHamzas = tokens.some(({ text }) => /[أإ]/.test(text));
+  const costOf = ({ reading, conjunction }: Sense, { text }: Token, index: number) =>
+    (typesHamzas && /[أإ]/.test(reading.text) && !/[أإ]/.test(text) ? 4 : 0) +
+    (!index && conjunction ? { wa: 1.5, fa: 4 }[conjunction] : 0);
+  return repriced(tokens, costOf);
 }
 
 export function* parse(text: Token[]): Work<ParsedWord[]> {
-  const tokens = addressed(text);
+  const tokens = byHabit(addressed(text));
   let states = START;
   for (const [index, token] of tokens.entries()) {
     states = advance(states, token, index);
@@ -46,6 +63,7 @@ export function* parse(text: Token[]): Work<ParsedWord[]> {
       sense,
       role,
       clause: own,
+      isJoined: !!sense.conjunction,
       leansOnNext: !!awaits || opensRelative,
     });
   }

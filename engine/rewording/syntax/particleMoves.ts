@@ -63,10 +63,16 @@ function movesIn(clause: Clause, particle: Sense, index: number): Move[] {
   const lead: Move = { role: 'lead', cost: 0, clause };
   switch (job) {
     case 'preposition':
+      if (
+        pronoun?.[0] === '1' &&
+        clause.verb?.agreement === '1s' &&
+        !['لِ', 'مَعَ'].includes(reading.lemma)
+      )
+        return [{ ...adjunct, cost: 6 }];
       return [
         {
           ...adjunct,
-          cost: reading.lemma === 'حَتَّى' ? 2 : 0,
+          cost: /^(?:حَتَّى|رُبَّ)$/.test(reading.lemma) ? 2 : 0,
           awaits: pronoun ? undefined : 'genitive',
         },
       ];
@@ -78,6 +84,10 @@ function movesIn(clause: Clause, particle: Sense, index: number): Move[] {
       return [
         { role: 'calling', cost: 0, clause: { ...clause, standsAlone: true }, awaits: 'called' },
       ];
+    case 'interjection':
+      return [{ ...lead, cost: 1, clause: { ...clause, standsAlone: true } }];
+    case 'praise':
+      return [{ ...lead, clause: { ...clause, topic: undefined, hasAdjunct: true, asks: true } }];
     case 'except':
       return [lead];
     case 'an':
@@ -130,7 +140,7 @@ export function particleMoves(state: State, particle: Sense, hosts: Host[], inde
   if (job === 'preposition' && conjunction === 'wa' && clause.hasAdjunct)
     moves.push({
       role: 'conjunct',
-      cost: 0.7,
+      cost: 0.2,
       clause,
       awaits: particle.pronoun ? undefined : 'genitive',
     });

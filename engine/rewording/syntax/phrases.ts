@@ -92,41 +92,59 @@ const showsCase = ({ words: [{ sense }] }: Phrase) =>
   sense.job === 'noun' && sense.pronoun !== '1s' && !/[ىي]$/.test(sense.reading.lemma);
 
 /** The cost of saying a phrase before one that came before it in the user's text. */
-export function overtakingCost(mover: Phrase, passed: Phrase, { tone, opensClause }: Run): number {
-  if (mover.role === 'lead' || passed.role === 'lead' || mover.words[0].sense.conjunction)
+export function overtakingCost(
+  mover: Phrase,
+  passed: Phrase,
+  { tone, opensClause, words }: Run,
+): number {
+  if (
+    mover.role === 'lead' ||
+    passed.role === 'lead' ||
+    mover.words[0].sense.conjunction ||
+    passed.words[0].sense.conjunction
+  )
     return Infinity;
   const { link, hasInna } = mover.words[0].clause;
+  const opener = words[0].sense.reading.lemma;
   const isFree = opensClause && tone.isMain && !tone.hasLead;
   const mayPrecedeVerb =
     isFree || hasInna || tone.hasTopic || (link !== 'adverbial' && !tone.hasLead);
   // A pronoun should not come before the noun that it stands for.
   if (hasThirdPerson(mover) && passed.role !== 'verb' && passed.role !== 'subject') return Infinity;
+  if (passed.words[0].sense.reading.proclitics.includes('emphasis')) return Infinity;
+  const opensNegated =
+    passed.role === 'verb' && /^(?:مَا|لَيْس)$/.test(passed.words[0].sense.reading.lemma);
+  if (opensNegated && mover.role !== 'subject' && mover.role !== 'calling') return Infinity;
   if (passed.role === 'calling') return 0.4;
   switch (`${mover.role} ${passed.role}`) {
     case 'subject verb':
-      return isFree && isDefinite(mover) ? 0.8 : Infinity;
+      return (isFree || opener === 'إِذَا') && isDefinite(mover) ? 0.8 : Infinity;
     case 'verb topic':
       return isFree && passed.words[0].sense.job === 'noun' ? 0.6 : Infinity;
     case 'predicate topic':
-      return isFree && !isDefinite(mover) && isDefinite(passed) ? 1.6 : Infinity;
+      return isFree && /[ٌٍ]/.test(mover.words[0].sense.reading.text) && isDefinite(passed)
+        ? 1.6
+        : Infinity;
     case 'predicate subject':
     case 'object subject':
       return showsCase(mover) || showsCase(passed) ? 1.5 : Infinity;
     case 'calling verb':
     case 'adjunct verb':
     case 'state verb':
-      return mayPrecedeVerb ? (mover.role === 'calling' ? 0.5 : 1.2) : Infinity;
+      return mayPrecedeVerb
+        ? mover.role === 'calling'
+          ? 0.5
+          : 1.2
+        : words[0].sense.job === 'condition'
+          ? 4
+          : Infinity;
     case 'adjunct topic':
     case 'calling topic':
       return hasInna && tone.verb ? Infinity : 1.3;
-    case 'object verb':
-      return isFree &&
-        !tone.hasTopic &&
-        !tone.isNegative &&
-        showsCase(mover) &&
-        tone.verb?.sense.agreement[0] !== '3'
-        ? 3
-        : Infinity;
+    case 'object verb': {
+      const isClear = tone.verb?.sense.agreement[0] !== '3' || (tone.hasTopic && showsCase(mover));
+      return isFree && isClear && !tone.isNegative ? 3.4 : Infinity;
+    }
     case 'topic adjunct':
       return isDefinite(mover) ? 0.8 : Infinity;
     case 'object object':

@@ -4,21 +4,25 @@ import { isLocative, isQuantifier } from './wordClasses';
 
 /** Model-written: of two words spelt alike, the one that daily life means, and the one it does not. */
 const isEveryday = wordSet(`
-  جَدّ عِلْم حُلْم مَدْرَسَة رَجُل عُمْر سَنَة عَالَم مُعَلِّم حُبّ وَرْد عَمَل سَفَر أَمَل جَمَال مَرَّة`);
+  جَدّ عِلْم حُلْم مَدْرَسَة رَجُل عُمْر سَنَة عَالَم مُعَلِّم حُبّ وَرْد عَمَل سَفَر أَمَل جَمَال مَرَّة حَال بُنَيّ رِضَى`);
 const isBookish = wordSet('كَبَّر حَدَّث سَبَّح أَبِيّ سُنَّة عُمَر أَعَاش مَع');
 
 const isMostlyPassive = wordSet('وَلَد تَوَفَّى');
 
 function verbCost({
-  features: { person, gender, number, voice, mood },
+  features: { person, gender, number, voice, mood, tense },
   enclitics,
   lemma,
 }: Reading): number {
   return (
     (mood === 'energetic' ? 6 : 0) +
     (voice === 'passive' ? (isMostlyPassive(lemma) ? -4 : 2) : 0) +
-    (enclitics.length > 1 ? 4 : 0) +
-    (person === 1 ? -1 : 0) +
+    (enclitics.length > 1 || (person === 1 && (enclitics[0] === 'ni' || enclitics[0] === 'na'))
+      ? 4
+      : 0) +
+    (person === 1 || (tense === 'imperative' && number === 'singular' && gender === 'masculine')
+      ? -1
+      : 0) +
     (number === 'plural' && gender === 'feminine' ? 2 : 0)
   );
 }
@@ -45,6 +49,7 @@ export function proseCost(reading: Reading): number {
     (isEveryday(lemma) ? -1.5 : isBookish(lemma) ? 4 : 0) +
     (proclitics.includes('question') ? 4 : 0) +
     (proclitics.includes('emphasis') ? (lemma === 'قَد' ? -3 : 4) : 0) +
+    (lemma === 'فِي' && enclitics[0] === 'i' ? 4 : 0) +
     (enclitics.includes('rhymeAlif') ? 2 : 0) +
     (wordClass === 'verb' ? verbCost(reading) : nounCost(reading))
   );

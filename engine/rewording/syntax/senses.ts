@@ -5,7 +5,7 @@ import { hasPreposition, type Enclitic } from '../../words/grammar/clitics';
 import type { Morphology } from '../../words/morphology';
 import { Trait, type Case, type Features, type Lexeme, type Reading } from '../../words/types';
 import type { Thesaurus } from '../lexicon/thesaurus';
-import { keyOf } from '../lexicon/wordSet';
+import { stemKey } from '../lexicon/wordSet';
 import { remembering } from '../work';
 import { usesOf, type Agreement, type Job } from './functionWords';
 import { proseCost } from './proseCost';
@@ -36,8 +36,18 @@ export interface Sense {
 
 const READING_BEAM = 11;
 const MOST_SENSES = 28;
+/** The thesaurus holds the usual vowelling of each common word: كَذِب and not كِذْب. */
+const FAMILIARITY = 1;
 const CASE_VOWELS: Record<Case, string> = { nominative: DAMMA, accusative: FATHA, genitive: KASRA };
 const CASES = Object.keys(CASE_VOWELS) as Case[];
+/** ذو and its like are listed once for each case. */
+const OWNERS: Partial<Record<string, Case>> = {
+  ذو: 'nominative',
+  ذوو: 'nominative',
+  ذا: 'accusative',
+  ذي: 'genitive',
+  ذوي: 'genitive',
+};
 const DECLINING_UNSEEN: Sense['job'][] = ['demonstrative', 'relative', 'whoever'];
 const DESCRIBING_PATTERNS = /Participle|intensive|elative/;
 
@@ -53,15 +63,16 @@ function agreementOf({ person = 3, gender = 'masculine', number = 'singular' }: 
   return `${person}${sex}${number[0]}` as Agreement;
 }
 
+const entriesOf = (lemma: string, thesaurus: Thesaurus) =>
+  thesaurus(lemma).filter(({ member }) => stemKey(member.forms[0]) === stemKey(lemma));
+
 function adjectiveCostOf(
   { wordClass, lemma, lexeme, pattern, enclitics }: Reading,
   thesaurus: Thesaurus,
 ): number {
   if (wordClass === 'verb' || wordClass === 'particle' || enclitics.length) return Infinity;
   if (wordClass === 'adjective' || lexeme.traits & Trait.nisba) return 0;
-  const classes = thesaurus(lemma)
-    .filter(({ member }) => keyOf(member.forms[0]) === keyOf(lemma))
-    .map(({ setClass }) => setClass);
+  const classes = entriesOf(lemma, thesaurus).map(({ setClass }) => setClass);
   if (classes.includes('adj')) return classes.includes('noun') ? 0.8 : 0;
   return DESCRIBING_PATTERNS.test(lexeme.pattern?.kind ?? '') || pattern === 'فَعِيل' ? 1.5 : 5;
 }
@@ -138,7 +149,10 @@ export function createSenses(
     return {
       reading,
       job: wordClass === 'verb' ? 'verb' : 'noun',
-      cost: reading.cost + proseCost(reading),
+      cost:
+        reading.cost +
+        proseCost(reading) -
+        (entriesOf(lemma, thesaurus).some(({ member }) => member.isReplaceable) ? FAMILIARITY : 0),
       agreement: isThings && !/[وي]نَ$/.test(reading.text) ? '3fs' : agreementOf(features),
       pronoun: PRONOUNS[enclitics[0]],
       case: features.case,
@@ -154,14 +168,17 @@ export function createSenses(
 
   function sensesOf(reading: Reading): Sense[] {
     if (reading.wordClass !== 'particle') return withFrozenUses(senseOf(reading));
+    const cases = hasPreposition(reading.proclitics) ? CASES.slice(2) : CASES;
     if (isGod(reading) || reading.lemma === 'أَيّ')
-      return CASES.map((nounCase) => senseOf(declined(reading, nounCase)));
+      return cases.map((nounCase) => senseOf(declined(reading, nounCase)));
+    const ownCase = OWNERS[stripMarks(reading.lemma)];
+    if (ownCase) return [senseOf({ ...reading, features: { case: ownCase, state: 'construct' } })];
     return usesOf(reading.lemma).flatMap(({ job, agreement }): Sense[] => {
       const isHuman = job === 'pronoun' || reading.lemma === 'مَن';
       const sense = { ...senseOf(reading), job, agreement, isDefinite: true, isPerson: isHuman };
       if (job === 'pronoun') return [{ ...sense, case: 'nominative' }];
       if (!DECLINING_UNSEEN.includes(job)) return [sense];
-      return (sense.hasPreposition ? CASES.slice(2) : CASES).map((each) => ({
+      return cases.map((each) => ({
         ...sense,
         case: each,
       }));

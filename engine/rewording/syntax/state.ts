@@ -2,7 +2,14 @@
 import type { Mood } from '../../words/types';
 import type { Agreement } from './functionWords';
 import type { Sense } from './senses';
-import { isCollective, isCopula, isHumanAct, isQuantifier, suitsThings } from './wordClasses';
+import {
+  isCollective,
+  isCopula,
+  isEitherGender,
+  isHumanAct,
+  isQuantifier,
+  suitsThings,
+} from './wordClasses';
 
 /** A word that opens a phrase gives the phrase its role. */
 export type PhraseRole =
@@ -102,6 +109,8 @@ export function agreementCost(noun: Sense, agreement: Agreement): number {
   if (noun.agreement[0] !== '3' || agreement[0] !== '3') return Infinity;
   const { lemma, features } = noun.reading;
   if (isQuantifier(lemma) || (isCollective(lemma) && agreement === '3mp')) return 0;
+  if (isEitherGender(lemma) && features.number === 'singular' && agreement.endsWith('s'))
+    return 0.3;
   if (noun.job === 'whoever') return 2.5;
   if (features.number === 'plural') return agreement === '3ms' ? 7 : 2.5;
   // The lexicon misses the gender of some nouns that lack ة.
@@ -110,7 +119,7 @@ export function agreementCost(noun: Sense, agreement: Agreement): number {
 
 /** The cost of a thing doing what only people do. */
 export function thingAsDoerCost(doer: Sense, { reading: { lemma }, transitivity }: Sense): number {
-  const needsPerson = isHumanAct(lemma) || (transitivity > 0.6 && !suitsThings(lemma));
+  const needsPerson = isHumanAct(lemma) || (transitivity > 0.8 && !suitsThings(lemma));
   return needsPerson && doer.job === 'noun' && !doer.isPerson ? 4 : 0;
 }
 
@@ -125,7 +134,10 @@ function hiddenSubjectCost(
     return agreement === '1s' && reading.features.tense === 'past' ? 3 : 0;
   if (agreement[0] === '1' || reading.features.tense === 'imperative') return 0;
   if (antecedent && !agreementCost(antecedent, agreement)) return thingAsDoerCost(antecedent, verb);
-  if (mentioned.includes(agreement)) return agreement[0] === '2' ? 0.5 : 1.8;
+  // People tell a listener what to do more often than what he does.
+  const isToldOfHimself =
+    reading.features.mood === 'indicative' && !reading.proclitics.includes('future') && !pronoun;
+  if (mentioned.includes(agreement)) return agreement[0] === '2' && !isToldOfHimself ? 0.5 : 1.8;
   if (agreement[0] === '3') return agreement === '3mp' ? 1.5 : 4.5;
   return reading.features.mood === 'jussive' ? 0.5 : 2;
 }
@@ -134,7 +146,7 @@ function hiddenSubjectCost(
 export function closingCost(clause: Clause, mentioned: string): number {
   const { verb, topic, hasPredicate, hasAdjunct } = clause;
   if (!verb) {
-    if (topic) return hasPredicate ? 0 : hasAdjunct ? 0.8 : clause.hasInna ? 8 : 5;
+    if (topic) return hasPredicate ? 0 : hasAdjunct ? 1 : clause.hasInna ? 8 : 5;
     if (clause.hasInna) return 9;
     return clause.standsAlone || (hasAdjunct && clause.link === 'relative')
       ? 0

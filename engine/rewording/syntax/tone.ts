@@ -12,6 +12,8 @@ export interface Tone {
   isNegative: boolean;
   hasTime: boolean;
   hasTopic: boolean;
+  /** Several people do it, and the verb says so. */
+  isOfMany: boolean;
   /** It is joined by و to a clause of the same kind, so that "also" suits it. */
   isParallel: boolean;
   /** It opens with إنّ, which a لـ may answer. */
@@ -23,6 +25,7 @@ export interface Tone {
   hasListener: boolean;
   /** It speaks to one man, and does not name him. */
   callsAMan: boolean;
+  namesGod: boolean;
   /** It is about the speaker, and so no timeless truth. */
   isPersonal: boolean;
 }
@@ -45,6 +48,7 @@ export function toneOf(own: ParsedWord[], all: ParsedWord[]): Tone {
   const prays = own.some(
     (word) => /^اللهم?$/.test(lemmaOf(word)) && word.role !== 'governed' && word.role !== 'object',
   );
+  const namesGod = all.some((word) => /^(?:اللهم?|رب)$/.test(lemmaOf(word)));
   return {
     isMain: link === 'main',
     hasLead: particles.some(({ role, sense }) => role === 'lead' && sense.job !== 'conjunction'),
@@ -54,8 +58,10 @@ export function toneOf(own: ParsedWord[], all: ParsedWord[]): Tone {
       ({ sense: { reading } }) => isTime(reading.lemma) || isAdverbial(reading.lemma),
     ),
     hasTopic: !!topic,
+    isOfMany: link === 'main' && !!verb?.sense.agreement.endsWith('p'),
     isParallel:
-      own[0].senses.some(({ reading }) => reading.text === `وَ${own[0].sense.reading.text}`) &&
+      own[0].isJoined &&
+      own[0].senses[0].conjunction === 'wa' &&
       !!verb &&
       verb.sense.reading.features.tense ===
         all[own[0].index - 1]?.clause.verb?.reading.features.tense,
@@ -68,10 +74,9 @@ export function toneOf(own: ParsedWord[], all: ParsedWord[]): Tone {
     verb,
     callsAMan:
       all.some(({ sense }) => sense.agreement === '2ms') &&
-      all.every(
-        ({ role, sense }) =>
-          role !== 'calling' && !stripMarks(sense.reading.lemma).startsWith('الله'),
-      ),
+      all.every(({ role }) => role !== 'calling') &&
+      !namesGod,
+    namesGod,
     isPersonal:
       own.some(({ sense }) => sense.agreement === '1s' || sense.pronoun === '1s') &&
       !!(verb ?? topic) &&

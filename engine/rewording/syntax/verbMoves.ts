@@ -50,7 +50,8 @@ function moodCost({ role, sense }: State, verb: Sense, clause: Clause, sibling?:
 function continuityCost(sibling: Clause | undefined, verb: Sense): number {
   const earlier = sibling?.verb;
   if (!earlier) return 0;
-  const keepsTense = earlier.reading.features.tense === verb.reading.features.tense;
+  const [old, own] = [earlier.reading.features, verb.reading.features];
+  const keepsTense = old.mood === 'jussive' ? own.mood === 'jussive' : old.tense === own.tense;
   return (earlier.agreement === verb.agreement ? -1.5 : 0) + (keepsTense ? -0.5 : 0.5);
 }
 
@@ -69,7 +70,10 @@ function innerHosts({ clause, nouns: [noun] }: State, verb: Sense, index: number
     const completes =
       (hasCopula(clause) && !clause.hasPredicate) || isAuxiliary(main.reading.lemma);
     const outer = completes ? { ...clause, hasPredicate: true } : clause;
-    const cost = (completes ? -1 : 2) + (isPresent ? 0 : 4) + agreementCost(doer, verb.agreement);
+    const cost =
+      (completes ? -1 : main.transitivity < 0.1 ? 0.5 : 2) +
+      (isPresent ? 0 : 4) +
+      agreementCost(doer, verb.agreement);
     hosts.push({
       clause: openClause(index, completes ? 'complement' : 'describing', outer, doer),
       cost,

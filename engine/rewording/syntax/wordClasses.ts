@@ -1,4 +1,5 @@
 /** Model-written: the nouns and verbs whose place in a sentence their form does not tell. */
+import type { Reading } from '../../words/types';
 import { skeletonSet, wordSet } from '../lexicon/wordSet';
 
 /** Adverbs of place and time that govern a genitive, as a preposition does. */
@@ -15,16 +16,31 @@ export const isPlace = wordSet(`
   مَدِينَة بَلَد بَلْدَة وَطَن أَرْض سَمَاء بَحْر نَهْر وَادِي صَحْرَاء غَابَة مَكَان حَيّ مَكْتَب مَكْتَبَة مَطَار مَحَطَّة
   مَطْبَخ مَقْهَى مَلْعَب سَاحَة قَلْب صَدْر دُنْيَا عَالَم أُفُق مُسْتَشْفَى`);
 
+/** Feelings and qualities. */
+export const isAbstract = wordSet(`
+  حُبّ حُزْن فَرَح شَوْق أَمَل صَبْر خَيْر سَعَادَة رَاحَة تَعَب خَوْف هَمّ أَلَم حِقْد نُور ظَلَام جَمَال كَرَم نَجَاح
+  أَمَان أَمْن سَلَام صِحَّة عِلْم شُكْر مَحَبَّة حَنَان هُدُوء شِدَّة ظُلْم عَدْل يَأْس غَضَب وَفَاء رَحْمَة شِفَاء
+  وَحْدَة اِنْتِظَار مَلَل قَلَق نَدَم فَخْر سُرُور سَكِينَة دِفْء حَنِين تَوْفِيق`);
+
 /** Nouns that take their gender and their part in the sentence from their genitive. */
 export const isQuantifier = wordSet('كُلّ بَعْض جَمِيع مُعْظَم أَيّ أَغْلَب نِصْف طُول ذَات آخِر أَوَّل');
 
 /** Nouns that never stand without a genitive, and stay indefinite before one. */
 export const isComparer = wordSet('مِثْل غَيْر سِوَى');
 
+/** A noun that names something, and does no particle's work. */
+export const isPlainNoun = ({ wordClass, lemma }: Reading) =>
+  wordClass === 'noun' &&
+  !isLocative(lemma) &&
+  !isQuantifier(lemma) &&
+  !isComparer(lemma) &&
+  lemma !== 'خَيْر' &&
+  lemma !== 'شَرّ';
+
 /** In the indefinite accusative these are adverbs or whole sentences. */
 export const isAdverbial = wordSet(`
   جِدّ أَيْض دَائِم دَوْم أَبَد كَثِير قَلِيل حَقّ فِعْل طَبْع أَخِير أَوَّل جَمِيع سَرِيع بَاكِر مُبَكِّر طَوِيل
-  قَرِيب بَعِيد فَجْأَة جَيِّد تَمَام غَالِب عَادَة خُصُوص فَوْر مُجَدَّد قَدِيم حَتْم صُدْفَة سَوِيّ مُطْلَق`);
+  قَرِيب بَعِيد فَجْأَة جَيِّد تَمَام غَالِب عَادَة خُصُوص فَوْر مُجَدَّد قَدِيم حَتْم صُدْفَة سَوِيّ مُطْلَق مَع`);
 
 export const isGreeting = wordSet('شُكْر عَفْو عُذْر أَهْل سَهْل مَرْحَب وَدَاع هَنِيء مَهْل صَبْر حَمْد رَجَاء');
 
@@ -40,11 +56,13 @@ export const isPerson = wordSet(`
 /** Singulars that name many people, and so may agree as plurals. */
 export const isCollective = wordSet('نَاس قَوْم أَهْل بَشَر شَبَاب جَمِيع نِسَاء');
 
+export const isEitherGender = wordSet('طَرِيق سَبِيل سُوق حَال رُوح سِكِّين دَرْب');
+
 /** كان and her sisters. */
 export const isCopula = skeletonSet('كان ليس صار أصبح أمسى أضحى بات ظلّ زال دام بقي بدا');
 
 /** Verbs that a present verb completes: بدأ يكتب. */
-export const isAuxiliary = skeletonSet('بدأ أخذ راح كاد جعل عاد شرع مضى جلس وقف');
+export const isAuxiliary = skeletonSet('بدأ أخذ راح كاد جعل عاد شرع مضى');
 
 export const isSaying = skeletonSet('قال سأل صاح نادى همس أجاب');
 
@@ -55,7 +73,7 @@ export const isIntransitive = skeletonSet(`
   ذهب خرج جلس نام قام وقف سافر عاد رجع مشى جرى ركض طار غاب طلع أشرق غرب نزل هطل سقط مات ضحك ابتسم
   بكى فرح حزن غضب تعب مرض نجح فشل اشتاق استيقظ انتهى انكسر انقطع تفتّح تأخّر تغيّر تعطّل اجتمع اقترب
   ابتعد ارتفع اشتدّ هبّ مرّ مضى رحل ضاع كبر طال سار صبر فكّر نظر استمع تحدّث اتّصل شعر بحث حصل فاز
-  اجتهد سكت صمت هدأ ذبل نما لمع تساقط اختفى توقّف ازداد امتلأ انطفأ احترق ضاق حنّ هرب`);
+  اجتهد سكت صمت هدأ ذبل نما لمع تساقط اختفى توقّف ازداد امتلأ انطفأ احترق ضاق حنّ هرب أثمر أزهر`);
 
 export const isTransitive = skeletonSet(`
   أحبّ أراد شرب أكل قرأ كتب اشترى باع رأى سمع وجد فتح أغلق زار نسي تذكّر أخذ أعطى طلب حمل زرع حصد

@@ -1,19 +1,20 @@
 /** The conjunction that opens a clause, which stays first whatever order its phrases take. */
 import { stripMarks } from '../../text/marks';
 import { gluedTerm, type Wording } from '../search/graph';
-import { vowelledTerm } from '../search/vowelledTerm';
 import type { ParsedWord } from '../syntax/parse';
-import { conjunctionOf, withoutConjunction } from '../wording/paraphrase';
+import { conjunctionOf, listed, withoutConjunction } from '../wording/paraphrase';
 import type { Run } from '../syntax/phrases';
+import { toWording } from './wordings';
 
 const opensRun = ({ index, clause }: ParsedWord, words: ParsedWord[]) =>
   clause.id !== words[index - 1]?.clause.id;
 
-/** The لـ of command is still only after a conjunction, so the two stay together. */
+/** The لـ of command and the هـ of هو may be still after a conjunction, so the two stay together. */
 const isDetachable = (word: ParsedWord, words: ParsedWord[]) =>
   opensRun(word, words) &&
   word.sense.conjunction === word.sense.reading.proclitics[0] &&
   !!word.sense.conjunction &&
+  !/^ه[ُِ][وي]َ$/.test(word.sense.reading.lemma) &&
   !word.sense.reading.proclitics.includes('command');
 
 export function detachConjunction(word: ParsedWord, words: ParsedWord[]): ParsedWord {
@@ -48,13 +49,14 @@ export function joints(
       !isAnswer &&
       !first.sense.conjunction &&
       first.sense.job !== 'conjunction' &&
+      !['هَل', 'لَكِنَّ'].includes(first.sense.reading.lemma) &&
       (tone.isMain || first.pause !== 'comma');
     const and: Wording = {
       ...conjunction('وَ'),
       cost: first.index ? 0.4 : 1.3,
       changes: [{ kind: 'added', from: '', to: 'و' }],
     };
-    return mayJoin ? [{ cost: 0, midlineCost: 2 }, and] : [{ cost: 0 }];
+    return mayJoin ? [{ cost: 0, midlineCost: 4 }, and] : [{ cost: 0 }];
   }
   const text = conjunctionOf(first);
   const from = stripMarks(text);
@@ -64,15 +66,20 @@ export function joints(
   if (!tone.isMain || earlier?.outer?.id === first.clause.id) return wordings;
   if (first.sense.job !== 'pronoun')
     wordings.push({
-      cost: opensSentence ? 0.8 : 2,
-      midlineCost: 4,
+      cost: opensSentence ? 0.8 : 2.8,
+      midlineCost: 5,
       changes: [{ kind: 'dropped', from, to: '' }],
     });
-  if (first.role === 'verb' && isPast(first.sense) && isPast(earlier?.verb))
-    wordings.push({
-      term: vowelledTerm('ثُمَّ'),
-      cost: 1.3,
-      changes: [{ kind: 'form', from, to: 'ثم' }],
-    });
-  return wordings;
+  const isSequel = isPast(tone.verb?.sense) && isPast(earlier?.verb) && first.role !== 'preverb';
+  const others = [
+    isSequel && 'ثُمَّ 1.3',
+    isSequel && from === 'ف' && 'لِذَا 2.4, لِذَاكَ 2.4, فَلِذَا 2.6',
+    tone.isParallel && tone.isStatement && 'كَمَا 2',
+  ].flatMap((list) => listed('form', 0, list || ''));
+  return wordings.concat(
+    others.map((other) => ({
+      ...toWording(other, []),
+      changes: [{ kind: 'form', from, to: stripMarks(other.text) }],
+    })),
+  );
 }

@@ -3,7 +3,7 @@ import type { Proclitic } from '../../words/grammar/clitics';
 import type { Form } from '../../words/types';
 import { wordSet } from '../lexicon/wordSet';
 import type { ParsedWord } from '../syntax/parse';
-import { isPlace, isQuantifier } from '../syntax/wordClasses';
+import { isAbstract, isPlainNoun, isQuantifier } from '../syntax/wordClasses';
 import { reshaped, type Place, type Shape } from './reshape';
 
 /** Model-written: nouns of which there is only one, or whose article carries their sense. */
@@ -52,12 +52,15 @@ function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
       reading.wordClass !== 'particle' &&
       !needsArticle(reading.lemma),
   );
+  const isPraise =
+    role === 'predicate' && !!run.tone.verb && noun.sense.isPerson && changed.length > 1;
   const isFree =
+    isPraise ||
     role === 'object' ||
     (role === 'subject'
       ? before.some((each) => each.role === 'verb')
       : noun.role === 'governed' || noun.sense.hasPreposition);
-  const isHeld = run.isHeld && phrase === run.phrases[run.phrases.length - 1];
+  const isHeld = !isPraise && run.isHeld && phrase === run.phrases[run.phrases.length - 1];
   const definesHead =
     governor?.isOpen && (role === 'topic' || isQuantifier(governor.reading.lemma));
   if (
@@ -70,8 +73,9 @@ function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
     noun.role === 'apposition'
   )
     return [];
-  const becomesDefinite = state === 'indefinite' && number === 'plural' && !governor?.isOpen;
+  const becomesDefinite = state === 'indefinite' && !governor?.isOpen && !noun.sense.hasPreposition;
   if (state !== 'definite' && !becomesDefinite) return [];
+  const isManner = isAbstract(noun.sense.reading.lemma) && !governor?.isOpen && role !== 'subject';
   const article: Proclitic[] = becomesDefinite ? ['al'] : [];
   const formOf = (word: ParsedWord): Partial<Form> | false =>
     changed.includes(word) && {
@@ -80,7 +84,7 @@ function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
     };
   return priced(
     reshaped(words, formOf, language),
-    noun.sense.isPerson || role === 'subject' || isPlace(noun.sense.reading.lemma) ? 5 : 2.6,
+    isManner || (number === 'plural' && role !== 'subject' && !noun.sense.isPerson) ? 2.6 : 7,
   );
 }
 
@@ -112,5 +116,34 @@ function leadingAdjective({ phrase: { words, role }, language }: Place): Shape[]
   });
 }
 
+/** An iḍāfa may be opened with لـ: مفتاحٌ للفرج. */
+function openedConstruct({ phrase: { words, role }, language }: Place): Shape[] {
+  const [head, genitive] = words.slice(-2);
+  if (
+    !genitive ||
+    !head.sense.isOpen ||
+    words.at(-3)?.sense.isOpen ||
+    !isPlainNoun(head.sense.reading)
+  )
+    return [];
+  if (
+    role !== 'predicate' &&
+    (!genitive.sense.isPerson ||
+      (role !== 'object' && head.role !== 'governed') ||
+      role === 'calling')
+  )
+    return [];
+  const forms = new Map<ParsedWord, Partial<Form>>([
+    [head, { features: { state: 'indefinite' } }],
+    [genitive, { proclitics: ['li', ...articleOf(genitive)] }],
+  ]);
+  return priced(
+    reshaped(words, (word) => forms.get(word) ?? false, language),
+    role === 'predicate' ? 1.3 : 4.5,
+  );
+}
+
 export const nounShapes = (place: Place) =>
-  [swappedPair, otherDefiniteness, leadingAdjective].flatMap((shapes) => shapes(place));
+  [swappedPair, otherDefiniteness, leadingAdjective, openedConstruct].flatMap((shapes) =>
+    shapes(place),
+  );

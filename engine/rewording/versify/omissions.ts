@@ -33,7 +33,10 @@ export function omissions(word: ParsedWord, all: ParsedWord[]): Paraphrase[] {
   const { job, agreement } = word.sense;
   const isSeparator = job === 'pronoun' && word.role === 'lead';
   const isInVerb =
-    job === 'pronoun' && agreement[0] !== '3' && next?.clause.verb?.agreement === agreement;
+    job === 'pronoun' &&
+    !word.isJoined &&
+    agreement[0] !== '3' &&
+    next?.clause.verb?.agreement === agreement;
   const callsOwn = word.role === 'calling' && next?.sense.pronoun === '1s';
   if (isSeparator || isInVerb || callsOwn) return without('dropped', callsOwn ? 2.5 : 1);
   if (next?.role === 'apposition' && !word.sense.hasPreposition && word.role !== 'adjunct')
@@ -63,7 +66,11 @@ export function sparePhraseCost(phrase: Phrase, { phrases, isHeld, tone: { verb 
     (verb && !isCopula(verb.sense.reading.lemma)) ||
     phrases.some(({ role }) => role === 'predicate');
   const isSpare = phrase.role === 'calling' || (phrase.role === 'adjunct' && isComplete);
-  return isSpare ? PHRASE_COST + sizeCost(phrase.words) : Infinity;
+  const completesVerb =
+    phrase.words[0].index === (verb?.index ?? NaN) + 1 &&
+    !verb?.clause.objects &&
+    phrases.every(({ role }) => role !== 'object');
+  return isSpare ? PHRASE_COST * (completesVerb ? 1.7 : 1) + sizeCost(phrase.words) : Infinity;
 }
 
 /** The stretches of words that make a clause with all that hangs on it, and that nothing needs. */

@@ -5,6 +5,7 @@ import { link, nodeAt, type Node, type Wording } from '../search/graph';
 import { vowelledTerm } from '../search/vowelledTerm';
 import type { ParsedWord } from '../syntax/parse';
 import type { Work } from '../types';
+import { restated } from '../wording/echoes';
 import { asides, beforeVerb, openers, stressedSubjects } from '../wording/lightWords';
 import { spoken, type Paraphrase } from '../wording/paraphrase';
 import { paraphrasesOf } from '../wording/rules';
@@ -27,7 +28,7 @@ const Pause = {
   genitive: 2.4,
   particle: PARTICLE_PAUSE_COST,
 };
-const WORST_ORDER = 3.6;
+const WORST_ORDER = 4.6;
 
 export function* proseGraph(parsed: ParsedWord[], language: Language): Work<Node> {
   const all = parsed.map((word) => detachConjunction(word, parsed));
@@ -210,8 +211,12 @@ export function* proseGraph(parsed: ParsedWord[], language: Language): Work<Node
         yield word.index / all.length;
       }
     }
+    const { verb } = run.tone;
+    const endsClause =
+      verb && run.words.includes(verb) && (all[following]?.clause.link ?? 'main') === 'main';
+    const echoes = endsClause ? restated({ word: verb, words: all, language }) : [];
     layClause(run, joined, said, pause);
-    for (const recast of recastsOf(run, language)) {
+    for (const recast of recastsOf(run, all, language)) {
       const { unsaid, cost } = recast;
       const entry = through(joined, [], 0, [
         unsaid.length ? omission(unsaid, cost, 'dropped') : { cost },
@@ -221,7 +226,7 @@ export function* proseGraph(parsed: ParsedWord[], language: Language): Work<Node
     link(
       said,
       between[following],
-      [{ cost: 0 }, ...(run.isHeld ? [] : asides(run.tone).map(addition))],
+      [{ cost: 0 }, ...(run.isHeld ? [] : [...asides(run.tone), ...echoes].map(addition))],
       -1,
       pause,
     );

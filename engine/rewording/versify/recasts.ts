@@ -1,9 +1,13 @@
-/** Other ways to build a whole run: a verb and its preposition give way to a verb with an object. */
+/** Changes that reach across the phrases of a run. */
+import { byCost } from '../../meter/reader';
 import { hasPreposition } from '../../words/grammar/clitics';
+import { Trait } from '../../words/types';
 import type { Language } from '../lexicon/language';
 import { skeletonOf, wordsOf } from '../lexicon/wordSet';
 import type { ParsedWord } from '../syntax/parse';
 import type { Phrase, Run } from '../syntax/phrases';
+import { otherNumberOf } from '../wording/nounForms';
+import { describes, isReferredTo, withSwaps } from '../wording/swaps';
 import { inCase, reshaped } from './reshape';
 
 /** Model-written: a verb, its preposition, and a verb that says the same without one. */
@@ -46,7 +50,7 @@ function asObject({ words }: Phrase, language: Language): ParsedWord[] | undefin
   return nouns?.length ? inCase(nouns, { case: 'accusative' }, language)[0]?.words : undefined;
 }
 
-export function recastsOf(run: Run, language: Language): Recast[] {
+function withDirectVerb(run: Run, language: Language): Recast[] {
   const { verb } = run.tone;
   if (!verb || !run.words.includes(verb) || run.words.some(({ clause }) => clause.objects))
     return [];
@@ -81,3 +85,59 @@ export function recastsOf(run: Run, language: Language): Recast[] {
     return [{ run: { ...run, phrases }, cost: RECASTING_COST, unsaid }];
   });
 }
+
+/** A subject gives way to a word of the other gender, and all that agrees with it follows. */
+function withOtherGender(run: Run, words: ParsedWord[], language: Language): Recast[] {
+  const phrase = run.phrases.find(({ role }) => role === 'subject' || role === 'topic');
+  if (
+    !phrase ||
+    run.words.length < words.filter(({ clause }) => clause.id === run.words[0].clause.id).length
+  )
+    return [];
+  const [word] = phrase.words;
+  const { reading, agreement, isPerson, job } = word.sense;
+  const spot = { word, words, language };
+  const isPlain = phrase.words
+    .slice(1)
+    .every(({ role }) => role === (word.sense.isOpen ? 'governed' : 'adjective'));
+  if (job !== 'noun' || isPerson || !isPlain || !agreement.endsWith('s') || isReferredTo(spot))
+    return [];
+  const gender = agreement === '3fs' ? 'masculine' : 'feminine';
+  const [swap] = [...withSwaps(spot, reading), ...otherNumberOf(spot)]
+    .filter(
+      ({ reading: { features, text } }) =>
+        !text.includes(' ') &&
+        (features.number === 'plural' ? 'feminine' : features.gender) === gender,
+    )
+    .sort(byCost);
+  const agreeing = run.phrases.flatMap((each) => {
+    if (each.role === 'verb') return each.words.filter(({ role }) => role === 'verb');
+    const isSaidOfIt =
+      each === phrase ||
+      ((each.role === 'predicate' || each.role === 'state') && describes(each.words[0]));
+    return isSaidOfIt
+      ? each.words.filter(
+          (other) => describes(other) && !(other.sense.reading.lexeme.traits & Trait.elative),
+        )
+      : [];
+  });
+  if (!swap || agreeing.some(({ sense }) => sense.agreement !== agreement)) return [];
+  const [agreed] = reshaped(agreeing, () => ({ features: { gender } }), language);
+  if (!agreed) return [];
+  const made = [{ ...word, sense: { ...word.sense, reading: swap.reading } }, ...agreed.words].map(
+    (each): ParsedWord => ({
+      ...each,
+      sense: { ...each.sense, agreement: agreement === '3fs' ? '3ms' : '3fs' },
+    }),
+  );
+  const phrases = run.phrases.map((each) => ({
+    ...each,
+    words: each.words.map((old) => made.find(({ index }) => index === old.index) ?? old),
+  }));
+  return [{ run: { ...run, phrases }, cost: swap.cost, unsaid: [] }];
+}
+
+export const recastsOf = (run: Run, words: ParsedWord[], language: Language) => [
+  ...withDirectVerb(run, language),
+  ...withOtherGender(run, words, language),
+];

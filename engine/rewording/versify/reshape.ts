@@ -35,7 +35,9 @@ function reinflect(
   if (key in known) return known[key];
   const nounCase = form.features?.case;
   const reading = isGod(sense.reading)
-    ? nounCase && declined(sense.reading, nounCase)
+    ? form.proclitics
+      ? undefined
+      : nounCase && declined(sense.reading, nounCase)
     : language.reinflect(sense.reading, form);
   const conjunction = form.proclitics
     ? form.proclitics.find((each) => each === 'wa')

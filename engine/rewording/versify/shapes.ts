@@ -1,6 +1,6 @@
 /** The shapes that a whole phrase may take, which depend on what is said before it. */
 import { skeletonSet } from '../lexicon/wordSet';
-import { isQuantifier, isTime } from '../syntax/wordClasses';
+import { isEitherGender, isQuantifier, isTime } from '../syntax/wordClasses';
 import { listed, type Paraphrase } from '../wording/paraphrase';
 import { nounShapes } from './nounShapes';
 import { inCase, reshaped, type Place, type Shape } from './reshape';
@@ -34,7 +34,8 @@ function verbShapes({ phrase: { words }, before, run, language }: Place): Shape[
     return [];
   const number = doer.role === 'subject' && agreement.endsWith('p') ? 'plural' : 'singular';
   const gender = agreement.includes('f') ? 'feminine' : 'masculine';
-  if (verb.sense.agreement === `3${gender[0]}${number[0]}`) return [{ words }];
+  if (verb.sense.agreement === `3${gender[0]}${number[0]}` || isEitherGender(reading.lemma))
+    return [{ words }];
   if (reading.features.number !== 'plural') return [];
   return reshaped(words, (word) => word === verb && { features: { number, gender } }, language);
 }

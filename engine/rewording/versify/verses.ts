@@ -7,7 +7,7 @@ import { restart, type FootPrice, type Point } from '../search/track';
 import { remembering } from '../work';
 
 /** Feet that poets use this seldom, in nats, are lawful but ugly. */
-const UGLY_FOOT = 4.4;
+const UGLY_FOOT = 4.8;
 const PLAIN_FOOT = 1.6;
 const RAREST_FOOT = 7.5;
 /** An ugly foot is used only to save a part of the text. */
@@ -41,7 +41,7 @@ const footPrice: FootPrice = (cost, foot, { meter, form }) => {
   const isHarsh =
     has(foot, 'shakl', 'waqs', 'khazl', 'aql') || (has(foot, 'naqs') && form.id !== 'majzu');
   if (foot.position === form.hashw.length && !isHarsh) return Math.max(0, cost - 2.5) / 2;
-  return isHarsh || cost > UGLY_FOOT ? HARSH_FOOT_COST : Math.max(0, cost - PLAIN_FOOT);
+  return isHarsh || cost > UGLY_FOOT ? HARSH_FOOT_COST : 1.4 * Math.max(0, cost - PLAIN_FOOT);
 };
 
 /** Mutadārik runs on فاعلن or, as khabab, on فعْلن. The ear does not take the two together. */

@@ -1,7 +1,8 @@
 /** Paraphrases as steps of the search, with what each adds to the user's words and takes away. */
 import { hashText } from '../../meter/hash';
 import { foldSpelling } from '../../text/fold';
-import { gluedTerm, type Wording } from '../search/graph';
+import { stripMarks, SUKUN } from '../../text/marks';
+import { gluedTerm, lazyTerm, type Wording } from '../search/graph';
 import { vowelledTerm } from '../search/vowelledTerm';
 import type { Token } from '../syntax/advance';
 import type { ChangeKind } from '../types';
@@ -11,15 +12,21 @@ const SHORTEST_STEM = 3;
 /** It takes this many of the user's words to earn an added one, so losing one uses up its share. */
 export const WORDS_PER_ADDED = 3;
 
-/** The openings of the stems of some words. Particles have none. */
+/** The openings of the stems of some words. Short particles have none. */
 export const stemsOf = (words: Token[]) =>
   words
     .map(({ text }) =>
-      foldSpelling(text)
-        .replace(/^[وف]?(?:[بك]?ال|لل)?/, '')
-        .slice(0, SHORTEST_STEM),
+      foldSpelling(stripMarks(text).replace(/^[وف]?(?:بال|ال|لل)?/, '')).slice(0, SHORTEST_STEM),
     )
     .filter((stem) => stem.length === SHORTEST_STEM);
+
+/** An added word keeps its last vowel, without which it might be taken for another. */
+const unclipped = (text: string) =>
+  lazyTerm((opensLine) =>
+    vowelledTerm(text)(opensLine).filter(
+      (saying) => text.endsWith(SUKUN) || !saying.text.endsWith(SUKUN),
+    ),
+  );
 
 export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
   const { kind, span, text, cost, pronoun, isGlued, kept } = paraphrase;
@@ -30,7 +37,13 @@ export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
   const growth = (isGlued || !text ? 0 : text.split(' ').length) - span;
   const folded = foldSpelling(text);
   return {
-    term: isGlued ? gluedTerm(text) : text ? vowelledTerm(text, pronoun) : undefined,
+    term: isGlued
+      ? gluedTerm(text)
+      : text
+        ? span
+          ? vowelledTerm(text, pronoun)
+          : unclipped(text)
+        : undefined,
     cost,
     isGlued,
     kept,

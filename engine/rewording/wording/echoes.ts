@@ -3,14 +3,10 @@ import { stripMarks } from '../../text/marks';
 import { Trait, type Reading } from '../../words/types';
 import { wordSet } from '../lexicon/wordSet';
 import type { Agreement } from '../syntax/functionWords';
-import { isLocative, isPlace, isQuantifier } from '../syntax/wordClasses';
+import { isAbstract, isPlace, isPlainNoun } from '../syntax/wordClasses';
 import { listed, spoken, type Paraphrase, type Rule } from './paraphrase';
 import { describes, withSwaps } from './swaps';
 
-/** Model-written: feelings and qualities, which Arabic likes to name twice over. */
-const isAbstract = wordSet(`
-  حُبّ حُزْن فَرَح شَوْق أَمَل صَبْر خَيْر سَعَادَة رَاحَة تَعَب خَوْف هَمّ أَلَم حِقْد نُور ظَلَام جَمَال كَرَم
-  نَجَاح أَمَان أَمْن سَلَام صِحَّة عِلْم شُكْر مَحَبَّة حَنَان هُدُوء شِدَّة ظُلْم عَدْل يَأْس غَضَب وَفَاء رَحْمَة`);
 const isPointedAt = wordSet('حَيَاة لَيْل عُمْر زَمَان زَمَن كَوْن');
 const IS_REPEATED = /^(?:كثيرا|طويلا|أبدا|جدا|شكرا|قليلا|بعيدا|قريبا|سريعا|وداعا|مهلا|أهلا|هيا)$/;
 const REPEATING_COST = 2.8;
@@ -46,7 +42,8 @@ export const doubled: Rule = (spot) => {
   const { tense } = reading.features;
   const isQuality = job === 'noun' && describes(word) && !(reading.lexeme.traits & Trait.elative);
   const isFeeling =
-    isAbstract(reading.lemma) && !['subject', 'topic', 'apposition'].includes(word.role);
+    (isAbstract(reading.lemma) || (isPlace(reading.lemma) && !!word.sense.pronoun)) &&
+    !['subject', 'topic', 'apposition'].includes(word.role);
   const isAct = job === 'verb' && word.sense.transitivity < 0.1 && word.sense.agreement[0] !== '3';
   if (reading.enclitics.includes('hu') || !(isQuality || isFeeling || isAct)) return [];
   const bare = language.reinflect(reading, {
@@ -70,20 +67,37 @@ const beside = ({ text }: Reading, list: string, kept: number, extraCost = 0): P
     cost: other.cost + extraCost,
   }));
 
+/** A clause may end by saying its verb again in another word: فرح الأطفال وابتهجوا. */
+export const restated: Rule = (spot) => {
+  const { word, words, language } = spot;
+  const own = words.filter(({ clause }) => clause.id === word.clause.id);
+  const { subject, objects, hasPredicate, link } = own[own.length - 1].clause;
+  const { reading, agreement, transitivity } = word.sense;
+  const isWhole =
+    link === 'main' &&
+    !objects &&
+    !hasPredicate &&
+    own.every(({ role }) => role !== 'preverb' && role !== 'conjunct');
+  if (!isWhole || agreement[0] !== '3' || transitivity > 0.1 || subject?.agreement === '3d')
+    return [];
+  const features =
+    subject?.agreement === '3mp' ? ({ number: 'plural', gender: 'masculine' } as const) : {};
+  return withSwaps(spot, language.reinflect(reading, { proclitics: ['wa'], features }))
+    .filter((swap) => swap.reading.root !== reading.root)
+    .map((swap) => ({ kind: 'added', span: 0, text: swap.reading.text, cost: swap.cost + 0.8 }));
+};
+
 export const pointedAt: Rule = ({ word, words }) => {
   const { reading, agreement, pronoun, isPerson, job } = word.sense;
   const isHead =
     ['subject', 'topic', 'object', 'governed'].includes(word.role) &&
     words[word.index - 1]?.sense.job !== 'calling';
-  if (job !== 'noun' || !isHead || reading.wordClass !== 'noun') return [];
+  if (job !== 'noun' || !isHead || !isPlainNoun(reading)) return [];
   const isNarrated = words.some(
     ({ clause, sense }) => clause.id === word.clause.id && sense.reading.features.tense === 'past',
   );
   const pointers = POINTERS[isNarrated ? 'far' : 'near'][agreement] ?? '';
-  if (pronoun)
-    return isPerson || pronoun === '3ms' || isQuantifier(reading.lemma) || isLocative(reading.lemma)
-      ? []
-      : beside(reading, pointers, 0, 2);
+  if (pronoun) return isPerson || pronoun === '3ms' ? [] : beside(reading, pointers, 0, 2);
   if (reading.proclitics.join() !== 'al') return [];
   const isAround = isPointedAt(reading.lemma) || isPlace(reading.lemma);
   return beside(reading, pointers, 1, isAround ? 0 : 2);

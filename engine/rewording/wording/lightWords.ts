@@ -81,18 +81,21 @@ export function asides(tone: Tone): Paraphrase[] {
     isSequel,
     isPersonal,
     callsAMan,
+    namesGod,
     verb,
   } = tone;
   const tense = verb?.sense.reading.features.tense;
   const asserts = isStatement && isMain;
-  const isTimeless = asserts && !hasTime;
+  const isTimeless = asserts && !hasTime && !namesGod;
   return [
-    !hasListener && 'يَا صَاحِ 3, صَاحِ 3.4, صَاحِبِي 4.2, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا فَتَى 3.6',
+    !hasListener && 'يَا صَاحِ 3, صَاحِ 4, صَاحِبِي 4.2, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا فَتَى 3.6',
     callsAMan && 'يَا صَاحِ 4.5, يَا صَاحِبِي 4.5, صَدِيقِي 4.8',
     !hasTime && isPersonal && tense !== 'past' && 'الْآنَ 5, الْيَوْمَ 5.2',
+    asserts && !namesGod && 'وَاللَّهِ 2.8, وَرَبِّي 3',
     tone.isParallel && 'أَيْضًا 2.4, كَذَاكَ 2.6, كَذَلِكَ 2.6',
-    isStatement && 'حَقًّا 2.2, بِحَقٍّ 2.8',
-    asserts && 'لَعَمْرِي 2.5, لَعَمْرُكَ 2.9, وَاللَّهِ 2.8, وَرَبِّي 3, قَسَمًا 3.5, أَجَلْ 4.4',
+    isStatement && 'حَقًّا 2.2, بِحَقٍّ 2.8, حَقِيقَةً 4.2',
+    tone.isOfMany && !isNegative && 'جَمِيعًا 2.6',
+    asserts && 'لَعَمْرِي 2.5, لَعَمْرُكَ 2.9, قَسَمًا 3.5, أَجَلْ 4.4',
     asserts && verb?.sense.agreement[0] !== '1' && 'لَا شَكَّ 3, بِلَا شَكٍّ 3.2, دُونَ شَكٍّ 3.2',
     isTimeless &&
       tense === 'past' &&
@@ -101,6 +104,10 @@ export function asides(tone: Tone): Paraphrase[] {
     isTimeless && tense === 'past' && !isSequel && !isNegative && 'يَوْمًا 3, ذَاتَ يَوْمٍ 3.2',
     isTimeless && tense === 'present' && !isNegative && 'دَوْمًا 3.4, دَائِمًا 3.5, أَبَدًا 3.8',
     isMain && !hasTime && isNegative && tense === 'present' && 'أَبَدًا 2.2, يَوْمًا 2.6',
-    !isStatement && isMain && !!verb && hasListener && 'إِذَنْ 3, بِاللَّهِ 3, بِرَبِّكَ 3',
+    !isStatement &&
+      isMain &&
+      !!verb &&
+      hasListener &&
+      (namesGod ? 'إِذَنْ 4' : callsAMan ? 'إِذَنْ 3, بِاللَّهِ 3, بِرَبِّكَ 3' : 'إِذَنْ 3, بِاللَّهِ 3'),
   ].flatMap((list) => added(list || ''));
 }

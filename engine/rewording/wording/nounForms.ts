@@ -1,12 +1,13 @@
 /** Other shapes of a noun that leave its meaning as it was. The lists are model-written. */
 import type { Enclitic } from '../../words/grammar/clitics';
-import { Trait, type Form } from '../../words/types';
+import { Trait } from '../../words/types';
+import type { Swap } from '../lexicon/synonyms';
 import { wordSet, wordsOf } from '../lexicon/wordSet';
 import type { Agreement } from '../syntax/functionWords';
 import type { ParsedWord } from '../syntax/parse';
-import { isComparer, isLocative, isQuantifier } from '../syntax/wordClasses';
+import { isPlainNoun, isTime } from '../syntax/wordClasses';
 import { isGod } from '../syntax/senses';
-import { listed, spoken, type Rule } from './paraphrase';
+import { listed, spoken, type Rule, type Spot } from './paraphrase';
 import { describes, withAgreement, withSwaps } from './swaps';
 
 /** Still plain without their hamza, as poets often say them. */
@@ -72,13 +73,8 @@ function ownerOf({ clause: { verb, subject, topic } }: ParsedWord): Agreement | 
 export const ownOrDefinite: Rule = (spot) => {
   const { word, words, language } = spot;
   const { reading, pronoun } = word.sense;
-  const isPlain =
-    word.sense.job === 'noun' &&
-    !isLocative(reading.lemma) &&
-    !isQuantifier(reading.lemma) &&
-    !isComparer(reading.lemma);
   if (
-    !isPlain ||
+    !isPlainNoun(reading) ||
     word.role === 'apposition' ||
     describes(word) ||
     words[word.index - 1]?.role === 'calling'
@@ -98,10 +94,11 @@ export const ownOrDefinite: Rule = (spot) => {
   const { lemma } = reading;
   const owner = word.role === 'subject' || word.role === 'topic' ? undefined : ownerOf(word);
   if (reading.features.state === 'definite') {
-    if (owner && OWNERS[owner] && isOwn(lemma)) return owned(OWNERS[owner], 1.1);
+    if (owner && OWNERS[owner] && isOwn(lemma) && (owner[0] === '1' || !isTime(lemma)))
+      return owned(OWNERS[owner], 1.1);
     const isTruth = word.role === 'topic' && word.clause.link === 'main' && !word.sense.isPerson;
     return isShared(lemma)
-      ? owned('na', 1.8)
+      ? [...owned('na', 1.8), ...owned('i', 3.6)]
       : isTruth && (isOwn(lemma) || reading.lexeme.traits & Trait.verbalNoun)
         ? owned('na', 4)
         : [];
@@ -132,11 +129,15 @@ export const namesOfGod: Rule = ({ word, words }) => {
   ];
 };
 
-export const otherNumber: Rule = (spot) => {
-  const { reading } = spot.word.sense;
+export function otherNumberOf({ word, language }: Spot): Swap[] {
+  const { reading } = word.sense;
   const { number, state } = reading.features;
   if (!isGeneric(reading.lemma) || number === 'dual' || state === 'indefinite') return [];
-  const features = { number: number === 'plural' ? 'singular' : 'plural' } as const;
-  const made = spot.language.reinflect(reading, { features });
-  return made ? withAgreement(spot, made, 1.2) : [];
-};
+  const made = language.reinflect(reading, {
+    features: { number: number === 'plural' ? 'singular' : 'plural' },
+  });
+  return made ? [{ reading: made, cost: 1.2 }] : [];
+}
+
+export const otherNumber: Rule = (spot) =>
+  otherNumberOf(spot).flatMap(({ reading, cost }) => withAgreement(spot, reading, cost));

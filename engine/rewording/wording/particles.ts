@@ -1,5 +1,5 @@
 /** Particles that say the same as one another. The lists are model-written. */
-import { stripMarks } from '../../text/marks';
+import { stripMarks, SUKUN } from '../../text/marks';
 import { skeletonSet } from '../lexicon/wordSet';
 import { isPlace, isTime } from '../syntax/wordClasses';
 import {
@@ -19,7 +19,15 @@ const takesBa = skeletonSet(
   'علم عرف شعر أحسّ أخبر وعد أيقن ظنّ أراد تمنّى رجا ودّ حلم نصح أمر قرّر أدرك',
 );
 
-const WITH_INNA: Record<string, string> = { '1s': 'إِنِّي 0.6, إِنَّنِي 0.6', '1p': 'إِنَّا 0.6, إِنَّنَا 0.6' };
+const WITH_INNA: Record<string, string> = {
+  '1s': 'إِنِّي 0.6, إِنَّنِي 0.6',
+  '1p': 'إِنَّا 0.6, إِنَّنَا 0.6',
+  '2ms': 'إِنَّكَ 0.8, لَأَنْتَ 1.2',
+  '2fs': 'إِنَّكِ 0.8, لَأَنْتِ 1.2',
+  '2mp': 'إِنَّكُمْ 0.8',
+  '3fs': 'إِنَّهَا 0.8',
+  '3mp': 'إِنَّهُمْ 0.8',
+};
 
 /** Other ways to give a reason than لأنّ and its pronoun. */
 function causes(text: string, hasOwnPastVerb: boolean): string {
@@ -34,7 +42,7 @@ function alternatives({ word, words }: Spot): string {
   const next = words[word.index + 1]?.sense;
   const own = conjunction ? withoutConjunction(reading.text) : reading.text;
   if (!next) return '';
-  if (job === 'anna' && reading.proclitics.includes('li') && word.index && !conjunction)
+  if (job === 'anna' && reading.proclitics.includes('li') && word.index && !word.isJoined)
     return causes(own, next.agreement === pronoun && next.reading.features.tense === 'past');
   if (hasPreposition) return '';
   if (job === 'an' || job === 'anna')
@@ -44,8 +52,9 @@ function alternatives({ word, words }: Spot): string {
       : '';
   if (pronoun) return '';
   const opens = words[word.index - 1]?.clause.id !== word.clause.id;
+  if (conjunction && /^ه[ُِ][وي]َ$/.test(own)) return `${own.replace(/[ُِ]/, SUKUN)} 0.1`;
   if (job === 'pronoun')
-    return opens && words[word.index + 1].clause.verb
+    return opens && word.clause.link === 'main' && (!word.isJoined || next.job === 'verb')
       ? (WITH_INNA[word.sense.agreement] ?? '')
       : '';
   const isRepeated =
@@ -66,11 +75,11 @@ function alternatives({ word, words }: Spot): string {
     case 'على':
       return /^(?:جلس|وقف|نام|وضع|نزل|سقط|مشى|هطل|تساقط)$/.test(stripMarks(verb)) ? 'فَوْقَ 1' : '';
     case 'مع':
-      return next.reading.text[0] === 'ا' ? '' : 'مَعْ 0.5';
+      return job !== 'preposition' || next.reading.text[0] === 'ا' ? '' : 'مَعْ 0.5';
     case 'منذ':
       return noun ? 'مِنْ 1' : '';
     case 'ثم':
-      return job === 'conjunction' && !conjunction ? 'وَ+ 0.7' : '';
+      return job === 'conjunction' && !word.isJoined ? 'وَ+ 0.7' : '';
     case 'سوف':
       return 'سَ+ 0.3';
     case 'قد':
@@ -80,9 +89,9 @@ function alternatives({ word, words }: Spot): string {
     case 'إن':
       return isPast && job === 'condition' ? 'إِذَا 0.9, إِذَا مَا 1.2' : '';
     case 'هل':
-      return conjunction || next.reading.text[0] === 'ا' ? '' : 'أَ+ 0.8, تُرَى هَلْ 1.5';
+      return word.isJoined || next.reading.text[0] === 'ا' ? '' : 'أَ+ 0.8, تُرَى هَلْ 1.5';
     case 'لكن':
-      return conjunction ? '' : `وَ${own} 0.3`;
+      return word.isJoined ? '' : `وَ${own} 0.3`;
     default:
       return '';
   }

@@ -5,13 +5,15 @@ import { profileOf } from '../lexicon/fluency';
 import type { Swap } from '../lexicon/synonyms';
 import { keyOf } from '../lexicon/wordSet';
 import type { ParsedWord } from '../syntax/parse';
-import { isLocative, isQuantifier } from '../syntax/wordClasses';
+import { isEitherGender, isLocative, isQuantifier } from '../syntax/wordClasses';
 import { remembering } from '../work';
 import { conjunctionOf, spoken, withoutConjunction } from './paraphrase';
 import type { Paraphrase, Rule, Spot } from './paraphrase';
 
 const LONGEST_PHRASE = 3;
 const SET_PHRASE_COST = 1.1;
+const REFERRING_DISTANCE = 9;
+const IS_NUMBER = /^(?:ثلاث|أربع|خمس|ست|سبع|ثماني|تسع|عشر|أحد|إحدى)ة?$/;
 
 const profile = remembering((reading: Reading) => profileOf(reading.text, reading));
 
@@ -67,25 +69,29 @@ export function withSwaps(spot: Spot, reading: Reading | undefined): Swap[] {
 export const kindOfSwap = (old: Reading, made: Reading) =>
   old.root === made.root ? 'form' : 'synonym';
 
-/** Whether a verb, a predicate, a number or a pronoun agrees with this noun. */
-export function isAgreedWith({ word, words }: Spot): boolean {
-  const { index, role, sense } = word;
-  if (['subject', 'topic', 'apposition'].includes(role) || sense.isPerson) return true;
-  if (
-    /^(?:ثلاث|أربع|خمس|ست|سبع|ثماني|تسع|عشر|أحد|إحدى)ة?$/.test(
-      stripMarks(words[index - 1]?.sense.reading.lemma ?? ''),
-    )
-  )
-    return true;
-  return words
-    .slice(index + 1, index + 9)
-    .some(
-      (later) =>
-        later.sense.pronoun === sense.agreement ||
-        (['relative', 'pronoun'].includes(later.sense.job) &&
-          later.sense.agreement === sense.agreement) ||
-        later.clause.antecedent?.reading === sense.reading,
+/** Whether a later pronoun or clause speaks of this noun. */
+export const isReferredTo = ({ word: { index, sense }, words }: Spot) =>
+  words.slice(index + 1, index + REFERRING_DISTANCE).some(({ sense: later, clause, role }) => {
+    const hasOwnSubject = words.some(
+      (other) =>
+        other.clause.id === clause.id && (other.role === 'subject' || other.role === 'topic'),
     );
+    const stands =
+      ['relative', 'pronoun'].includes(later.job) || (role === 'verb' && !hasOwnSubject);
+    return later.pronoun === sense.agreement || (stands && later.agreement === sense.agreement);
+  });
+
+function isAgreedWith(spot: Spot): boolean {
+  const { index, role, sense } = spot.word;
+  const isCounted = IS_NUMBER.test(stripMarks(spot.words[index - 1]?.sense.reading.lemma ?? ''));
+  const isDescribedLater = spot.words[index + 1]?.role === 'state';
+  return (
+    ['subject', 'topic', 'apposition'].includes(role) ||
+    sense.isPerson ||
+    isCounted ||
+    isDescribedLater ||
+    isReferredTo(spot)
+  );
 }
 
 /** A noun with another gender or number takes its one adjective along. */
@@ -103,7 +109,16 @@ export function withAgreement(spot: Spot, made: Reading, cost: number): Paraphra
     (number === 'plural' && !isPerson && agreement !== '3mp') || gender === 'feminine';
   const wasFeminine =
     number === 'dual' ? reading.features.gender === 'feminine' : agreement.includes('f');
-  if (made.wordClass === 'verb' || describes(word) || isFeminine === wasFeminine)
+  // What agrees with such a noun does not show in the noun itself.
+  const isUnclear =
+    isEitherGender(reading.lemma) && number === 'singular' && !isEitherGender(made.lemma);
+  if (isUnclear && (isAgreedWith(spot) || words[word.index + 1]?.role === 'adjective')) return [];
+  if (
+    made.wordClass === 'verb' ||
+    (isEitherGender(reading.lemma) && isEitherGender(made.lemma)) ||
+    describes(word) ||
+    isFeminine === wasFeminine
+  )
     return [paraphrase];
   if (
     isAgreedWith(spot) ||

@@ -2,7 +2,7 @@
 import type { Features, Form } from '../../words/types';
 import { skeletonSet } from '../lexicon/wordSet';
 import type { Agreement } from '../syntax/functionWords';
-import { doerOf } from '../syntax/state';
+import { doerOf, hasCopula } from '../syntax/state';
 import { conjunctionOf, listed, spoken, type Paraphrase, type Rule, type Spot } from './paraphrase';
 import { kindOfSwap, withSwaps } from './swaps';
 
@@ -97,31 +97,27 @@ export const otherTenses: Rule = (spot) => {
 /** A present verb that tells a state can be its participle: كنت ماشيًا، الأطفال نائمون. */
 export const participles: Rule = (spot) => {
   const { word, words, language } = spot;
-  const { reading, conjunction } = word.sense;
+  const { reading } = word.sense;
   const { link, topic, antecedent, outer } = word.clause;
-  const isPlain =
-    reading.features.mood === 'indicative' &&
-    reading.features.voice === 'active' &&
-    !reading.proclitics.length &&
-    !conjunction;
+  const { mood, voice } = reading.features;
+  if (mood !== 'indicative' || voice !== 'active' || reading.proclitics.length || word.isJoined)
+    return [];
   const own = words.filter(({ clause }) => clause.id === word.clause.id);
   const { objects, subject, hasPredicate } = own[own.length - 1].clause;
-  if (
-    !isPlain ||
-    objects ||
-    word.clause.objects ||
-    subject ||
-    hasPredicate ||
+  const isBound =
     own.some(({ role }) => role === 'preverb') ||
-    words[word.index + 1]?.clause.link === 'complement'
-  )
-    return [];
-  const isState =
-    own[0] === word &&
+    words[word.index + 1]?.clause.link === 'complement';
+  if (isBound || word.clause.objects || subject || hasPredicate) return [];
+  const describesObject = link === 'describing' && words[word.index - 1]?.role === 'object';
+  const describesDoer =
+    link === 'describing' &&
     !!outer &&
     antecedent === doerOf(outer) &&
-    (link === 'complement' ||
-      (link === 'describing' && antecedent?.reading.features.state !== 'indefinite'));
+    antecedent?.reading.features.state !== 'indefinite';
+  const isState =
+    own[0] === word &&
+    (link === 'complement' ? !!outer && hasCopula(outer) : describesObject || describesDoer);
+  if (objects && !isState) return [];
   const agreement = (isState ? word.sense : topic)?.agreement;
   // The speaker's gender is unknown.
   if (
@@ -144,7 +140,7 @@ export const participles: Rule = (spot) => {
             kind: kindOfSwap(reading, made),
             span: 1,
             text: made.text,
-            cost: swap.cost + (isState ? 1.2 : 3),
+            cost: swap.cost + (isState && !objects ? 1.2 : 3),
           },
         ]
       : [];
