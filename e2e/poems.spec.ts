@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { summaryOf } from '../services/poems/poem';
 import { button, expect, expectBalance, field, shown, test } from './support/app';
 import { scan } from './support/meter';
 import {
@@ -7,11 +8,13 @@ import {
   FLAWED,
   importFile,
   MUTANABBI,
+  poemRecords,
   sadr,
   seedPoems,
   setDiskFull,
   SHAFII,
 } from './support/poems';
+import { seedRaw, seedRecords } from './support/seed';
 
 const cards = (page) => page.getByTestId('poem-card');
 
@@ -109,6 +112,16 @@ test('search opens a long poem at its verse, and a new verse takes the focus', a
   await expect(sadr(page, 1001)).toBeInViewport();
 });
 
+test('a poem that cannot be read stays listed, and says so when opened', async ({ page }) => {
+  await seedRecords(page, {
+    'poemIndex:0': Object.values(poemRecords([MUTANABBI])).map(summaryOf),
+  });
+  await seedRaw(page, { storage: { 'poem:poem-1': '{' } });
+  await page.goto('/poems');
+  await button(page, MUTANABBI.title).click();
+  await expect(shown(page, 'تعذّر فتح القصيدة')).toBeVisible();
+});
+
 test('deleting a poem asks first', async ({ page }) => {
   await seedPoems(page, [MUTANABBI, SHAFII]);
   await page.goto('/poems');
@@ -117,6 +130,7 @@ test('deleting a poem asks first', async ({ page }) => {
   await button(page, 'إلغاء').click();
   await button(page, 'احذف القصيدة').click();
   await button(page, 'احذفها نهائيًا').click();
+  await expect(page).toHaveURL('/poems');
   await expect(cards(page)).toHaveCount(1);
   await page.reload();
   await expect(cards(page)).toHaveText([/المتنبي/]);

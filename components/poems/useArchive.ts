@@ -9,7 +9,7 @@ import {
   type ImportReport,
   type Supervision,
 } from '../../services/poems/archive/archive';
-import { MAX_ARCHIVE_MEGABYTES } from '../../services/poems/archive/format';
+import { MAX_ARCHIVE_MEGABYTES, MAX_ARCHIVE_POEMS } from '../../services/poems/archive/format';
 import type { ArchiveProblem } from '../../services/poems/archive/readArchive';
 
 interface Outcome {
@@ -23,8 +23,8 @@ const failure = (message: string): Outcome => ({ tone: 'error', message });
 
 function describeProblem(problem: ArchiveProblem): string {
   if ('line' in problem) return ARCHIVE[problem.cause](problem.line);
-  if (problem.cause === 'tooLarge') return ARCHIVE.tooLarge(MAX_ARCHIVE_MEGABYTES);
-  return ARCHIVE[problem.cause];
+  if (problem.cause !== 'tooLarge') return ARCHIVE[problem.cause];
+  return ARCHIVE.tooLarge(MAX_ARCHIVE_MEGABYTES, MAX_ARCHIVE_POEMS);
 }
 
 function describeImport(report: ImportReport): Outcome {

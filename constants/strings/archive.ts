@@ -15,8 +15,8 @@ export const ARCHIVE = {
   added: (count: number) => (count > 0 ? `أُضيفت ${counted(count, POEMS)}.` : 'لم نضف شيئًا.'),
   held: (count: number) => `تركنا ما هو عندك من قبل: ${counted(count, POEMS)}.`,
   outdated: (count: number) => `تركنا ما عندك نسخة أحدث منه: ${counted(count, POEMS)}.`,
-  tooLarge: (megabytes: number) =>
-    `الملف أكبر من ${arabicDigits(megabytes)} ميغابايت، وهو أقصى ما نستورده. تأكّد أنه ملف ديوانك.`,
+  tooLarge: (megabytes: number, poems: number) =>
+    `الملف أكبر مما نستورده: حدّه ${arabicDigits(megabytes)} ميغابايت و${counted(poems, POEMS)}. تأكّد أنه ملف ديوانك.`,
   notUtf8: 'تعذّرت قراءة حروف الملف. احفظه نصًّا عاديًا بترميز UTF-8 ثم أعد المحاولة.',
   noPoems: 'لم نجد قصائد في هذا الملف. اختر ملفًا صدّرته من وَتَد، تبدأ كلّ قصيدة فيه بسطر «قصيدة:».',
   poemTooLong: (line: number) =>

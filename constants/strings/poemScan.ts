@@ -40,7 +40,7 @@ export const POEM_SCAN = {
   askTitle: 'وزن القصيدة',
   askChangedTitle: 'وزن ما تغيّر',
   cost: (verseCount: number, cost: number) =>
-    `سنزن ${verseCount === 1 ? 'بيتًا واحدًا' : countedOblique(verseCount, VERSES)}، والتكلفة ${counted(cost, COMMANDS)} على الأكثر: أمر لكلّ شطر لم يُوزن من قبل، ولا نخصم شيئًا عن شطر لم نعرف بحره.`,
+    `سنزن ${verseCount === 1 ? 'بيتًا واحدًا' : countedOblique(verseCount, VERSES)}، والتكلفة ${counted(cost, COMMANDS)} على الأكثر.\nلكلّ شطر جديد أمر، وما لم نعرف بحره فلا نخصم عنه شيئًا.`,
   confirm: (cost: number) => `ابدأ (${counted(cost, COMMANDS)})`,
   working: 'نزن الأبيات…',
   cancelled: 'أُلغي الوزن، ولم يُخصم شيء',

@@ -1,10 +1,12 @@
 import type { Mode } from '../../constants/meters';
 import type { VerseScan } from '../../engine/meter/types';
 import { recognisedHalves, verdictOf } from '../../engine/poem/verdict';
+import { cleanHemistich } from '../../engine/text/hemistich';
 import { cleanVerse, currentMark, currentSettlement } from './marks';
 import { addVerses, changeVerse, isWritten, shownVerse } from './poem';
 import { PoemMissingError, type Poems } from './poems';
-import type { Mark, Poem, VerseText } from './poemSchema';
+import { MAX_HALF_LENGTH, type Mark, type Poem, type VerseText } from './poemSchema';
+import { onOneLine } from './typing';
 
 export interface VerseAddress {
   poemId: string;
@@ -60,6 +62,15 @@ function markOf(poem: Poem, { dialect, scan }: PaidScan): Mark | null {
   };
 }
 
+/** Meter's fields allow line breaks and more tatweel than a poem's do. */
+function fitted(verse: VerseText): VerseText {
+  const fit = (half: string) =>
+    half.length > MAX_HALF_LENGTH
+      ? cleanHemistich(half).slice(0, MAX_HALF_LENGTH)
+      : onOneLine(half);
+  return shownVerse({ sadr: fit(verse.sadr), ajuz: fit(verse.ajuz ?? '') });
+}
+
 function withScan(poem: Poem, verseId: string, paidScan?: PaidScan): Poem {
   const mark = paidScan && markOf(poem, paidScan);
   return mark ? { ...poem, marks: { ...poem.marks, [verseId]: mark } } : poem;
@@ -69,12 +80,12 @@ function withScan(poem: Poem, verseId: string, paidScan?: PaidScan): Poem {
 export function writePoemVerse(
   poems: Poems,
   { poemId, verseId }: VerseAddress,
-  { sadr, ajuz }: VerseText,
+  fix: VerseText,
   paidScan?: PaidScan,
 ): Promise<void> {
   return poems.update(poemId, (poem) => {
     if (!poem.verses.some(({ id }) => id === verseId)) throw new PoemMissingError();
-    return changeVerse(withScan(poem, verseId, paidScan), verseId, { sadr, ajuz: ajuz || null });
+    return changeVerse(withScan(poem, verseId, paidScan), verseId, fitted(fix));
   });
 }
 
@@ -92,7 +103,7 @@ export async function saveVerse(poems: Poems, poemId: string | null, saved: Vers
   const append = (poem: Poem) => {
     const marked = withScan(poem, String(poem.nextVerseId), scan && { dialect, scan });
     const tuned = poem.verses.some(isWritten) ? marked : { ...marked, meter, dialect };
-    return addVerses(tuned, [shownVerse(verse)]);
+    return addVerses(tuned, [fitted(verse)]);
   };
   if (poemId === null) return (await poems.create({ verses: [] }, append)).id;
   await poems.update(poemId, append);

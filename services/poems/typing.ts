@@ -8,6 +8,9 @@ export type TypingProblem = PasteProblem | 'titleTooLong';
 /** The poem after some text went into it, and what was found there if that was a whole poem. */
 export type Typed = { poem: Poem; pasted?: PastedPoem } | TypingProblem;
 
+export const ifItFits = (poem: Poem): Typed =>
+  fitsOnePoem(poem.verses) ? { poem } : 'poemTooLong';
+
 /** The poem keeps any title and poet of its own. */
 function insertPasted(poem: Poem, pasted: PastedPoem, index?: number): Typed {
   if (!fitsOnePoem([...poem.verses, ...pasted.verses])) return 'poemTooLong';
@@ -26,7 +29,7 @@ export function appendText(poem: Poem, text: string): Typed {
   return insertPasted({ ...poem, verses: poem.verses.filter(isWritten) }, pasted);
 }
 
-const onOneLine = (text: string) => text.split(LINE_END).filter(Boolean).join(' ');
+export const onOneLine = (text: string) => text.split(LINE_END).filter(Boolean).join(' ');
 
 /** A keyboard adds a word at most, and two spaces typed by hand must not cut a hemistich in two. */
 function isPaste(before: string, after: string) {
@@ -57,9 +60,9 @@ export function typeHalf(poem: Poem, verseId: string, half: keyof VerseText, tex
   if (!pasted || (pasted.verses.length < 2 && !pasted.verses[0]?.ajuz)) {
     const line = onOneLine(text);
     if (line.length > MAX_HALF_LENGTH) return 'lineTooLong';
-    return {
-      poem: changeVerse(poem, verseId, half === 'sadr' ? { sadr: line } : { ajuz: line || null }),
-    };
+    return ifItFits(
+      changeVerse(poem, verseId, half === 'sadr' ? { sadr: line } : { ajuz: line || null }),
+    );
   }
 
   const emptied = half === 'sadr' ? { ...verse, sadr: '' } : { ...verse, ajuz: null };

@@ -40,7 +40,7 @@ export function FindingPill({ finding, label, ...props }: Props) {
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center' },
+  target: { justifyContent: 'center', paddingVertical: SPACE.xs },
   pill: {
     ...ROW,
     gap: 6,

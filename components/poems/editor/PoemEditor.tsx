@@ -1,10 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { EDITOR } from '../../../constants/strings/poems';
 import { SPACE } from '../../../constants/theme';
+import { useObserved } from '../../../hooks/useObserved';
 import type { Draft } from '../../../services/poems/draft';
 import { reviewPoem } from '../../../services/poems/review';
 import { KEYBOARD_CLEARANCE, Screen } from '../../ui/Screen';
@@ -20,9 +21,8 @@ import { useVerseActions, type Row } from './useVerseActions';
 import { VerseRow } from './VerseRow';
 import { VerseSheet } from './VerseSheet';
 
-const renderScroller = (props: ScrollViewProps) => (
-  <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />
-);
+/** The notice of a failed save rides on the keyboard too, and must not cover the text. */
+const NOTICE_HEIGHT = 100;
 
 export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: number }) {
   const list = useRef<FlashListRef<Row>>(null);
@@ -32,6 +32,8 @@ export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: nu
   const review = reviewPoem(outline);
   // FlashList redraws a row when its item changes, and not when only its index does.
   const rows = outline.verses.map(({ id }, place) => ({ id, place }));
+
+  const clearance = KEYBOARD_CLEARANCE + (useObserved(draft.failure) ? NOTICE_HEIGHT : 0);
 
   const header = (
     <View style={styles.header}>
@@ -78,7 +80,8 @@ export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: nu
           />
         )}
         ListHeaderComponent={header}
-        renderScrollComponent={renderScroller}
+        renderScrollComponent={KeyboardAwareScrollView}
+        overrideProps={{ bottomOffset: clearance }}
         // Holding the first row in place would scroll the page whenever that verse is moved.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

@@ -7,7 +7,7 @@ import { useToast } from '../../../contexts/ToastContext';
 import { createObservable } from '../../../services/observable';
 import type { Draft } from '../../../services/poems/draft';
 import { isWritten, moveVerse, placeVerses, removeVerse } from '../../../services/poems/poem';
-import { addEmptyVerse } from '../../../services/poems/typing';
+import { addEmptyVerse, ifItFits } from '../../../services/poems/typing';
 import { useTyping } from './useTyping';
 
 export interface Row {
@@ -53,7 +53,7 @@ export function useVerseActions(draft: Draft, list: RefObject<FlashListRef<Row> 
     remove(place: number) {
       const verse = verseAt(place);
       draft.change((poem) => removeVerse(poem, verse.id));
-      const onPress = () => draft.change((poem) => placeVerses(poem, [verse], place));
+      const onPress = () => type((poem) => ifItFits(placeVerses(poem, [verse], place)));
       if (isWritten(verse)) toast(VERSE_ROW.removed, { label: VERSE_ROW.undo, onPress });
     },
     scan(place: number) {

@@ -105,6 +105,7 @@ test('a file written by hand needs only titles and verses', async () => {
 
 test.each([
   ['other text', 'قائمة مشتريات', { cause: 'noPoems' }],
+  ['countless poems', 'قصيدة:\n'.repeat(1e5), { cause: 'tooLarge' }],
   ['UTF-16', Buffer.from(exported, 'utf16le').toString(), { cause: 'notUtf8' }],
   ['a huge line', `قصيدة: أ\nبيت\n${'ب'.repeat(1e6)}`, { cause: 'lineTooLong', line: 3 }],
   ['a huge poem', `قصيدة: أ\nقصيدة: ب\n${'بيت\n'.repeat(2001)}`, { cause: 'poemTooLong', line: 2 }],

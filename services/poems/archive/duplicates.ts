@@ -18,7 +18,9 @@ const hasSameVerses = (a: ArchivedPoem, b: ArchivedPoem) =>
   a.verses.length === b.verses.length && a.verses.every((v, n) => isSameVerse(v, b.verses[n]));
 
 function addTo<Item>(groups: Map<string, Item[]>, key: string, item: Item) {
-  groups.set(key, [...(groups.get(key) ?? []), item]);
+  const group = groups.get(key) ?? [];
+  group.push(item);
+  groups.set(key, group);
 }
 
 /** Judges a file's poems in turn against the shelf and each other, reading only likely matches. */

@@ -26,3 +26,4 @@ export const YES = 'نعم';
 
 export const MAX_ARCHIVE_MEGABYTES = 50;
 export const MAX_ARCHIVE_BYTES = MAX_ARCHIVE_MEGABYTES * 1_000_000;
+export const MAX_ARCHIVE_POEMS = 10_000;

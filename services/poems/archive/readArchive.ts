@@ -14,6 +14,7 @@ import {
   FIELD_LINE,
   FIELD_NAMES,
   FILE_HEADING,
+  MAX_ARCHIVE_POEMS,
   YES,
   type FieldKey,
 } from './format';
@@ -89,6 +90,7 @@ export function* readArchive(text: string): SlicedWork<ArchivedPoem[] | ArchiveP
     const [, name, value] = FIELD_LINE.exec(line) ?? [];
     const key = name ? FIELD_KEYS.find((known) => FIELD_NAMES[known] === name) : undefined;
     if (key === 'title') entries.push({ line: index + 1, fields: {}, verses: [] });
+    if (entries.length > MAX_ARCHIVE_POEMS) return { cause: 'tooLarge' };
     const entry = entries.at(-1);
     if (!entry || line === FILE_HEADING) continue;
     if (key) {

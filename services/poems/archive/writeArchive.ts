@@ -7,6 +7,7 @@ import {
   FIELD_NAMES,
   FILE_HEADING,
   MAX_ARCHIVE_BYTES,
+  MAX_ARCHIVE_POEMS,
   YES,
   type FieldKey,
 } from './format';
@@ -42,7 +43,7 @@ export function joinEntries(entries: readonly string[], most = MAX_FILE_CHARACTE
   const files: string[][] = [];
   let room = 0;
   for (const entry of entries) {
-    if (entry.length > room) {
+    if (entry.length > room || files[files.length - 1].length > MAX_ARCHIVE_POEMS) {
       files.push([opening]);
       room = most - opening.length;
     }
