@@ -9,7 +9,7 @@ import { type Meaning, type MeaningFiles, Meanings } from './describe/meanings';
 import { partOfSpeech } from './describe/partOfSpeech';
 import { patternShown } from './describe/patternShown';
 import { spaceOut } from './describe/quote';
-import { tabLabels } from './describe/tabLabels';
+import { type Described, tabLabels } from './describe/tabLabels';
 import type { Morphology } from './morphology';
 import { parseTyped } from './typedWord';
 import type { Lexeme } from './types';
@@ -35,15 +35,28 @@ export interface WordAnalysis {
 
 /** `wrongMarks`: the letters spell a known word, but none that has the vowel marks typed. */
 export type AnalysisProblem = WordProblem | 'unknown' | 'wrongMarks';
-export type AnalysisOutcome =
-  { word: string; analyses: WordAnalysis[] } | { problem: AnalysisProblem };
+type AnalysisOutcome = { word: string; analyses: WordAnalysis[] } | { problem: AnalysisProblem };
 
-/** Common misspellings that change a word's length, tried when it is unknown: شاطىء، جرئ، كتبو. */
+/** Common misspellings that change a word's length, tried when it is no word as typed: شاطىء، شئ، كتبو. */
 const RESPELLINGS: [slip: RegExp, right: string][] = [
   [/[ىي]ء/, 'ئ'],
   [/ي?ئ$/, 'يء'],
   [/و$/, 'وا'],
 ];
+
+interface Draft {
+  analysis: Omit<WordAnalysis, 'label'>;
+  facts: Described;
+}
+
+/** A further analysis earns a tab only if it has a meaning, and does not repeat an earlier one. */
+function saysSomethingNew({ analysis, facts }: Draft, index: number, drafts: Draft[]): boolean {
+  const isSame = (other: Draft) =>
+    other.facts.word === facts.word &&
+    other.analysis.pos === analysis.pos &&
+    other.analysis.meaning === analysis.meaning;
+  return index === 0 || (analysis.meaning !== '' && drafts.findIndex(isSame) === index);
+}
 
 export class WordAnalyser {
   private readonly meanings: Meanings;
@@ -61,12 +74,15 @@ export class WordAnalyser {
     if ('problem' in checked) return checked;
     const { word } = checked;
     const parse = (text: string) => this.morphology.reader.parse(parseTyped(text), NEW_ROOT_MARGIN);
-    const parses = RESPELLINGS.reduce(
-      (found, [slip, right]) =>
-        found.length || !slip.test(word) ? found : parse(word.replace(slip, right)),
-      parse(word),
-    );
-    const drafts = alternativesOf(parses).map((alternative) => this.describe(alternative));
+    let parses = parse(word);
+    for (const [slip, right] of RESPELLINGS) {
+      if (!slip.test(word) || parses.some(({ typingCost }) => !typingCost)) continue;
+      const respelled = parse(word.replace(slip, right));
+      if (respelled[0]?.cost < (parses[0]?.cost ?? Infinity)) parses = respelled;
+    }
+    const drafts = alternativesOf(parses)
+      .map((alternative) => this.describe(alternative))
+      .filter(saysSomethingNew);
     if (!drafts.length)
       return { problem: parse(stripMarks(word)).length ? 'wrongMarks' : 'unknown' };
     const labels = tabLabels(drafts.map(({ facts }) => facts));
@@ -86,8 +102,11 @@ export class WordAnalyser {
     return described;
   }
 
-  private describe({ best, letters }: Alternative) {
-    const { kin, meaning } = this.describeLexeme(best.lexeme);
+  private describe({ best, letters }: Alternative): Draft {
+    const { kin, meaning: stemMeaning } = this.describeLexeme(best.lexeme);
+    const isFeminine =
+      best.frame.inflection.kind === 'noun' && best.frame.inflection.features.gender === 'feminine';
+    const meaning = (isFeminine && this.meanings.ofFeminine(best.lexeme)) || stemMeaning;
     const { pieces, prefixes, augments, suffixes } = anatomyOf(best, letters);
     const column = (field: 'letters' | 'role') => ({
       prefixes: prefixes.map((affix) => affix[field]),
@@ -97,7 +116,7 @@ export class WordAnalyser {
     const affixes = column('letters');
     const terms = partOfSpeech(best, kin.type);
     const root = spaceOut(best.lexeme.root);
-    const analysis: Omit<WordAnalysis, 'label'> = {
+    const analysis = {
       pieces,
       root,
       pattern: patternShown(best),

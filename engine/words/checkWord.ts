@@ -3,7 +3,7 @@ import { stripMarks } from '../text/marks';
 
 export type WordProblem = 'empty' | 'notArabic' | 'manyWords' | 'tooShort' | 'tooLong';
 
-export const FEWEST_WORD_LETTERS = 2;
+const FEWEST_WORD_LETTERS = 2;
 export const MOST_WORD_LETTERS = 15;
 /** No word is longer than this, however many marks and tatweels it carries; cleaning a paste is slow. */
 const LONGEST_INPUT = 500;

@@ -27,7 +27,7 @@ export const INFLECTIONS = [
 
 /** Whether a word stands alone, has the article or has a pronoun: learned for each lexeme. */
 export const ATTACHMENT_COUNT = 3;
-export function attachmentOf({ proclitics, enclitics }: Frame): number {
+function attachmentOf({ proclitics, enclitics }: Frame): number {
   if (hasPronoun(enclitics)) return 2;
   return proclitics.includes('al') ? 1 : 0;
 }

@@ -28,6 +28,9 @@ const DOUBTFUL_COST = 21;
 /** A word at the edge of the beam still brings its other case endings, up to this much further. */
 const CASE_SPREAD = 3;
 
+/** A bare alif that starts a word is far likelier a waṣl than a question without its hamza. */
+const BARE_QUESTION_ALIF = 4;
+
 const byCost = (a: Candidate, b: Candidate) => a.cost - b.cost;
 
 export class Reader {
@@ -117,7 +120,8 @@ export class Reader {
       const word = buildWord(lexeme, frame);
       if (!word) continue;
       const letters = lettersOf(word);
-      const typingCost = mismatchCost(typed, letters);
+      const hidesQuestion = frame.proclitics[0] === 'question' && typed[0].letter === 'ا';
+      const typingCost = mismatchCost(typed, letters) + (hidesQuestion ? BARE_QUESTION_ALIF : 0);
       if (typingCost === Infinity) continue;
       if (parses.some((other) => other.lexeme === lexeme && isSameFrame(other.frame, frame)))
         continue;

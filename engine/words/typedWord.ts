@@ -81,6 +81,7 @@ const WRONG_SEAT = 2;
 const SHORTENED_ALIF = 4;
 const SHADDA_LEFT_OUT = 4;
 const HELPING_VOWEL = 1.5;
+const RHYME_ALIF = 1;
 const PAUSE = 2.9;
 
 function letterCost(typed: string, right: string): number {
@@ -110,6 +111,8 @@ function marksCost(
   if (!typed.vowel) return before?.vowel === 'i' && typed.letter === 'ي' ? shaddaCost : 0;
   if (typed.vowel === right.vowel || right.letter === 'آ') return shaddaCost;
   if (!right.vowel && (typed.vowel === STILL || right.letter === 'ا')) return 0;
+  // At a rhyme, tanwīn is said as a plain alif: قَلْبَا.
+  if (typed.vowel === 'a' && right.vowel === 'aN' && !isLast) return RHYME_ALIF;
   return isLast ? finalVowelCost(typed.vowel, right) : Infinity;
 }
 

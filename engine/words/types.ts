@@ -4,7 +4,7 @@ import type { Pattern } from './grammar/patterns';
 export type WordClass = 'verb' | 'noun' | 'adjective' | 'name' | 'particle';
 export type Gender = 'masculine' | 'feminine';
 export type GrammaticalNumber = 'singular' | 'dual' | 'plural';
-export type Tense = 'past' | 'present' | 'imperative';
+type Tense = 'past' | 'present' | 'imperative';
 export type Mood = 'indicative' | 'subjunctive' | 'jussive' | 'energetic';
 export type Case = 'nominative' | 'accusative' | 'genitive';
 export type State = 'indefinite' | 'definite' | 'construct';

@@ -12,12 +12,12 @@ export interface Piece {
   part: WordPart;
 }
 
-export interface Affix {
+interface Affix {
   letters: string;
   role: string;
 }
 
-export interface Anatomy {
+interface Anatomy {
   pieces: Piece[];
   prefixes: Affix[];
   augments: Affix[];

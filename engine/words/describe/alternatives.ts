@@ -16,11 +16,16 @@ export interface Alternative {
   odds: number;
 }
 
-const sameList = (a: string[], b: string[], same: (x: string, y: string) => boolean) =>
-  a.length === b.length && a.every((sounds, index) => same(sounds, b[index]));
+const sameList = (
+  a: readonly string[],
+  b: readonly string[],
+  same: (x: string, y: string) => boolean,
+) => a.length === b.length && a.every((sounds, index) => same(sounds, b[index]));
 
 const unvowelled = (sounds: string) => sounds.replace(/[aiu]$/, '');
 const sameButLastVowel = (a: string, b: string) => a === b || unvowelled(a) === unvowelled(b);
+
+const samePronoun = (a: string, b: string) => a === b || a + b === 'kaki' || a + b === 'kika';
 
 /** Parses that differ only in case, mood or a last vowel are one alternative, as are homographs. */
 function areAlike(a: Parse, b: Parse): boolean {
@@ -33,7 +38,7 @@ function areAlike(a: Parse, b: Parse): boolean {
     isBrokenPlural(a.lexeme) === isBrokenPlural(b.lexeme) &&
     (kind === 'noun' || sameButLastVowel(a.word.ending, b.word.ending)) &&
     sameList(a.word.proclitics, b.word.proclitics, sameButLastVowel) &&
-    sameList(a.word.enclitics, b.word.enclitics, sameButLastVowel)
+    sameList(a.frame.enclitics, b.frame.enclitics, samePronoun)
   );
 }
 
@@ -50,11 +55,20 @@ function gather(parses: Parse[]): Parse[][] {
 function toAlternative(parses: Parse[]): Alternative {
   const [best] = parses;
   const rivals = parses.filter(({ frame }) => frame.proclitics === best.frame.proclitics);
-  const letters = best.letters.map((letter, index) =>
-    rivals.every((parse) => parse.letters[index]?.vowel === letter.vowel)
-      ? letter
-      : { ...letter, vowel: '' },
-  );
+  // The vowellings of a function word differ inside it too (وَهُوَ، وَهْوَ); the first stands for all.
+  const firstDoubtful =
+    best.lexeme.listed?.particle && !best.frame.enclitics.length ? best.letters.length - 1 : 0;
+  const letters = best.letters.map((letter, index) => {
+    const differing = rivals.filter((parse) => parse.letters[index]?.vowel !== letter.vowel);
+    if (!differing.length || index < firstDoubtful) return letter;
+    const onlyInTanwin = differing.every(
+      (parse) => parse.letters[index]?.vowel[0] === letter.vowel[0],
+    );
+    return {
+      ...letter,
+      vowel: onlyInTanwin && index < best.letters.length - 1 ? letter.vowel[0] : '',
+    };
+  });
   return { best, letters, odds: parses.reduce((sum, { cost }) => sum + Math.exp(-cost), 0) };
 }
 
@@ -69,7 +83,7 @@ export function alternativesOf(parses: Parse[]): Alternative[] {
     .map(([leader]) => leader);
   if (!first) return [];
   const within = (margin: number) => (other: Alternative) =>
-    other.odds > first.odds * Math.exp(-margin);
+    other.odds > first.odds * Math.exp(other.best.typingCost - first.best.typingCost - margin);
   const chosen = [
     ...new Set([
       first,

@@ -113,7 +113,8 @@ function changeSentence(parse: Parse, pattern: Pattern): string {
 
 export function derivationOf(parse: Parse, kin: Kin): string {
   const { root, pattern, listed, traits } = parse.lexeme;
-  if (listed?.particle && root) return `لفظ يلزم صورة واحدة، من الجذر ${quote(spaceOut(root))}.`;
+  if (listed?.particle && root)
+    return `لفظ مسموع على هذه الصورة، من الجذر ${quote(spaceOut(root))}.`;
   if (listed?.particle) return 'لفظ لا يدخله التصريف، فلا يُطلب له جذر ولا وزن.';
   if (!root)
     return `${traits & Trait.name ? 'علم لا يُعرف له اشتقاق عربي' : 'كلمة دخلت العربية من لغة أخرى'}، فلا جذر ولا وزن.`;

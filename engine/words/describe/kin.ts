@@ -21,7 +21,7 @@ export interface Kin {
   type: NounType;
   /** Its singular or masculine. */
   base?: Relative;
-  /** The verb or noun that it is derived from. */
+  /** The verb or noun that it is derived from; for a bare verb, its root's other bare verb. */
   source?: Relative;
 }
 
@@ -61,15 +61,15 @@ function sourceOf(lexeme: Lexeme, type: NounType, lexicon: Lexicon): Lexeme | un
     const verb = { ...lexeme, pattern: pattern.verb, traits: lexeme.traits & Trait.unchanged };
     return commonest((other) => other.pattern === pattern.verb) ?? verb;
   }
-  return FROM_BARE_VERB.includes(type)
-    ? commonest((other) => !!other.pattern && isFormOne(other.pattern))
+  return FROM_BARE_VERB.includes(type) || (pattern && isFormOne(pattern))
+    ? commonest((other) => !!other.pattern && other.pattern !== pattern && isFormOne(other.pattern))
     : undefined;
 }
 
 export function kinOf(lexeme: Lexeme, lexicon: Lexicon): Kin {
   const self = relative(lexeme);
   const type = nounTypeOf(lexeme, self.citation);
-  if (lexeme.pattern?.kind === 'verb' || lexeme.listed?.particle) return { self, type };
+  if (lexeme.listed?.particle) return { self, type };
   const singular = isBrokenPlural(lexeme) && lexeme.listed?.singular;
   if (singular) return { self, type, base: { lexeme, citation: singular, shown: singular } };
   if (lexeme.baseId >= 0) return { self, type, base: relative(baseOf(lexeme, lexicon.model)) };

@@ -1,5 +1,6 @@
+import { citationOf } from '../grammar/build';
 import type { Lexicon } from '../lexicon';
-import { Trait } from '../types';
+import { type Lexeme, Trait } from '../types';
 import { type Kin, kinOf, type Relative } from './kin';
 import { NOUN_TYPES } from './nounTypes';
 import { quote, spaceOut } from './quote';
@@ -46,10 +47,20 @@ export class Meanings {
     const sourceGloss = source && this.gloss(source);
     if (!sourceGloss) return { text: this.fromRoot(kin), isApproximate: true };
     const explained = `${quote(source.shown)}: ${sourceGloss}.`;
+    if (self.lexeme.pattern?.kind === 'verb')
+      return { text: `من مادة الفعل ${explained}`, isApproximate: true };
     if (type === 'nisba')
       return { text: `منسوب إلى ${explained}`, isApproximate: !self.lexeme.listed };
     if (type === 'verbalNoun') return { text: `مصدر ${explained}`, isApproximate: true };
     return { text: `${NOUN_TYPES[type].label} من ${explained}`, isApproximate: true };
+  }
+
+  /** A noun with ة may be a word of its own, with its own gloss: فتاة beside فتى. */
+  ofFeminine(lexeme: Lexeme): Meaning | undefined {
+    if (lexeme.traits & (Trait.ta | Trait.adjective)) return undefined;
+    const citation = citationOf({ ...lexeme, traits: lexeme.traits | Trait.ta });
+    const gloss = findRow(this.files.nounGlosses, lexeme.root, citation);
+    return gloss ? { text: `${gloss}.`, isApproximate: false } : undefined;
   }
 
   private gloss({ lexeme, citation }: Relative): string | undefined {

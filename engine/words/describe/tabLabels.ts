@@ -1,4 +1,4 @@
-interface Described {
+export interface Described {
   word: string;
   root: string;
   /** The part of speech's name, then what else marks the form. */

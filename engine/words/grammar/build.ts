@@ -118,7 +118,7 @@ export function lettersOf(word: BuiltWord): Letter[] {
   return toLetters(sounds, wordStart);
 }
 
-export function withTa(sounds: string): string {
+function withTa(sounds: string): string {
   return /a[اى]$/.test(sounds) ? `${sounds.slice(0, -1)}اH` : `${sounds}aH`;
 }
 

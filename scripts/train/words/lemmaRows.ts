@@ -42,6 +42,13 @@ const wordOf = ({ lemma, pos }: LemmaRow) => [`${lemmaKey(lemma)} ${pos.startsWi
 const differInOneRadical = (a: string, b: string) =>
   a.length === b.length && [...a].filter((radical, place) => radical !== b[place]).length === 1;
 
+/** Our lists give no present tense, so a bare verb starts with each vowel that its root allows. */
+function withPresentVowels(row: LemmaRow): LemmaRow[] {
+  if (row.pos !== 'verb') return [row];
+  const vowels = /^.(.ي|ي[^و])$|^و/.test(row.root) ? 'ia' : row.root.includes('و') ? 'ua' : 'uia';
+  return [...vowels].map((vowel) => ({ ...row, imperfect_vowel: vowel }));
+}
+
 export function readLemmaRows(dataDir: string): LemmaRow[] {
   const glossed = ['verb', 'noun'].flatMap((pos) =>
     readLexicon(`${pos}-glosses`).map(([root, lemma, gloss]) => ({
@@ -73,14 +80,8 @@ export function readLemmaRows(dataDir: string): LemmaRow[] {
   );
   const glossedNames = new Set(glossed.map(nameOf));
   return rows
-    .concat(glossed.filter((row) => !present.has(nameOf(row))))
+    .concat(glossed.filter((row) => !present.has(nameOf(row))).flatMap(withPresentVowels))
     .map((row) => ({ ...row, isGlossed: glossedNames.has(nameOf(row)) }));
-}
-
-/** The present's vowel where the list does not give it: a weak radical or a guttural suggests it. */
-function likelyPresentVowel(root: string): string {
-  if (/^.(.ي|ي.)$|^و/.test(root)) return 'i';
-  return /^.[^و]?[ءهعحغخ][^و]?$/.test(root) ? 'a' : 'u';
 }
 
 /** Where a weak root hides the past's vowel, the present's tells it: خاف يخاف is فَعِل. */
@@ -88,7 +89,7 @@ function pickVerb(verbs: Lexeme[], row: LemmaRow): Lexeme | undefined {
   const augmented = verbs.filter(({ pattern }) => !isFormOne(pattern!));
   // آمن may be فاعَل or أَفْعَل.
   if (augmented.length) return /^ي.ؤ.?ا/.test(row.imperfect) ? augmented[0] : augmented.at(-1);
-  const vowel = row.imperfect_vowel[0] ?? likelyPresentVowel(row.root);
+  const vowel = row.imperfect_vowel[0] ?? 'u';
   const fitting = verbs.filter(({ pattern }) => pattern!.presentTemplate === `a12${vowel}3`);
   return (vowel === 'a' ? fitting.at(-1) : fitting[0]) ?? verbs[0];
 }

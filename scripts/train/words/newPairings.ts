@@ -22,10 +22,12 @@ function rootClassOf({ root, pattern }: Lexeme): string {
     .join('');
 }
 
+const keepsEveryRadical = ({ pattern }: Lexeme) => /1.*3/.test(pattern?.template ?? '');
+
 /** One entry for each pattern and class of root, priced by the share of such roots that take it. */
 export function openPatterns(entries: Entry[]): Entry[] {
   const derived = entries.filter(
-    ({ lexeme, prior }) => prior && lexeme.pattern && !(lexeme.traits & Trait.name),
+    ({ lexeme, prior }) => prior && keepsEveryRadical(lexeme) && !(lexeme.traits & Trait.name),
   );
   const opened = (lexeme: Lexeme) =>
     newLexeme(rootClassOf(lexeme), lexeme.pattern, lexeme.traits & SHAPE_TRAITS);
