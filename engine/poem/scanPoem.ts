@@ -4,7 +4,7 @@ import { isSound, verdictOf, type Verdict } from './verdict';
 
 export type Line = Pick<ScanRequest, 'sadr' | 'ajuz'>;
 
-export interface Settlement extends Pick<MeterMatch, 'form' | 'formName'> {
+interface Settlement extends Pick<MeterMatch, 'form' | 'formName'> {
   meter: string;
 }
 
@@ -16,6 +16,9 @@ export interface PoemScan {
 
 /** Pauses after each verse, yielding how much is done. */
 type Work<Result> = Generator<number, Result, void>;
+
+/** Forcing lines into a wrong meter is slow, so the poet's is tried on this many first. */
+const SAMPLE_SIZE = 12;
 
 export const soundShare = ({ verdicts }: PoemScan) =>
   verdicts.filter(isSound).length / verdicts.length;
@@ -61,6 +64,16 @@ function* settle(scanner: Scanner, lines: readonly Line[], meter?: string): Work
   return isVerse ? scan : { ...scan, verdicts: scan.verdicts.map(asUnrecognised) };
 }
 
+function sampleOf(lines: readonly Line[]): Line[] {
+  const stride = Math.ceil(lines.length / SAMPLE_SIZE);
+  return lines.filter((_, index) => index % stride === 0);
+}
+
+function* holds(scanner: Scanner, lines: readonly Line[], declared: string): Work<boolean> {
+  if (soundShare(yield* between(0, 0.5, settle(scanner, lines, declared))) >= 0.5) return true;
+  return soundShare(yield* between(0.5, 1, settle(scanner, lines))) <= 0.5;
+}
+
 /**
  * Settles one meter and form from all the lines (one at least), then judges each line in it. The
  * poet's own meter holds unless most lines break it and most are sound in another.
@@ -71,10 +84,8 @@ export function* scanPoem(
   declared: string | null,
 ): Work<PoemScan> {
   if (!declared) return yield* settle(scanner, lines);
-  const asDeclared = yield* between(0, 0.6, settle(scanner, lines, declared));
-  if (soundShare(asDeclared) >= 0.5) return asDeclared;
-  const asFound = yield* between(0.6, 1, settle(scanner, lines));
-  return soundShare(asFound) > 0.5 ? asFound : asDeclared;
+  const isKept = yield* between(0, 0.1, holds(scanner, sampleOf(lines), declared));
+  return yield* between(0.1, 1, settle(scanner, lines, isKept ? declared : undefined));
 }
 
 /** Judges more lines of a poem whose meter is settled already. */

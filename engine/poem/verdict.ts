@@ -1,7 +1,7 @@
 import type { HemistichScan, VerseScan } from '../meter/types';
 import { qafiyaOf } from '../rhyme/qafiya';
 
-export type HalfVerdict = 'sound' | 'broken' | 'unrecognised';
+type HalfVerdict = 'sound' | 'broken' | 'unrecognised';
 export type OverallVerdict = HalfVerdict | 'counted';
 
 /** What a poem keeps of one verse's scan. */

@@ -2,7 +2,7 @@ import type { Line } from '../poem/scanPoem';
 import { classicalEnding, vernacularEnding, type Ending } from './rawi';
 import { sharedRawi } from './sharedRawi';
 
-export interface LineRhyme {
+interface LineRhyme {
   rawi: string;
   /** It leaves the rawī that the other lines keep. */
   strays: boolean;

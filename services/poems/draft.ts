@@ -5,7 +5,7 @@ import { RecordTooLargeError } from '../storage/records';
 import { applyChange, type PoemChange } from './poem';
 import type { Poem } from './poemSchema';
 
-export type SaveFailure = 'disk' | 'tooLarge';
+type SaveFailure = 'disk' | 'tooLarge';
 
 /** A poem being edited. Changes show at once and save themselves at the next pause in typing. */
 export interface Draft {

@@ -23,7 +23,7 @@ export interface PoemVerse extends VerseText {
   isPaid: boolean;
 }
 
-export interface PaidScan {
+interface PaidScan {
   dialect: Mode;
   scan: VerseScan;
 }

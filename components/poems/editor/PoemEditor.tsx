@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { EDITOR } from '../../../constants/strings/poems';
@@ -23,6 +23,8 @@ import { VerseSheet } from './VerseSheet';
 
 /** The notice of a failed save rides on the keyboard too, and must not cover the text. */
 const NOTICE_HEIGHT = 100;
+
+const renderScroller = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} />;
 
 export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: number }) {
   const list = useRef<FlashListRef<Row>>(null);
@@ -80,7 +82,7 @@ export function PoemEditor({ draft, firstPlace }: { draft: Draft; firstPlace: nu
           />
         )}
         ListHeaderComponent={header}
-        renderScrollComponent={KeyboardAwareScrollView}
+        renderScrollComponent={renderScroller}
         overrideProps={{ bottomOffset: clearance }}
         // Holding the first row in place would scroll the page whenever that verse is moved.
         maintainVisibleContentPosition={{ disabled: true }}
