@@ -43,25 +43,41 @@ export function profileOf(text: string, reading: Reading | undefined): Profile {
   };
 }
 
-export const pairFeatures = (a: Profile, b: Profile) => [
-  mix(mix(1, a.word), b.word),
-  mix(mix(2, a.lemma), b.lemma),
-  mix(mix(3, a.word), b.head),
-  mix(mix(4, a.lemma), b.head),
-  mix(mix(5, a.tail), b.word),
-  mix(mix(6, a.tail), b.head),
-  mix(mix(mix(7, a.head), a.tail), mix(b.head, b.tail)),
-];
+const PAIR_SEATS = 2_000_003;
+const ROLE_SEATS = 300_007;
+export const TABLE_SIZE = PAIR_SEATS + ROLE_SEATS;
 
-/** How much likelier the second word is after the first than anywhere, in nats. */
-export type Affinity = (first: Profile, second: Profile) => number;
+export const pairFeatures = (a: Profile, b: Profile) =>
+  [
+    mix(mix(1, a.word), b.word),
+    mix(mix(2, a.lemma), b.lemma),
+    mix(mix(3, a.word), b.head),
+    mix(mix(4, a.lemma), b.head),
+    mix(mix(5, a.tail), b.word),
+    mix(mix(6, a.tail), b.head),
+    mix(mix(mix(7, a.head), a.tail), mix(b.head, b.tail)),
+  ].map((hash) => hash % PAIR_SEATS);
+
+/** Takes the hashes of a verb's lemma and of the lemma of the noun after it. */
+export const roleFeatures = (verb: number, noun: number) =>
+  [mix(8, verb), mix(9, noun), mix(mix(10, verb), noun)].map(
+    (hash) => PAIR_SEATS + (hash % ROLE_SEATS),
+  );
+
+export interface Fluency {
+  /** How much likelier the second word is after the first than anywhere, in nats. */
+  affinity(first: Profile, second: Profile): number;
+  /** How much more than usual a noun after a verb is its object and not its subject, in nats. */
+  objectOdds(verbLemma: string, nounLemma: string): number;
+}
 
 /** `bytes` is assets/engine/rewording.bin. */
-export function openAffinity(bytes: Uint8Array): Affinity {
+export function openFluency(bytes: Uint8Array): Fluency {
   const weights = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length);
-  return (first, second) => {
-    let sum = 0;
-    for (const feature of pairFeatures(first, second)) sum += weights[feature % weights.length];
-    return sum * WEIGHT_UNIT;
+  const weigh = (features: number[]) =>
+    WEIGHT_UNIT * features.reduce((sum, feature) => sum + weights[feature], 0);
+  return {
+    affinity: (first, second) => weigh(pairFeatures(first, second)),
+    objectOdds: (verb, noun) => weigh(roleFeatures(hashText(verb), hashText(noun))),
   };
 }

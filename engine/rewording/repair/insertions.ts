@@ -12,12 +12,12 @@ const OPENINGS = listed(
 const ANSWERING_FA = listed('added', 0, 'فَ+ 0.6');
 const CONJUNCTIONS = listed('added', 0, 'وَ+ 1.1, فَ+ 2.2');
 /** Particles that a poet may have forgotten to type. */
-const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 3.4, فِي 3.4').map((each) => ({
+const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 2.8, فِي 2.8').map((each) => ({
   ...each,
-  doubt: each.isGlued ? 0.2 : 1.6,
+  doubt: each.isGlued ? 0.2 : 1.2,
 }));
 /** Dearer asides are a last resort that a poet's own line does not need. */
-const DEAREST_ASIDE = 4;
+const DEAREST_ASIDE = 4.6;
 
 const toneAt = ({ clause }: ParsedWord, all: ParsedWord[]) =>
   toneOf(

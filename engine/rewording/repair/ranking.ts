@@ -28,7 +28,7 @@ export interface Candidate {
 }
 
 const MOST_DRAFTS = 150;
-const MOST_PARSED = 12;
+const MOST_PARSED = 18;
 const GRAMMAR_WEIGHT = 0.35;
 const WORST_FLUENCY_LOSS = 2;
 const BEST_GRAMMAR_GAIN = 4;
@@ -37,7 +37,7 @@ const COST_PER_FURTHER_CHANGE = 1.5;
 const FULLY_MARKED = 3;
 const MOST_CHANGES = 3;
 /** Beyond this a wording is no longer the poet's line. */
-const WORST_COST = 10.5;
+const WORST_COST = 11.5;
 
 function fluencyOf(text: string, { before, after }: Line, { affinity, profile }: Language): number {
   const profiles = text.split(' ').map(profile);
@@ -64,11 +64,13 @@ const bestFirst = (a: Candidate, b: Candidate) =>
 const CASE_ENDING = /[\u064C-\u0650](?=ّ?(?:[هك][َُِ](?:ا|مْ|مَا)?|نَا)?$)/g;
 const EVIDENT_MARK = /ْ|َ(?=ّ?[اىة])|ِ(?=ي(?![َُِ]))|ُ(?=و(?![َُِ]))/g;
 
-/** The marks that a reader needs: none on a particle, and no case ending. */
+/** The marks that a reader needs: none on a particle, and no ending unless it tells the word. */
 const lightlyMarked = (word: string) =>
-  stripMarks(word).length < 3
-    ? stripMarks(word)
-    : word.replace(CASE_ENDING, '').replace(EVIDENT_MARK, '');
+  /^(?:صَاحِ|أَجَلْ)$/.test(word)
+    ? word
+    : stripMarks(word).length < 3
+      ? stripMarks(word)
+      : word.replace(CASE_ENDING, '').replace(EVIDENT_MARK, '');
 
 /** New words are marked as fully as the poet marks his own. */
 function inPoetsHand({ hemistichs, changes }: Transcript, { words: typed }: Line): WrittenWord[] {
@@ -105,7 +107,8 @@ function* byFluency(drafts: Draft[], { line, language, rhymeCost }: RankJob): Wo
       FLUENCY_WEIGHT * (fluencyOf(text, line, language) - original),
     );
     const doubt =
-      changes.length * Math.max(...historyOf(draft).map(({ step }) => step?.wording.doubt ?? 0));
+      ((changes.length + 2) / 3) *
+      Math.max(...historyOf(draft).map(({ step }) => step?.wording.doubt ?? 0));
     candidates.set(key, {
       words: inPoetsHand(transcript, line),
       changes,

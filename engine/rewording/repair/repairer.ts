@@ -26,8 +26,8 @@ const WORST_GAP = 3.5;
 const PLAIN_COST = 1.5;
 const OTHER_FORM_COST = 2;
 const LIMITS = {
-  bound: 13,
-  beam: 10,
+  bound: 14,
+  beam: 12,
   width: 100,
   mostAdded: 2,
   mostLost: 2,

@@ -1,7 +1,7 @@
 /** The one search: the cheapest wordings of a text that walk a meter to the end of a hemistich. */
-import { byCost } from '../../meter/reader';
 import type { Work } from '../types';
 import { ANY_WORD, inOrder, openingOf, type Node, type Saying, type Step } from './graph';
+import { costAhead, type Outlook } from './outlook';
 import { walk, type Landing, type Point } from './track';
 
 /** A wording of the text so far. */
@@ -10,6 +10,8 @@ export interface Draft {
   /** How the next word may open; 0 where a hemistich has just ended. */
   next: number;
   cost: number;
+  /** `cost` and a guess at what the rest of the text will add. */
+  score: number;
   added: number;
   lost: number;
   stamps: number;
@@ -34,6 +36,7 @@ export interface Search {
   excessCost: number;
   /** Keeps every wording apart, for a list of them rather than the best one. */
   listsAll: boolean;
+  outlook?: Outlook;
   /** The ways to go on from a hemistich that a draft has just ended, each with its price. */
   endHemistich?(draft: Draft): Draft[];
 }
@@ -47,7 +50,7 @@ interface Fit {
 const REPEATING_COST = 4;
 /** A long text may run only this far ahead of its share of added words, as its end needs some. */
 const ADVANCE = 3;
-const MOST_AT_ONE_POINT = 3;
+const MOST_AT_ONE_POINT = 9;
 
 function fitsOf(drafts: Draft[], saying: Saying): Fit[] {
   const opening = openingOf(saying);
@@ -65,12 +68,11 @@ const stateOf = ({ point, next }: Draft) => (point.id << 2) | next;
 
 /** The drafts that reach the graph's end at the end of a hemistich, cheapest first. */
 export function* search(job: Search): Work<Draft[]> {
-  const { bound, beam, width, mostAdded, mostLost, excessCost, listsAll, endHemistich } = job;
+  const { bound, beam, width, mostAdded, mostLost, excessCost, listsAll, outlook, endHemistich } =
+    job;
   const nodes = inOrder(job.graph);
   const end = nodes[nodes.length - 1];
   const limits = new Array<number>(end.progress + 1).fill(bound);
-  // A draft that has just ended a hemistich can always finish, so those are pruned apart.
-  const limitsAtRest = [...limits];
   const allowances = limits.map(
     (_, progress) => Math.min(mostAdded, (mostAdded * progress) / end.progress + ADVANCE) + 1e-6,
   );
@@ -78,8 +80,11 @@ export function* search(job: Search): Work<Draft[]> {
   let serial = 0;
 
   function seat(draft: Draft, node: Node): void {
-    const seats = waiting.get(node);
     const { progress } = node;
+    const ahead = outlook?.get(node);
+    draft.score = ahead ? draft.cost + costAhead(ahead, draft.point, draft.next) : draft.cost;
+    if (draft.score >= limits[progress]) return;
+    const seats = waiting.get(node);
     // A count tells two drafts apart only when it nears its limit.
     const room =
       4 * Math.min((allowances[progress] - draft.added) | 0, 2) +
@@ -88,9 +93,7 @@ export function* search(job: Search): Work<Draft[]> {
     const rival = seats?.get(key);
     if (rival && rival.cost <= draft.cost) return;
     seats?.set(key, draft);
-    const limit = draft.cost + beam;
-    if (limit < limits[progress]) limits[progress] = limit;
-    if (!draft.next && limit < limitsAtRest[progress]) limitsAtRest[progress] = limit;
+    if (draft.score + beam < limits[progress]) limits[progress] = draft.score + beam;
   }
 
   const lossCost = (before: number, lost: number) =>
@@ -116,6 +119,7 @@ export function* search(job: Search): Work<Draft[]> {
         point: landing.point,
         next: next & ANY_WORD,
         cost,
+        score: cost,
         added: earlier.added + added,
         lost: earlier.lost + lost,
         stamps: earlier.stamps | stamp,
@@ -125,7 +129,7 @@ export function* search(job: Search): Work<Draft[]> {
         earlier,
       };
       if (draft.next || !endHemistich) seat(draft, to);
-      else for (const ended of endHemistich(draft)) if (ended.cost < limit) seat(ended, to);
+      else for (const ended of endHemistich(draft)) seat(ended, to);
     }
   }
 
@@ -140,25 +144,35 @@ export function* search(job: Search): Work<Draft[]> {
         wording.cost +
         (next && (wording.midlineCost ?? 0)) +
         lossCost(earlier.lost, wording.lost ?? 0);
-      if (cost >= (next ? limits : limitsAtRest)[to.progress] || added > allowances[to.progress])
-        continue;
+      if (added > allowances[to.progress]) continue;
       if (to !== end || !next)
         seat(
-          { point, next, cost, added, lost, stamps, signature, step, saying: undefined, earlier },
+          {
+            point,
+            next,
+            cost,
+            score: cost,
+            added,
+            lost,
+            stamps,
+            signature,
+            step,
+            saying: undefined,
+            earlier,
+          },
           to,
         );
     }
   }
 
-  const draftsAt = (node: Node) => [...(waiting.get(node)?.values() ?? [])].sort(byCost);
+  const draftsAt = (node: Node) =>
+    [...(waiting.get(node)?.values() ?? [])].sort((a, b) => a.score - b.score);
 
   function survivors(node: Node): Draft[] {
-    const all = draftsAt(node);
-    const atRest = all.find(({ next }) => !next);
     const counts = new Map<number, number>();
     let kept = 0;
-    return all.filter((draft) => {
-      if (kept >= width || draft.cost > limits[node.progress]) return draft === atRest;
+    return draftsAt(node).filter((draft) => {
+      if (kept >= width || draft.score > limits[node.progress]) return false;
       const count = listsAll ? 0 : (counts.get(stateOf(draft)) ?? 0);
       counts.set(stateOf(draft), count + 1);
       return count < MOST_AT_ONE_POINT && ++kept;
@@ -180,7 +194,10 @@ export function* search(job: Search): Work<Draft[]> {
 
   for (const { point, cost } of job.starts) {
     const blank = { step: undefined, saying: undefined, earlier: undefined };
-    seat({ point, next: 0, cost, added: 0, lost: 0, stamps: 0, signature: 0, ...blank }, job.graph);
+    seat(
+      { point, next: 0, cost, score: cost, added: 0, lost: 0, stamps: 0, signature: 0, ...blank },
+      job.graph,
+    );
   }
   for (const node of nodes.slice(0, -1)) {
     const drafts = survivors(node);

@@ -13,11 +13,14 @@ export type FootPrice = (learnedCost: number, foot: Foot, graph: FormGraph) => n
 interface Course {
   priceOf(foot: Foot): number;
   atGate: Map<Gate, Point[]>;
+  start?: Point;
 }
 
 /** A point in a verse. */
 export interface Point {
   id: number;
+  /** Its index among the points of its meter, once those have been surveyed. */
+  seat: number;
   graph: FormGraph;
   course: Course;
   /** The feet that agree with the beats heard since the last gate. */
@@ -50,6 +53,7 @@ function newPoint(
   const id = pointCount++;
   return {
     id,
+    seat: 0,
     graph,
     course,
     feet,
@@ -95,6 +99,9 @@ function afterBeat(from: Point, beat: string): Landing[] {
   return landings.map((landing) => ({ ...landing, crossesCaesura: false }));
 }
 
+export const landingsOf = (point: Point, beat: string) =>
+  (point.onBeat[Number(beat)] ??= afterBeat(point, beat));
+
 function follow(
   point: Point,
   cost: number,
@@ -104,7 +111,7 @@ function follow(
 ): Landing[] {
   if (at === beats.length) return [{ point, cost, crossesCaesura }];
   const crosses = crossesCaesura || (at > 0 && point.next !== ANY_WORD);
-  const landings = (point.onBeat[beats.charCodeAt(at) & 1] ??= afterBeat(point, beats[at]));
+  const landings = landingsOf(point, beats[at]);
   let found = NOWHERE;
   for (let i = 0; i < landings.length; i++) {
     const more = follow(landings[i].point, cost + landings[i].cost, crosses, beats, at + 1);
@@ -121,7 +128,8 @@ export function walk(point: Point, beats: string): Landing[] {
 }
 
 /** The start of the next verse. */
-export const restart = (point: Point) => gatePoint(point, point.graph.start);
+export const restart = (point: Point) =>
+  (point.course.start ??= gatePoint(point, point.graph.start));
 
 export const startsVerse = (point: Point) => point === restart(point);
 

@@ -118,7 +118,7 @@ function successors(states: State[], token: Token, index: number): State[] {
   // What the unfinished clauses will cost to close counts already, in part.
   const ranked = next.map((state) => ({
     state,
-    cost: state.cost + 0.6 * endingCost(state.clause.outer, state.mentioned),
+    cost: state.cost + 0.6 * endingCost(state.clause.outer),
   }));
   return ranked
     .sort(byCost)
@@ -170,7 +170,6 @@ export const conclude = (states: State[]): State =>
   states
     .map((state) => ({
       ...state,
-      cost:
-        state.cost + endingCost(state.clause, state.mentioned) + (state.awaits ? RESTART_COST : 0),
+      cost: state.cost + endingCost(state.clause) + (state.awaits ? RESTART_COST : 0),
     }))
     .sort(byCost)[0];

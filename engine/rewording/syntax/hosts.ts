@@ -23,7 +23,7 @@ export function fromHost(moves: Move[], { cost, isOuter }: Host): Move[] {
 }
 
 export function hostsOf(state: State, joint: Joint, index: number): Host[] {
-  const { clause, mentioned } = state;
+  const { clause } = state;
   const isJoined = joint === 'wa' || joint === 'fa';
   if (isBlank(clause))
     return [{ clause, cost: isJoined && state.role === 'lead' && index ? 5 : 0 }];
@@ -44,7 +44,7 @@ export function hostsOf(state: State, joint: Joint, index: number): Host[] {
         isOuter: open !== clause && !isBlank(open),
         cost: cost - (isWaiting && joint === 'comma' ? CROSSING_A_COMMA : 0),
       });
-    cost += closingCost(open, mentioned);
+    cost += closingCost(open);
     if (isJoined && open.outer) {
       const next = {
         ...openClause(index, open.link, open.outer, open.antecedent),
@@ -67,9 +67,7 @@ export function hostsOf(state: State, joint: Joint, index: number): Host[] {
       undefined,
       outermost.verb || outermost.topic?.isPerson ? doerOf(outermost) : undefined,
     ),
-    cost:
-      endingCost(clause, mentioned) +
-      (isMarked ? 0 : isQuoted ? UNMARKED_QUOTATION : UNMARKED_SENTENCE),
+    cost: endingCost(clause) + (isMarked ? 0 : isQuoted ? UNMARKED_QUOTATION : UNMARKED_SENTENCE),
     sibling: outermost,
   });
   return hosts;

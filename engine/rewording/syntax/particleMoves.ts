@@ -50,6 +50,7 @@ function subordinate(outer: Clause, particle: Sense, index: number, isGoverned: 
   clause.asks = isSupposition(reading.lemma);
   const lead: Move = { role: 'lead', cost: host.cost, clause };
   if (job === 'anna') return { ...lead, clause: withInna(clause, particle) };
+  if (job === 'asLongAs') return { ...lead, awaits: 'verb' };
   if (job !== 'condition')
     return { ...lead, clause: { ...clause, mood: 'subjunctive' }, awaits: 'verb' };
   if (!isJussiveCondition(reading.lemma)) return lead;
@@ -88,11 +89,19 @@ function movesIn(clause: Clause, particle: Sense, index: number): Move[] {
       return [{ ...lead, cost: 1, clause: { ...clause, standsAlone: true } }];
     case 'praise':
       return [{ ...lead, clause: { ...clause, topic: undefined, hasAdjunct: true, asks: true } }];
-    case 'except':
-      return [lead];
+    case 'except': {
+      // After a whole statement the exception is accusative. After a denial it fills the gap.
+      const isWhole = (clause.verb || clause.hasPredicate) && !clause.isNegated && !clause.asks;
+      return [
+        isWhole
+          ? { ...lead, cost: -1, awaits: 'excepted' }
+          : { ...lead, cost: clause.isNegated || clause.hasAdjunct ? 0 : 3 },
+      ];
+    }
     case 'an':
     case 'anna':
     case 'purpose':
+    case 'asLongAs':
     case 'condition':
       return [subordinate(clause, particle, index, false)];
     case 'denial':
@@ -105,7 +114,7 @@ function movesIn(clause: Clause, particle: Sense, index: number): Move[] {
     case 'question': {
       const objects = Number(reading.lemma === 'مَاذَا' && !particle.hasPreposition);
       const asked = isFresh ? clause : openClause(index, 'complement', filled(clause).outer);
-      const cost = reading.lemma === 'مَا' || reading.lemma === 'مَن' ? (isFresh ? 2.5 : 6) : 0;
+      const cost = /^(?:مَا|مَن|لِمَ)$/.test(reading.lemma) ? (isFresh ? 2.5 : 6) : 0;
       return [{ ...lead, cost, clause: { ...asked, hasAdjunct: true, asks: true, objects } }];
     }
     default:
@@ -120,6 +129,7 @@ function awaitedMoves({ awaits, clause, sense }: State, particle: Sense, index: 
   if (awaits === 'called' && job === 'calling')
     return [{ role: 'governed', cost: 0, clause, awaits }];
   if (awaits === 'called' && job === 'inna') return movesIn(clause, particle, index);
+  if (awaits === 'excepted') return movesIn(clause, particle, index);
   if (awaits !== 'genitive') return [];
   if (job === 'adverb' && !sense?.isOpen) return [{ role: 'governed', cost: 0, clause }];
   return job === 'an' || job === 'anna' ? [subordinate(clause, particle, index, true)] : [];
@@ -136,7 +146,13 @@ export function particleMoves(state: State, particle: Sense, hosts: Host[], inde
   const moves = hosts.flatMap((host) => fromHost(movesIn(host.clause, particle, index), host));
   const joinsNouns = job === 'conjunction' || (job === 'denial' && conjunction === 'wa');
   if (joinsNouns && nouns.length)
-    moves.push({ role: 'conjunct', cost: 0, clause, nouns, awaits: 'conjunct' });
+    moves.push({
+      role: 'conjunct',
+      cost: particle.reading.lemma === 'لَكِن' ? 5 : 0,
+      clause,
+      nouns,
+      awaits: 'conjunct',
+    });
   if (job === 'preposition' && conjunction === 'wa' && clause.hasAdjunct)
     moves.push({
       role: 'conjunct',

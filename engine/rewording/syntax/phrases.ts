@@ -1,6 +1,6 @@
 /** A parsed text as runs of phrases, and the orders in which grammar lets those stand. */
-import { Trait } from '../../words/types';
 import type { ParsedWord } from './parse';
+import { isElative } from './senses';
 import type { PhraseRole, Role } from './state';
 import { isAdverbial } from './wordClasses';
 import { toneOf, type Tone } from './tone';
@@ -29,10 +29,9 @@ function continuesPhrase(word: ParsedWord, before: ParsedWord): boolean {
   if (before.sense.job === 'except') return true;
   if (word.role !== 'adjunct' || before.sense.job !== 'noun') return false;
   const { lemma } = word.sense.reading;
-  const isElative = !!(before.sense.reading.lexeme.traits & Trait.elative);
   if (lemma === 'مِن')
     return (
-      isElative ||
+      isElative(before.sense) ||
       (!before.sense.isDefinite && before.role !== 'adjunct') ||
       isAdverbial(before.sense.reading.lemma)
     );

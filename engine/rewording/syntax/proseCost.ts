@@ -1,3 +1,4 @@
+import { stripMarks } from '../../text/marks';
 import { Trait, type Reading } from '../../words/types';
 import { wordSet } from '../lexicon/wordSet';
 import { isLocative, isQuantifier } from './wordClasses';
@@ -13,8 +14,10 @@ function verbCost({
   features: { person, gender, number, voice, mood, tense },
   enclitics,
   lemma,
+  text,
 }: Reading): number {
   return (
+    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب)$/.test(stripMarks(text)) ? 3 : 0) +
     (mood === 'energetic' ? 6 : 0) +
     (voice === 'passive' ? (isMostlyPassive(lemma) ? -4 : 2) : 0) +
     (enclitics.length > 1 || (person === 1 && (enclitics[0] === 'ni' || enclitics[0] === 'na'))

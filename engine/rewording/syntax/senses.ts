@@ -1,15 +1,16 @@
 /** A word's readings, with what the parser has to know about each. */
 import { byCost } from '../../meter/reader';
-import { DAMMA, FATHA, KASRA, stripMarks } from '../../text/marks';
+import { DAMMA, FATHA, KASRA, SHADDA, stripMarks } from '../../text/marks';
 import { hasPreposition, type Enclitic } from '../../words/grammar/clitics';
 import type { Morphology } from '../../words/morphology';
 import { Trait, type Case, type Features, type Lexeme, type Reading } from '../../words/types';
+import type { Fluency } from '../lexicon/fluency';
 import type { Thesaurus } from '../lexicon/thesaurus';
 import { stemKey } from '../lexicon/wordSet';
 import { remembering } from '../work';
 import { usesOf, type Agreement, type Job } from './functionWords';
 import { proseCost } from './proseCost';
-import { isIntransitive, isPerson, isTransitive } from './wordClasses';
+import { isIntransitive, isPerson, isQualifier, isTransitive } from './wordClasses';
 
 export interface Sense {
   reading: Reading;
@@ -30,6 +31,7 @@ export interface Sense {
   adjectiveCost: number;
   /** The chance that a verb takes an object. */
   transitivity: number;
+  objectOdds(noun: Sense): number;
   /** It holds the place of an unknown word, whose text is empty unless the user vowelled it. */
   isStandIn?: boolean;
 }
@@ -56,6 +58,7 @@ const PRONOUNS: Partial<Record<Enclitic, Agreement>> = {
   ...{ hu: '3ms', ha: '3fs', huma: '3d', hum: '3mp', hunna: '3fp' },
 };
 
+export const isElative = ({ reading }: Sense) => !!(reading.lexeme.traits & Trait.elative);
 export const isGod = ({ lemma }: Reading) => stripMarks(lemma) === 'الله';
 
 function agreementOf({ person = 3, gender = 'masculine', number = 'singular' }: Features) {
@@ -70,6 +73,7 @@ function adjectiveCostOf(
   { wordClass, lemma, lexeme, pattern, enclitics }: Reading,
   thesaurus: Thesaurus,
 ): number {
+  if (isQualifier(lemma) && !enclitics.length) return 0.3;
   if (wordClass === 'verb' || wordClass === 'particle' || enclitics.length) return Infinity;
   if (wordClass === 'adjective' || lexeme.traits & Trait.nisba) return 0;
   const classes = entriesOf(lemma, thesaurus).map(({ setClass }) => setClass);
@@ -77,7 +81,7 @@ function adjectiveCostOf(
   return DESCRIBING_PATTERNS.test(lexeme.pattern?.kind ?? '') || pattern === 'فَعِيل' ? 1.5 : 5;
 }
 
-/** The name of God and أيّ are listed without their case. */
+/** The name of God and أيّ are listed among the particles, but take a case as nouns do. */
 export function declined(reading: Reading, nounCase: Case): Reading {
   const text = reading.text.replace(/[َُِْ]?(ّ?)$/, `${CASE_VOWELS[nounCase]}$1`);
   const state = isGod(reading) ? 'definite' : 'construct';
@@ -127,6 +131,7 @@ function withFrozenUses(sense: Sense): Sense[] {
 export function createSenses(
   morphology: Morphology,
   thesaurus: Thesaurus,
+  { objectOdds }: Fluency,
 ): (word: string) => Sense[] {
   /** A verb that often bears a pronoun takes objects. */
   const pronounShare = remembering((lexeme: Lexeme) => {
@@ -163,14 +168,17 @@ export function createSenses(
       isPerson: isHuman,
       adjectiveCost: adjectiveCostOf(reading, thesaurus),
       transitivity: transitivityOf(reading),
+      objectOdds: (noun) => objectOdds(lemma, noun.reading.lemma),
     };
   }
 
   function sensesOf(reading: Reading): Sense[] {
     if (reading.wordClass !== 'particle') return withFrozenUses(senseOf(reading));
     const cases = hasPreposition(reading.proclitics) ? CASES.slice(2) : CASES;
-    if (isGod(reading) || reading.lemma === 'أَيّ')
-      return cases.map((nounCase) => senseOf(declined(reading, nounCase)));
+    if (isGod(reading) || (stripMarks(reading.lemma) === 'أي' && reading.lemma.includes(SHADDA)))
+      return cases
+        .map((nounCase) => senseOf(declined(reading, nounCase)))
+        .filter((sense) => !isGod(reading) || sense.reading.text === reading.text);
     const ownCase = OWNERS[stripMarks(reading.lemma)];
     if (ownCase) return [senseOf({ ...reading, features: { case: ownCase, state: 'construct' } })];
     return usesOf(reading.lemma).flatMap(({ job, agreement }): Sense[] => {

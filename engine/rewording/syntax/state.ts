@@ -6,6 +6,7 @@ import {
   isCollective,
   isCopula,
   isEitherGender,
+  isGiving,
   isHumanAct,
   isQuantifier,
   suitsThings,
@@ -30,9 +31,12 @@ export interface Clause {
   topic: Sense | undefined;
   verb: Sense | undefined;
   subject: Sense | undefined;
+  /** Something that its verb agrees with was mentioned before the verb. */
+  knowsSubject: boolean;
   objects: number;
   /** It opens with إنّ or a sister, so that its topic is accusative. */
   hasInna: boolean;
+  isNegated: boolean;
   hasPredicate: boolean;
   hasAdjunct: boolean;
   /** A call or a greeting, which is whole without a verb or a topic. */
@@ -43,7 +47,7 @@ export interface Clause {
 
 /** What the next word has to be. */
 export type Awaited =
-  'genitive' | 'called' | 'denied' | 'admired' | 'conjunct' | 'verb' | undefined;
+  'genitive' | 'called' | 'denied' | 'admired' | 'excepted' | 'conjunct' | 'verb' | undefined;
 
 /** How a word is joined to the one before it. */
 export type Joint = 'none' | 'comma' | 'stop' | 'wa' | 'fa';
@@ -87,8 +91,10 @@ export function openClause(
     topic: undefined,
     verb: undefined,
     subject: undefined,
+    knowsSubject: false,
     objects: 0,
     hasInna: false,
+    isNegated: false,
     hasPredicate: false,
     hasAdjunct: false,
     standsAlone: false,
@@ -111,7 +117,8 @@ export function agreementCost(noun: Sense, agreement: Agreement): number {
   if (isQuantifier(lemma) || (isCollective(lemma) && agreement === '3mp')) return 0;
   if (isEitherGender(lemma) && features.number === 'singular' && agreement.endsWith('s'))
     return 0.3;
-  if (noun.job === 'whoever') return 2.5;
+  if (noun.job === 'whoever' || (noun.reading.wordClass === 'name' && agreement === '3fs'))
+    return 2.5;
   if (features.number === 'plural') return agreement === '3ms' ? 7 : 2.5;
   // The lexicon misses the gender of some nouns that lack ة.
   return noun.job === 'noun' && noun.agreement === '3ms' && agreement === '3fs' ? 7 : Infinity;
@@ -123,10 +130,14 @@ export function thingAsDoerCost(doer: Sense, { reading: { lemma }, transitivity 
   return needsPerson && doer.job === 'noun' && !doer.isPerson ? 4 : 0;
 }
 
-function hiddenSubjectCost(
-  { verb, topic, subject, antecedent, asks }: Clause,
-  mentioned: string,
-): number {
+function hiddenSubjectCost({
+  verb,
+  topic,
+  subject,
+  antecedent,
+  asks,
+  knowsSubject,
+}: Clause): number {
   if (!verb || subject) return 0;
   const { agreement, pronoun, reading } = verb;
   if (topic) return Math.min(agreementCost(topic, agreement), pronoun === topic.agreement ? 3 : 8);
@@ -137,13 +148,13 @@ function hiddenSubjectCost(
   // People tell a listener what to do more often than what he does.
   const isToldOfHimself =
     reading.features.mood === 'indicative' && !reading.proclitics.includes('future') && !pronoun;
-  if (mentioned.includes(agreement)) return agreement[0] === '2' && !isToldOfHimself ? 0.5 : 1.8;
+  if (knowsSubject) return agreement[0] === '2' && !isToldOfHimself ? 0.5 : 1.8;
   if (agreement[0] === '3') return agreement === '3mp' ? 1.5 : 4.5;
   return reading.features.mood === 'jussive' ? 0.5 : 2;
 }
 
 /** The cost of a clause ending as it stands. */
-export function closingCost(clause: Clause, mentioned: string): number {
+export function closingCost(clause: Clause): number {
   const { verb, topic, hasPredicate, hasAdjunct } = clause;
   if (!verb) {
     if (topic) return hasPredicate ? 0 : hasAdjunct ? 1 : clause.hasInna ? 8 : 5;
@@ -154,13 +165,14 @@ export function closingCost(clause: Clause, mentioned: string): number {
         ? 4
         : 7;
   }
-  const cost = hiddenSubjectCost(clause, mentioned);
+  const cost = hiddenSubjectCost(clause);
   if (hasCopula(clause)) return cost + (hasPredicate ? 0 : hasAdjunct ? 0.7 : 3.5);
   // The object of a relative clause's verb may be its unspoken antecedent.
   const isSatisfied = clause.objects || hasPredicate || clause.link === 'relative';
+  if (clause.objects === 1 && verb.pronoun && isGiving(verb.reading.lemma)) return cost + 2.5;
   return cost + (isSatisfied ? 0 : -Math.log(1 - verb.transitivity) * (hasAdjunct ? 0.7 : 1));
 }
 
 /** The cost of a clause ending together with all those around it. */
-export const endingCost = (clause: Clause | undefined, mentioned: string): number =>
-  clause ? closingCost(clause, mentioned) + endingCost(clause.outer, mentioned) : 0;
+export const endingCost = (clause: Clause | undefined): number =>
+  clause ? closingCost(clause) + endingCost(clause.outer) : 0;

@@ -1,5 +1,6 @@
 /** Where a verb may stand, which settles its person and mood. */
 import type { Mood } from '../../words/types';
+import { skeletonSet } from '../lexicon/wordSet';
 import type { Host } from './hosts';
 import type { Sense } from './senses';
 import {
@@ -19,6 +20,8 @@ const GOVERNED_MOODS: Record<string, Mood> = {
   سَوْفَ: 'indicative',
 };
 
+const isLasting = skeletonSet('دام حيي');
+
 const hasOwnMood = ({ reading }: Sense) =>
   reading.proclitics.some((each) => each === 'purpose' || each === 'command');
 
@@ -32,13 +35,19 @@ function moodCost({ role, sense }: State, verb: Sense, clause: Clause, sibling?:
     isDoubled && (governed === 'jussive' || (particle === 'لَا' && clause.link === 'main'))
       ? 'jussive'
       : verb.reading.features.mood;
+  if (
+    (sense?.job === 'asLongAs') !==
+    (sense?.reading.lemma === 'مَا' && isLasting(verb.reading.lemma) && tense === 'past')
+  )
+    return Infinity;
   if (hasOwnMood(verb)) return particle ? Infinity : 0;
   if (governed) return tense === 'present' && mood === governed ? -1 : Infinity;
   if (tense === 'imperative')
     return particle || clause.link !== 'main' || clause.topic ? Infinity : 0;
   if (tense === 'past')
     return (particle === 'لَا' ? 4 : 0) + (clause.mood === 'subjunctive' ? 3 : 0);
-  const forbids = particle === 'لَا' && person === 2 && clause.link === 'main' && !clause.topic;
+  const forbids =
+    particle === 'لَا' && person === 2 && clause.link === 'main' && !clause.topic && !clause.asks;
   if (forbids) return mood === 'jussive' ? -2 : mood === 'indicative' ? 1 : Infinity;
   if (mood === clause.mood) return (particle === 'مَا' ? 2 : 0) - (mood === 'indicative' ? 0 : 1.5);
   // A command is answered in the jussive: اجتهد تنجحْ.
@@ -106,6 +115,8 @@ export function verbMoves(
     const objects = verb.reading.enclitics.length;
     const strayObject = objects && verb.transitivity < 0.02 ? 3 : 0;
     const lateStart = clause.hasAdjunct && !clause.topic && !clause.asks ? 1.2 : 0;
+    const isNegated =
+      /^(?:لَا|مَا|لَم|لَن)$/.test(state.sense?.reading.lemma ?? '') || verb.reading.lemma === 'لَيْس';
     // A condition in the jussive puts its answer there too.
     const isCondition = clause.mood === 'jussive' && verb.reading.features.mood === 'jussive';
     const outer: Clause | undefined =
@@ -116,7 +127,14 @@ export function verbMoves(
       {
         role: 'verb',
         cost: total + strayObject + lateStart,
-        clause: { ...clause, verb, objects, outer },
+        clause: {
+          ...clause,
+          verb,
+          objects,
+          outer,
+          isNegated,
+          knowsSubject: state.mentioned.includes(verb.agreement),
+        },
       },
     ];
   });

@@ -4,22 +4,30 @@ import { byCost } from '../../meter/reader';
 import type { Scanner } from '../../meter/types';
 import { search, type Draft } from '../search/beam';
 import type { Node } from '../search/graph';
+import { costAhead, lookAhead, outlineOf, type Outlook } from '../search/outlook';
+import { surveyTerrain } from '../search/terrain';
 import { createTrack, startsVerse } from '../search/track';
 import { historyOf, textOf } from '../search/transcript';
 import type { Token } from '../syntax/advance';
 import type { Version, Work } from '../types';
 import { remembering, within } from '../work';
-import { createVerseJudge, FOOT_PRICES, LONE_HEMISTICH_COST } from './verses';
+import { createVerseJudge, FOOT_PRICES, guessClosing, LONE_HEMISTICH_COST } from './verses';
 import { hemistichEnds, versionOf } from './version';
 import { stemsOf, WORDS_PER_ADDED } from './wordings';
 
 const MOST_VERSIONS = 3;
-const MOST_SEARCHES = 5;
+const MOST_SEARCHES = 6;
 const SHARE_REPLACEABLE = 0.4;
 const MOST_LEFT_OUT = 0.65;
 const LONG_TEXT = 24;
-/** One search cannot weigh sixteen meters over a long text. These lose the least of one. */
-const PLIANT_METERS = ['rajaz', 'mutaqarib', 'ramal'];
+/** Weighing sixteen meters over a long text takes too long. These lose the least of one. */
+const PLIANT_METERS = ['rajaz', 'mutaqarib', 'ramal', 'kamil', 'khafif'];
+
+interface Prospect {
+  meter: string;
+  outlook: Outlook;
+  cost: number;
+}
 
 const plain = ({ hemistichs }: Version) => hemistichs.map(({ words }) => textOf(words)).join();
 
@@ -47,24 +55,43 @@ export function createComposer(scanner: Scanner) {
     return scanner.scan({ sadr, ajuz, meter }).hemistichs.every(({ breaks }) => !breaks.length);
   });
 
+  const startsOf = remembering((meter: string) =>
+    track.filter(({ graph }) => graph.meter.id === meter),
+  );
+  const terrainOf = remembering((meter: string) => surveyTerrain(startsOf(meter)));
+
+  /** The meters that a text can be put in, the most promising first. */
+  function* prospectsOf(graph: Node, meters: string[]): Work<Prospect[]> {
+    const share = 1 / (meters.length + 1);
+    const outline = yield* within(0, share, outlineOf(graph));
+    const prospects: Prospect[] = [];
+    for (const [index, meter] of meters.entries()) {
+      const work = lookAhead(outline, terrainOf(meter), guessClosing);
+      const outlook = yield* within((index + 1) * share, (index + 2) * share, work);
+      const costs = startsOf(meter).map((start) =>
+        costAhead(outlook.get(graph) as Float32Array, start, 0),
+      );
+      prospects.push({ meter, outlook, cost: Math.min(...costs) });
+    }
+    return prospects.filter(({ cost }) => cost < Infinity).sort(byCost);
+  }
+
   function* bestDraft(
     graph: Node,
     words: Token[],
-    meters: string[],
+    { meter, outlook }: Prospect,
     bound: number,
   ): Work<Draft | undefined> {
     const drafts = yield* search({
       graph,
-      starts: track
-        .filter((start) => meters.includes(start.graph.meter.id))
-        .map((point) => ({ point, cost: 0 })),
+      starts: startsOf(meter).map((point) => ({ point, cost: 0 })),
       bound,
-      beam: 30,
-      width: words.length > LONG_TEXT ? 60 : meters.length > 1 ? 160 : 90,
+      ...(words.length > LONG_TEXT ? { beam: 30, width: 30 } : { beam: 80, width: 140 }),
       mostAdded: words.length / WORDS_PER_ADDED,
       mostLost: Math.floor(SHARE_REPLACEABLE * stemsOf(words).length),
       excessCost: 12,
       listsAll: false,
+      outlook,
       endHemistich,
     });
     return drafts
@@ -74,6 +101,20 @@ export function createComposer(scanner: Scanner) {
       }))
       .sort(byCost)
       .find((draft) => keepsToText(versionOf(draft), words.length));
+  }
+
+  /** The outlook ignores the limit on added words, so the first guess at a cost may prove too low. */
+  function* draftIn(
+    graph: Node,
+    words: Token[],
+    prospect: Prospect,
+    bound: number,
+  ): Work<Draft | undefined> {
+    const hoped = Math.min(bound, 1.3 * prospect.cost + 8);
+    const draft = yield* within(0, 0.5, bestDraft(graph, words, prospect, hoped));
+    return draft || hoped === bound
+      ? draft
+      : yield* within(0.5, 1, bestDraft(graph, words, prospect, bound));
   }
 
   /** Each hemistich has to scan alone and in its verse. No later one ends where a refused one did. */
@@ -92,40 +133,31 @@ export function createComposer(scanner: Scanner) {
   }
 
   return function* compose(graph: Node, words: Token[], meter: string): Work<Version[]> {
-    const isLongAuto = meter === 'auto' && words.length > LONG_TEXT;
-    let meters = isLongAuto
-      ? PLIANT_METERS
-      : meter === 'auto'
-        ? CLASSICAL_METERS.map(({ id }) => id)
-        : [meter];
+    const allMeters =
+      words.length > LONG_TEXT ? PLIANT_METERS : CLASSICAL_METERS.map(({ id }) => id);
+    const prospects = yield* within(
+      0,
+      0.5,
+      prospectsOf(graph, meter === 'auto' ? allMeters : [meter]),
+    );
     const found: { version: Version; cost: number }[] = [];
-    // Most texts have a cheap wording, and a search that expects one is much quicker.
-    let bound = words.length > LONG_TEXT ? Infinity : 5 + 1.8 * words.length;
-    for (
-      let round = 0;
-      round < MOST_SEARCHES && found.length < MOST_VERSIONS && meters.length;
-      round++
-    ) {
-      const [start, end] = [1 - 0.6 ** round, 1 - 0.6 ** (round + 1)];
-      const draft = yield* within(
-        start,
-        end,
-        bestDraft(graph, words, isLongAuto ? meters.slice(0, 1) : meters, bound),
-      );
-      if (!draft) {
-        if (isLongAuto) meters = meters.slice(1);
-        else if (found.length || bound === Infinity) break;
-        else bound = Infinity;
-        continue;
-      }
-      const version = versionOf(draft);
-      if (!(yield* within(end, end, passesScanner(draft, version)))) continue;
-      if (!found.length) bound = 1.4 * draft.cost + 6;
-      if (found.every((earlier) => plain(earlier.version) !== plain(version)))
-        found.push({ version, cost: draft.cost });
-      if (meter === 'auto') meters = meters.filter((id) => id !== version.meter);
+    let bound = Infinity;
+    for (let round = 0; round < MOST_SEARCHES && prospects.length; round++) {
+      if (found.length >= MOST_VERSIONS && (meter !== 'auto' || prospects[0].cost > found[0].cost))
+        break;
+      const [start, end] = [round, round + 1].map((done) => 1 - 0.5 * 0.6 ** done);
+      const draft = yield* within(start, end, draftIn(graph, words, prospects[0], bound));
+      const version = draft && versionOf(draft);
+      if (version && !(yield* within(end, end, passesScanner(draft, version)))) continue;
+      if (!draft || meter === 'auto') prospects.shift();
       else shun(draft);
+      if (!version || found.some((earlier) => plain(earlier.version) === plain(version))) continue;
+      found.push({ version, cost: draft.cost });
+      bound = 1.4 * found.sort(byCost)[0].cost + 6;
     }
-    return found.sort(byCost).map(({ version }) => version);
+    return found
+      .filter(({ cost }) => cost <= bound)
+      .slice(0, MOST_VERSIONS)
+      .map(({ version }) => version);
   };
 }

@@ -38,7 +38,7 @@ export function omissions(word: ParsedWord, all: ParsedWord[]): Paraphrase[] {
     agreement[0] !== '3' &&
     next?.clause.verb?.agreement === agreement;
   const callsOwn = word.role === 'calling' && next?.sense.pronoun === '1s';
-  if (isSeparator || isInVerb || callsOwn) return without('dropped', callsOwn ? 2.5 : 1);
+  if (isSeparator || isInVerb || callsOwn) return without('dropped', callsOwn ? 5 : 1);
   if (next?.role === 'apposition' && !word.sense.hasPreposition && word.role !== 'adjunct')
     return without('dropped', 3.5);
   const isLast = !word.leansOnNext && next?.role !== 'conjunct';

@@ -1,11 +1,11 @@
 /** Changes that reach across the phrases of a run. */
 import { byCost } from '../../meter/reader';
 import { hasPreposition } from '../../words/grammar/clitics';
-import { Trait } from '../../words/types';
 import type { Language } from '../lexicon/language';
 import { skeletonOf, wordsOf } from '../lexicon/wordSet';
 import type { ParsedWord } from '../syntax/parse';
 import type { Phrase, Run } from '../syntax/phrases';
+import { isElative } from '../syntax/senses';
 import { otherNumberOf } from '../wording/nounForms';
 import { describes, isReferredTo, withSwaps } from '../wording/swaps';
 import { inCase, reshaped } from './reshape';
@@ -116,9 +116,7 @@ function withOtherGender(run: Run, words: ParsedWord[], language: Language): Rec
       each === phrase ||
       ((each.role === 'predicate' || each.role === 'state') && describes(each.words[0]));
     return isSaidOfIt
-      ? each.words.filter(
-          (other) => describes(other) && !(other.sense.reading.lexeme.traits & Trait.elative),
-        )
+      ? each.words.filter((other) => describes(other) && !isElative(other.sense))
       : [];
   });
   if (!swap || agreeing.some(({ sense }) => sense.agreement !== agreement)) return [];

@@ -3,6 +3,7 @@ import type { Foot, FormGraph } from '../../meter/automaton';
 import { hashText, mix } from '../../meter/hash';
 import type { Draft } from '../search/beam';
 import { Next } from '../search/graph';
+import { costAhead, type ClosingGuess } from '../search/outlook';
 import { restart, type FootPrice, type Point } from '../search/track';
 import { remembering } from '../work';
 
@@ -15,6 +16,7 @@ const HARSH_FOOT_COST = 13;
 const UNRHYMED_OPENING_COST = 0.8;
 const COUPLET_COST = 1;
 const UNRHYMED_COST = 3;
+const LIKELY_RHYME_COST = 1.5;
 const OTHER_DARB_COST = 2.5;
 /** The cost of stopping on a ṣadr's last word as on a rhyme, where the ʿajuz does not answer it. */
 const UNANSWERED_PAUSE_COST = 1.8;
@@ -22,14 +24,24 @@ export const LONE_HEMISTICH_COST = 1.5;
 /** Sooner than lose a part of the text, a hemistich stands alone, or the meter changes its form. */
 const UNPAIRED_COST = 6;
 const OTHER_FORM_COST = 5;
-/** The cost of a pause after a particle, on which no verse may end. */
-export const PARTICLE_PAUSE_COST = 4;
+/**
+ * The cost of ending a hemistich after a word, by how closely the next one belongs to it. No verse
+ * ends on a particle.
+ */
+export const Pause = {
+  sentence: 0,
+  clause: 0.2,
+  phrase: 0.7,
+  word: 1.4,
+  genitive: 2.4,
+  particle: 4,
+};
 
 /** For each hemistich: short and rare forms fit more easily, and sound less like verse. */
-function formCost({ meter, form }: FormGraph): number {
+const formCost = remembering(({ meter, form }: FormGraph) => {
   const ease = meter.id === 'rajaz' || meter.id === 'mutadarik' ? 0.5 : 0;
   return ease + ({ majzu: 0.5, manhuk: 2.5 }[form.id] ?? 0);
-}
+});
 
 const has = ({ shape }: Foot, ...ids: string[]) =>
   shape.variations.some(({ id }) => ids.includes(id));
@@ -84,6 +96,24 @@ function rhymeCost(ajuz: Close): number {
   );
 }
 
+/** What the judge below will charge, without knowing the rhymes. */
+export const guessClosing: ClosingGuess = (point, { next, pauseCost }, ahead) => {
+  const isPausal = !(next & Next.caesura);
+  const onParticle = pauseCost >= Pause.particle;
+  const verseCost = 2 * pauseCost + (point.darb ? LIKELY_RHYME_COST : UNPAIRED_COST);
+  const asVerse = onParticle ? Infinity : verseCost + costAhead(ahead, restart(point), 0);
+  const unanswered = point.needsRhyme
+    ? UNPAIRED_COST
+    : isPausal
+      ? UNANSWERED_PAUSE_COST + pauseCost
+      : 0;
+  const rest = point.darb || (onParticle && isPausal) ? Infinity : costAhead(ahead, point, 0);
+  return (
+    formCost(point.graph) +
+    Math.min(asVerse, pauseCost + (rest ? unanswered + rest : LONE_HEMISTICH_COST))
+  );
+};
+
 export function createVerseJudge(track: Point[]): (draft: Draft) => Draft[] {
   const closes = new WeakMap<Draft, Close>();
   const otherForms = remembering(({ graph }: Point) =>
@@ -104,7 +134,7 @@ export function createVerseJudge(track: Point[]): (draft: Draft) => Draft[] {
     const { point, saying, step } = draft;
     if (!saying || !step) return [];
     const isPausal = !(saying.next & Next.caesura);
-    const mayEndVerse = step.pauseCost < PARTICLE_PAUSE_COST;
+    const mayEndVerse = step.pauseCost < Pause.particle;
     const close: Close = {
       word: saying.text,
       rhyme: saying.rhyme,

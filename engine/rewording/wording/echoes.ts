@@ -1,8 +1,9 @@
 /** Words added beside one of the user's that only say it again, or point at it. */
 import { stripMarks } from '../../text/marks';
-import { Trait, type Reading } from '../../words/types';
+import type { Reading } from '../../words/types';
 import { wordSet } from '../lexicon/wordSet';
 import type { Agreement } from '../syntax/functionWords';
+import { isElative } from '../syntax/senses';
 import { isAbstract, isPlace, isPlainNoun } from '../syntax/wordClasses';
 import { listed, spoken, type Paraphrase, type Rule } from './paraphrase';
 import { describes, withSwaps } from './swaps';
@@ -40,7 +41,7 @@ export const doubled: Rule = (spot) => {
       : [];
   if (IS_REPEATED.test(stripMarks(reading.text))) return followedBy(reading, '', 2);
   const { tense } = reading.features;
-  const isQuality = job === 'noun' && describes(word) && !(reading.lexeme.traits & Trait.elative);
+  const isQuality = job === 'noun' && describes(word) && !isElative(word.sense);
   const isFeeling =
     (isAbstract(reading.lemma) || (isPlace(reading.lemma) && !!word.sense.pronoun)) &&
     !['subject', 'topic', 'apposition'].includes(word.role);

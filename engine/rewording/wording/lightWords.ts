@@ -86,7 +86,8 @@ export function asides(tone: Tone): Paraphrase[] {
   } = tone;
   const tense = verb?.sense.reading.features.tense;
   const asserts = isStatement && isMain;
-  const isTimeless = asserts && !hasTime && !namesGod;
+  const isTimeless =
+    asserts && !hasTime && !namesGod && !(verb && /^(?:زال|ليس)$/.test(lemmaOf(verb)));
   return [
     !hasListener && 'يَا صَاحِ 3, صَاحِ 4, صَاحِبِي 4.2, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا فَتَى 3.6',
     callsAMan && 'يَا صَاحِ 4.5, يَا صَاحِبِي 4.5, صَدِيقِي 4.8',

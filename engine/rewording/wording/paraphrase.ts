@@ -16,6 +16,8 @@ export interface Paraphrase extends Ending {
   isGlued?: boolean;
   /** Where it only adds to the user's word, that word's place in it. */
   kept?: number;
+  /** It is right only as the first words of its clause. */
+  mustOpen?: boolean;
   /** Where a sound sentence would not bear it: how much better, in nats, the line has to read. */
   doubt?: number;
 }
@@ -41,7 +43,14 @@ export function listed(kind: ChangeKind, span: number, list: string): Paraphrase
     .filter((item) => item.trim())
     .map((item) => {
       const [, text, glue, cost] = /^\s*(.*?)(\+?) ?([\d.]+)\s*$/.exec(item) ?? [];
-      return { kind, span, text, cost: Number(cost), isGlued: !!glue };
+      return {
+        kind,
+        span,
+        text,
+        cost: Number(cost),
+        isGlued: !!glue,
+        mustOpen: /^لَ(?:قَدْ|سَوْفَ|أَنْت.)$/.test(text),
+      };
     });
 }
 

@@ -100,6 +100,7 @@ function alternatives({ word, words }: Spot): string {
 export const otherParticles: Rule = (spot) =>
   listed('form', 1, alternatives(spot)).map((each) => ({
     ...each,
+    mustOpen: each.mustOpen || (spot.word.sense.job === 'pronoun' && !spot.word.sense.conjunction),
     pronoun: spoken(spot.word.sense.reading).pronoun,
     text: conjunctionOf(spot.word) + each.text,
   }));

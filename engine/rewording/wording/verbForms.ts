@@ -47,6 +47,7 @@ function recast(spot: Spot, span: number, leads: string, form: Partial<Form>): P
       span,
       text: conjunctionOf(spot.word) + `${lead.text} ${swap.reading.text}`.trim(),
       cost: lead.cost + swap.cost,
+      mustOpen: lead.mustOpen,
     })),
   );
 }
@@ -58,9 +59,10 @@ export const otherTenses: Rule = (spot) => {
   const { word, words } = spot;
   const { reading, agreement } = word.sense;
   if (word.role !== 'verb' || words[word.index - 1]?.role === 'preverb') return [];
+  const opens = word.clause.link === 'main' && words[word.index - 1]?.clause.id !== word.clause.id;
   if (reading.proclitics.includes('future'))
-    return recast(spot, 1, 'سَوْفَ 0.3, لَسَوْفَ 1.5, 1.8', {}).filter(({ text }) =>
-      word.clause.link === 'main' && !word.clause.topic ? true : !text.includes('لَسَوْفَ'),
+    return recast(spot, 1, 'سَوْفَ 0.3, لَسَوْفَ 1.5, 1.8', {}).filter(
+      ({ mustOpen }) => opens || !mustOpen,
     );
   if (reading.proclitics.includes('purpose'))
     return recast(spot, 1, 'كَيْ 0.4, لِكَيْ 0.4, حَتَّى 0.7', {});
