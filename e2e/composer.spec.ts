@@ -174,6 +174,38 @@ test('strokes are kept in card units, and can be undone and cleared', async ({ p
   await redShare().toBe(1);
 });
 
+test('on a card of 500 strokes each new one shows, while it is drawn and after', async ({
+  page,
+}) => {
+  const brush = { pen: 'round', color: '#B3261E', width: 8 };
+  const strokes = Array.from({ length: 500 }, (_, n) => ({ ...brush, points: [[n * 2, 1060]] }));
+  await openComposer(page, { ...PLAIN, brush, strokes });
+  await tab(page, COMPOSER.tabs.draw).click();
+  const rows = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6];
+  for (const y of rows)
+    await dragAcross(
+      page,
+      painting(page),
+      [
+        [0.1, y],
+        [0.4, y],
+      ],
+      2,
+    );
+  const box = await painting(page).boundingBox();
+  await page.mouse.move(box.x + box.width * 0.1, box.y + box.height * 0.7);
+  await page.mouse.down();
+  await page.mouse.move(box.x + box.width * 0.4, box.y + box.height * 0.7, { steps: 3 });
+
+  const inkedRows = async () => {
+    const png = PNG.sync.read(await painting(page).screenshot());
+    return [...rows, 0.7, 0.98].filter(
+      (y) => shareOf(png, isRed, [0.15, y, 0.35, y + 0.003]) === 1,
+    );
+  };
+  await expect.poll(inkedRows).toHaveLength(8);
+});
+
 test('deleting the poem removes its design and files', async ({ page }) => {
   await seedPoems(page, [SHAFII]);
   await page.goto('/poems/poem-1');
