@@ -34,6 +34,8 @@ export interface FormGraph {
   meter: Meter;
   form: Form;
   start: Gate;
+  /** The start of the ʿajuz after each ʿarūḍ. */
+  caesuras: Gate[];
 }
 
 export interface Automaton {
@@ -60,10 +62,7 @@ function tasriEndings({ endings }: Form): Ending[] {
 }
 
 function formsFor({ forms }: Meter, layout: Layout): Form[] {
-  const divided = forms.filter((form) => !form.isUndivided);
-  const undivided = forms.filter((form) => form.isUndivided);
-  // Of two forms that fit alike the earlier is named, and two lines on one rhyme are mashṭūr.
-  return { line: forms, verse: divided, rhymed: [...undivided, ...divided] }[layout];
+  return forms.filter((form) => layout !== 'verse' || !form.isUndivided);
 }
 
 export function compileAutomaton(meters: Meter[], layout: Layout): Automaton {
@@ -106,29 +105,27 @@ export function compileAutomaton(meters: Meter[], layout: Layout): Automaton {
     return gateAt(0, false);
   }
 
-  function addForm(form: Form): Gate {
+  function addForm(form: Form): Pick<FormGraph, 'start' | 'caesuras'> {
     const end = addGate(AT_END, [], 0, 0);
     if (layout === 'line') {
       const shapes = form.endings.flatMap(({ arud, darbs }) => [arud, ...darbs]).flat();
-      return addHemistich(form, 0, waysOf([...new Set(shapes)], end));
+      return { start: addHemistich(form, 0, waysOf([...new Set(shapes)], end)), caesuras: [] };
     }
     const endings = layout === 'rhymed' ? [...form.endings, ...tasriEndings(form)] : form.endings;
-    const aruds = endings.flatMap(({ arud, darbs }) =>
-      waysOf(
-        arud,
-        addHemistich(
-          form,
-          1,
-          darbs.flatMap((darb) => waysOf(darb, end)),
-        ),
+    const caesuras = endings.map(({ darbs }) =>
+      addHemistich(
+        form,
+        1,
+        darbs.flatMap((darb) => waysOf(darb, end)),
       ),
     );
-    return addHemistich(form, 0, aruds);
+    const aruds = endings.flatMap(({ arud }, index) => waysOf(arud, caesuras[index]));
+    return { start: addHemistich(form, 0, aruds), caesuras };
   }
 
   for (const meter of meters) {
     for (const form of formsFor(meter, layout))
-      automaton.forms.push({ meter, form, start: addForm(form) });
+      automaton.forms.push({ meter, form, ...addForm(form) });
   }
   return automaton;
 }

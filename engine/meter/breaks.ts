@@ -1,5 +1,4 @@
-import { AT_CAESURA, AT_END } from './automaton';
-import { toBits, type Arc, type Lattice, type Node } from './lattice';
+import { endsLine, toBits, type Arc, type Lattice, type Node } from './lattice';
 import type { BreakCosts } from './mode';
 import { byCost } from './reader';
 import type { BreakKind } from './types';
@@ -7,49 +6,55 @@ import type { BreakKind } from './types';
 /** Only readings this close to a word's likeliest are tried with a break in them. */
 const READING_BEAM = 3;
 const SHORTEST_WORD = 2;
-const LONGEST_WORD = 9;
+export const LONGEST_WORD = 9;
 const LONGEST_HEMISTICH = 32;
 /** More beats than this do not fit an arc's bits beside a missing word's. */
 const MOST_BEATS = 20;
 
 type Add = (kind: BreakKind, cost: number, bits: number, known: number, length: number) => void;
 
-function addBeatBreaks(arc: Arc, costs: BreakCosts, add: Add): void {
+function addBeatBreaks(arc: Arc, costs: BreakCosts, addArc: Add): void {
   const { bits, length } = arc;
-  const opensWithConjunction = /^[وف]/.test(arc.readings[0].place.word.bare);
+  // One beat tells the poet more than a wrong word does, so it never costs as much.
+  const most = costs.wrongWord + costs.perBeat * (length - 1);
+  const add = (kind: BreakKind, cost: number, mended: number, size: number) =>
+    addArc(kind, Math.min(cost, most), mended, -1, size);
+  const opensWithConjunction = arc.readings[0].place.word.bare[0] === 'و';
   for (let at = 0; at <= length; at++) {
     const head = bits & ((1 << at) - 1);
     const tail = bits >> at;
     const before = at ? (bits >> (at - 1)) & 1 : -1;
     // Within a run of like beats every place gives the same result, so only the first is tried.
     if (before !== 1)
-      add('missingMoving', costs.missingBeat, head | ((2 * tail + 1) << at), -1, length + 1);
-    if (before !== 0)
-      add('missingStill', costs.missingBeat, head | ((2 * tail) << at), -1, length + 1);
+      add('missingMoving', costs.missingBeat, head | ((2 * tail + 1) << at), length + 1);
+    if (before !== 0) add('missingStill', costs.missingBeat, head | ((2 * tail) << at), length + 1);
     if (at === length) break;
     const beat = tail & 1;
-    add(beat ? 'shouldBeStill' : 'shouldMove', costs.wrongBeat, bits ^ (1 << at), -1, length);
+    add(beat ? 'shouldBeStill' : 'shouldMove', costs.wrongBeat, bits ^ (1 << at), length);
     if (beat === before) continue;
     const cost = !at && opensWithConjunction ? costs.extraConjunction : costs.extraBeat;
-    add(beat ? 'extraMoving' : 'extraStill', cost, head | ((tail >> 1) << at), -1, length - 1);
+    add(beat ? 'extraMoving' : 'extraStill', cost, head | ((tail >> 1) << at), length - 1);
   }
 }
 
-function addGaps({ bits, length }: Arc, endsLine: boolean, costs: BreakCosts, add: Add): void {
-  for (let gap = SHORTEST_WORD; gap <= (endsLine ? LONGEST_HEMISTICH : LONGEST_WORD); gap++) {
-    const cost = costs.missingWord * Math.max(1, gap / LONGEST_WORD);
+function addGaps({ bits, length }: Arc, isLast: boolean, costs: BreakCosts, add: Add): void {
+  for (let gap = SHORTEST_WORD; gap <= (isLast ? LONGEST_HEMISTICH : LONGEST_WORD); gap++) {
+    const cost = costs.missingWord + costs.perBeat * Math.max(0, gap - LONGEST_WORD);
     if (gap <= LONGEST_WORD) add('missingBefore', cost, bits << gap, -1 << gap, length + gap);
-    if (endsLine) add('missingAfter', cost, bits, (1 << length) - 1, length + gap);
+    if (isLast) add('missingAfter', cost, bits, (1 << length) - 1, length + gap);
   }
 }
 
-function addWordBreaks(arc: Arc, endsLine: boolean, costs: BreakCosts, add: Add): void {
+function addWordBreaks(arc: Arc, isLast: boolean, costs: BreakCosts, add: Add): void {
   const sizeCost = costs.perBeat * arc.length;
-  add('extraWord', costs.extraWord + sizeCost, 0, 0, 0);
+  const isParticle = arc.readings[0].place.word.bare.length <= 2 && !isLast;
+  add('extraWord', isParticle ? costs.extraParticle : costs.extraWord + sizeCost, 0, 0, 0);
   // A line's last word may stand for all that is left of it, so that some path always exists.
-  const longest = endsLine ? LONGEST_HEMISTICH : LONGEST_WORD;
-  for (let length = endsLine ? 1 : SHORTEST_WORD; length <= longest; length++) {
-    add('wrongWord', costs.wrongWord * Math.max(1, length / LONGEST_WORD) + sizeCost, 0, 0, length);
+  const longest = isLast ? LONGEST_HEMISTICH : LONGEST_WORD;
+  for (let length = isLast ? 1 : SHORTEST_WORD; length <= longest; length++) {
+    // Where a whole word's beats are lacking, a missing word is the likelier cause.
+    const lacking = Math.max(0, length - arc.length - SHORTEST_WORD);
+    add('wrongWord', costs.wrongWord + sizeCost + costs.perBeat * lacking, 0, 0, length);
   }
 }
 
@@ -71,13 +76,16 @@ function swapped(first: Arc, second: Arc, cost: number): Arc {
   };
 }
 
-const endsLine = ({ zones }: Node) => zones === AT_CAESURA || zones === AT_END;
+const isLikely = ({ cost }: Arc, rivals: Arc[]) => cost <= rivals[0].cost + READING_BEAM;
+
+export function dropUnusualReadings({ nodes }: Lattice): void {
+  for (const node of nodes)
+    node.arcs = node.arcs.filter((arc, _, arcs) => arc.breakKind || isLikely(arc, arcs));
+}
 
 /** Adds an arc for each way in which a word could be mended, at the cost of that break. */
 export function addBreaks({ nodes }: Lattice, costs: BreakCosts): void {
-  const likely = nodes.map(({ arcs }) =>
-    arcs.filter(({ cost }) => cost <= arcs[0].cost + READING_BEAM),
-  );
+  const likely = nodes.map(({ arcs }) => arcs.filter((arc) => isLikely(arc, arcs)));
   for (const node of nodes) {
     const origins = new Set<Node>();
     for (const arc of likely[node.index]) {

@@ -49,12 +49,17 @@ function markCode(letter: Letter | undefined): number {
   return letter.hasShadda ? vowel + 8 : vowel;
 }
 
+/** A ṣadr's last word is read alike with and without its ʿajuz. */
+function nextKeys({ after, follower }: Place): Word['keys'] {
+  return after && (follower === 'moving' || follower === 'still') ? after.keys : NO_KEYS;
+}
+
 /** Hashes of what all of a word's letters share, to be embedded once. */
 export function wordFeatures(place: Place): number[] {
-  const { word, before, after } = place;
+  const { word, before } = place;
   const own = word.keys;
   const previous = before?.keys ?? NO_KEYS;
-  const next = after?.keys ?? NO_KEYS;
+  const next = nextKeys(place);
   return [
     own.stem,
     own.shape,
@@ -76,7 +81,7 @@ export function letterFeatures(place: Place, index: number): LetterFeatures {
   const { word } = place;
   const { bare, letters, keys: own } = word;
   const previous = place.before?.keys ?? NO_KEYS;
-  const next = place.after?.keys ?? NO_KEYS;
+  const next = nextKeys(place);
   const fromEnd = Math.min(bare.length - 1 - index, 7);
   const bearsEnding = fromEnd === 0 || (fromEnd === 1 && 'اىهي'.includes(bare[index + 1]));
   const follower = bearsEnding ? FOLLOWERS.indexOf(place.follower) + 1 : 0;

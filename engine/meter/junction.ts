@@ -10,6 +10,11 @@ import type { Word } from './words';
 export const JUNCTIONS = ['pause', 'whole', 'split'] as const;
 export type Junction = (typeof JUNCTIONS)[number];
 
+/** Pieces that are no words by themselves, and what it costs to read them as if they were. */
+const CUT_AFTER = /^و?(?:ال|لل)$/;
+const CUT_BEFORE = /^(?:[ةىءئؤ]|[^وفأ]$)/;
+const UNCUT_COST = 4;
+
 const lastConsonant = ({ bare }: Word) =>
   bare
     .replace(/(.)(?:وا|[اوىي])$/, '$1')
@@ -43,5 +48,8 @@ export function junctionFeatures(sadr: Word[], ajuz: Word[]): number[] {
 
 export function junctionCosts(table: Table, sadr: Word[], ajuz: Word[]): Record<Junction, number> {
   const [pause, whole, split] = classify(table, junctionFeatures(sadr, ajuz), JUNCTIONS.length);
-  return { pause, whole, split };
+  const isCut = CUT_AFTER.test(sadr[sadr.length - 1].bare) || CUT_BEFORE.test(ajuz[0].bare);
+  return isCut
+    ? { pause: pause + UNCUT_COST, whole: whole + UNCUT_COST, split: 0 }
+    : { pause, whole, split };
 }

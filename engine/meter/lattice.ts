@@ -40,6 +40,8 @@ export interface Lattice {
   starts: Node[];
   /** The cost of the likeliest reading, whatever its rhythm. */
   freeCost: number;
+  /** What it costs at least to read the hemistichs as sharing a word. */
+  tadwirCost: number;
 }
 
 /** Where a word may lead, and what then follows it. */
@@ -65,6 +67,8 @@ export function toBits(beats: string): number {
   for (let i = beats.length - 1; i >= 0; i--) bits = (bits << 1) | (beats.charCodeAt(i) & 1);
   return bits;
 }
+
+export const endsLine = ({ zones }: Node) => zones === AT_CAESURA || zones === AT_END;
 
 function plausible(exits: Exit[]): Exit[] {
   const total = ({ node, cost }: Exit) => node.restCost + cost;
@@ -170,5 +174,11 @@ export function buildLattice(
     ({ node }) => node,
   );
   for (const node of nodes) node.arcs.sort(byCost);
-  return { layout, nodes, starts, freeCost: Math.min(...starts.map((node) => node.restCost)) };
+  return {
+    layout,
+    nodes,
+    starts,
+    tadwirCost: Math.min(junctions.whole, junctions.split),
+    freeCost: Math.min(...starts.map((node) => node.restCost)),
+  };
 }

@@ -1,12 +1,12 @@
 import { cleanHemistich } from '../text/hemistich';
-import { align, type Path } from './aligner';
+import type { Path } from './aligner';
 import { compileAutomaton, type Layout } from './automaton';
-import { addBreaks } from './breaks';
+import { judge, soundPaths } from './judge';
 import { junctionCosts } from './junction';
-import { buildLattice, type Lattice } from './lattice';
+import { buildLattice } from './lattice';
 import type { Mode } from './mode';
 import { priceForms, type PricedForm } from './pricing';
-import { byCost, createReader, type Reader } from './reader';
+import { createReader, type Reader } from './reader';
 import type { ScanRequest } from './types';
 import type { Weights } from './weights';
 import { parseWords, type Word } from './words';
@@ -31,9 +31,6 @@ export interface Matcher {
 
 const NO_TADWIR = { pause: 0, whole: Infinity, split: Infinity };
 
-/** A verse with one break seldom costs more than this above its likeliest reading. */
-const ONE_BREAK_COST = 19;
-
 function candidates(forms: PricedForm[], request: ScanRequest): PricedForm[] {
   const id = request.meter;
   if (!id) return forms.filter(({ graph }) => !graph.meter.syllables);
@@ -44,14 +41,6 @@ function candidates(forms: PricedForm[], request: ScanRequest): PricedForm[] {
   // An undivided form has no graph for two lines that do not rhyme.
   const ofForm = ofMeter.filter(({ graph }) => graph.form.id === request.form);
   return ofForm.length ? ofForm : ofMeter;
-}
-
-/** The paths with breaks that beat `soundCost`. The dear search for several breaks comes last. */
-function brokenPaths(lattice: Lattice, forms: PricedForm[], soundCost: number): Path[] {
-  const bound = Math.min(soundCost, lattice.freeCost + ONE_BREAK_COST);
-  const paths = align(lattice, forms, { bound, kept: 100, breaking: 20 });
-  if (paths.length || bound === soundCost) return paths;
-  return align(lattice, forms, { bound: soundCost, kept: 50, breaking: 6 });
 }
 
 export function createMatcher(mode: Mode, weights: Weights): Matcher {
@@ -71,15 +60,9 @@ export function createMatcher(mode: Mode, weights: Weights): Matcher {
     const { layout, freeCost } = lattice;
     compiled[layout] ??= priceForms(compileAutomaton(mode.meters, layout), weights[layout]);
     const forms = candidates(compiled[layout], request);
-    const sound = align(lattice, forms, { bound: Infinity, kept: 100, breaking: 0 });
-    if (!allowsBreaks) return { sadr, ajuz, layout, freeCost, paths: sound };
-
-    addBreaks(lattice, mode.breakCosts);
-    const paths = [...sound, ...brokenPaths(lattice, forms, sound[0]?.cost ?? Infinity)]
-      .sort(byCost)
-      .filter(({ graph }, index, all) => all.findIndex((path) => path.graph === graph) === index);
+    const paths = allowsBreaks ? judge(mode, lattice, forms) : soundPaths(lattice, forms);
     // A shared word cannot reach the caesura of a ṣadr that is far too short.
-    return paths.length || !allowsTadwir
+    return paths.length || !allowsBreaks || !allowsTadwir
       ? { sadr, ajuz, layout, freeCost, paths }
       : search(request, true, false);
   }

@@ -29,15 +29,17 @@ export type LetterChoices = (place: Place, index: number, previous: Sound | unde
 /** What each kind of break costs, in nats. Higher costs mean fewer false alarms and more misses. */
 export interface BreakCosts {
   extraBeat: number;
-  /** The extra beat is a و or ف that opens its word. */
+  /** The extra beat is a و that opens its word. */
   extraConjunction: number;
   missingBeat: number;
   wrongBeat: number;
   extraWord: number;
+  /** The extra word has two letters. It costs nothing for its beats. */
+  extraParticle: number;
   missingWord: number;
   wrongWord: number;
   swappedWords: number;
-  /** Added for each beat of an extra or a missing word. */
+  /** Added for each beat of an extra or a wrong word. */
   perBeat: number;
 }
 
@@ -46,7 +48,8 @@ export interface Mode {
   meters: Meter[];
   letterChoices: LetterChoices;
   breakCosts: BreakCosts;
-  /** A broken verse is not recognised when it costs more than this for each hemistich. */
+  /** The most strain (see `strainOf`) that a sound verse may have, and a broken one. */
+  soundLimit: number;
   recognitionLimit: number;
   allowsTadwir: boolean;
 }

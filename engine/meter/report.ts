@@ -2,7 +2,6 @@ import type { Path } from './aligner';
 import type { Arc } from './lattice';
 import type { Match } from './matcher';
 import type { Reading } from './reader';
-import { SILENT } from './sounds';
 import type { Break, FootScan, HemistichScan, Variation, WordScan } from './types';
 import type { Vowel } from './vowels';
 import { fullyMarkedLetters, markedLetters, prosodicLetters } from './writing';
@@ -23,11 +22,6 @@ function sharedEnds(heard: string, expected: string): { head: number; tail: numb
   let head = 0;
   while (head + tail < most && heard[head] === expected[head]) head++;
   return { head, tail };
-}
-
-/** A word whose long vowel drops before waṣl is written joined to the next: فِلْهَوَى. */
-function joinsNext({ place, sounds }: Reading): boolean {
-  return place.follower === 'still' && sounds[sounds.length - 1] === SILENT;
 }
 
 function licencesOf({ readings }: Arc): { licence: Variation; beat: number }[] {
@@ -101,7 +95,7 @@ export function reportHemistichs(
     const partCount = reading.place.word === typed[words.length] ? 1 : 2;
     words.push(...wordScans(reading, vowels, typed.slice(words.length, words.length + partCount)));
     const letters = prosodicLetters(reading, vowels);
-    if (letters.length && !joinsNext(reading)) letters[letters.length - 1] += ' ';
+    if (letters.length) letters[letters.length - 1] += ' ';
     return letters;
   }
 

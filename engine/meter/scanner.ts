@@ -18,19 +18,26 @@ function nameOf({ graph: { meter, form } }: Path): MeterMatch {
   return { id: meter.id, name: meter.name, form: form.id, formName: form.name };
 }
 
+/** The other of two words that both end their hemistich on a lengthened rhyme. */
+function rhymePartner({ arcs }: Path, reading: Reading): Reading | undefined {
+  const isLengthened = ({ place, sounds }: Reading) =>
+    place.follower === 'rhyme' && sounds[sounds.length - 1].writing.endsWith('v');
+  if (!isLengthened(reading)) return undefined;
+  return arcs
+    .flatMap(({ readings }) => readings)
+    .find((other) => other !== reading && isLengthened(other));
+}
+
 export function createScanner(mode: Mode, weights: Weights): Scanner {
   const matcher = createMatcher(mode, weights);
-  const vowels = (reading: Reading) => vowelsOf(weights.vowels, reading);
 
   function scan(request: ScanRequest): VerseScan {
     const match = matcher.match(request);
     const path = choosePath(match.paths);
-    const reports = reportHemistichs(match, path, vowels);
-    const recognised = recognisedHalves(
-      reports,
-      path.cost - match.freeCost,
-      request.meter ? Infinity : mode.recognitionLimit,
+    const reports = reportHemistichs(match, path, (reading) =>
+      vowelsOf(weights.vowels, reading, rhymePartner(path, reading)),
     );
+    const recognised = recognisedHalves(match, reports, request.meter ? null : mode);
     const isRecognised = recognised.includes(true);
     return {
       meter: isRecognised ? nameOf(path) : null,
@@ -65,7 +72,7 @@ export function createScanner(mode: Mode, weights: Weights): Scanner {
       marking: 0,
     })) {
       if (reading.beats === chosen.beats || reading.cost > OFFERED_COST) continue;
-      const spelling = fullyMarkedLetters(reading, vowels(reading)).join('');
+      const spelling = fullyMarkedLetters(reading, vowelsOf(weights.vowels, reading)).join('');
       const [forced] = matcher.read({ ...chosen.place, word: parseWord(spelling) });
       if (forced.beats === reading.beats)
         options.set(spelling, { spelling, pattern: toPattern(reading.beats) });

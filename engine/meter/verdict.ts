@@ -1,25 +1,36 @@
 import { foldSpelling } from '../text/fold';
 import type { Path } from './aligner';
+import { LONGEST_WORD } from './breaks';
 import type { Match } from './matcher';
+import type { Mode } from './mode';
 import type { HemistichReport } from './report';
+import { isNatural, strainOf } from './strain';
 
 /** Another meter is offered when its sound reading costs at most this much more. */
 const EQUAL_COST = 1.5;
+const MAX_BREAKS = 2;
+
+type Limits = Pick<Mode, 'soundLimit' | 'recognitionLimit'>;
 
 const isSound = ({ arcs }: Path) => arcs.every(({ breakKind }) => !breakKind);
 const beatsOf = ({ feet }: Path) => feet.map(({ shape }) => shape.beats).join('');
 
-/** The cheapest path, unless prosodists give that very rhythm to another meter. */
-export function choosePath(paths: Path[]): Path {
-  const [best] = paths;
-  const { yieldsTo } = best.graph.meter;
-  const heir = paths.find(
-    (path) => path.graph.meter.id === yieldsTo && beatsOf(path) === beatsOf(best),
+/** Whether convention names a rhythm after `heir`, although it is commoner in `best`. */
+function inherits(heir: Path, best: Path): boolean {
+  if (heir.graph.form.isUndivided || beatsOf(heir) !== beatsOf(best)) return false;
+  if (heir.graph.meter === best.graph.meter) return !!best.graph.form.isUndivided;
+  const isUnvaried = heir.feet.every(({ shape }) => !shape.variations.length);
+  return (
+    heir.graph.meter.id === best.graph.meter.yieldsTo &&
+    (isUnvaried || heir.cost <= best.cost + EQUAL_COST)
   );
-  return heir ?? best;
 }
 
-/** The best sound path of each other meter that fits as well as the chosen one. */
+export function choosePath(paths: Path[]): Path {
+  return paths.find((path) => inherits(path, paths[0])) ?? paths[0];
+}
+
+/** The best sound path of each other meter, or undivided form, that fits as well as the chosen one. */
 export function equalPaths(paths: Path[], chosen: Path): Path[] {
   if (!isSound(chosen)) return [];
   const fits = (path: Path) =>
@@ -27,32 +38,47 @@ export function equalPaths(paths: Path[], chosen: Path): Path[] {
   return [chosen, ...paths.filter(fits)]
     .filter(
       ({ graph }, index, all) =>
-        all.findIndex((path) => path.graph.meter === graph.meter) === index,
+        all.findIndex(
+          ({ graph: { meter, form } }) =>
+            meter === graph.meter && form.isUndivided === graph.form.isUndivided,
+        ) === index,
     )
     .slice(1);
 }
 
-/**
- * Where "broken" ends and "not recognised" begins. A sound hemistich vouches for the meter, and
- * its partner may then have two breaks. Without one, a hemistich may have one break, and the
- * verse has to stay within the limit on its cost.
- */
+function isMendable({ breaks, feet }: HemistichReport): boolean {
+  const surplus = feet.reduce(
+    (sum, foot) => sum + foot.pattern.length - foot.expectedPattern.length,
+    0,
+  );
+  return breaks.length <= MAX_BREAKS && Math.abs(surplus) <= LONGEST_WORD;
+}
+
+/** Where "broken" ends and "not recognised" begins. docs/prosody.md gives the rule in words. */
 export function recognisedHalves(
+  match: Match,
   reports: HemistichReport[],
-  cost: number,
-  limit: number,
+  limits: Limits | null,
 ): boolean[] {
-  const counts = reports.map(({ breaks }) => breaks.length);
-  const total = counts.reduce((sum, count) => sum + count);
-  const isVouchedFor = counts.includes(0);
-  const isWithinLimit = cost <= limit * reports.length || (isVouchedFor && total <= 1);
-  return counts.map((count) => isWithinLimit && count <= (isVouchedFor ? 2 : 1));
+  const [path] = match.paths;
+  const strain = strainOf(path);
+  if (limits && isSound(path))
+    return reports.map(() => strain <= limits.soundLimit || isNatural(path, match.freeCost));
+  if (!limits || strain <= limits.recognitionLimit) return reports.map(isMendable);
+
+  const sadrArcs = path.arcs.filter(({ wordIndex }) => wordIndex < match.sadr.length);
+  const sadrCost = path.runningCosts[sadrArcs.length - 1];
+  const isVouchedFor = reports.some(
+    ({ breaks }, half) =>
+      !breaks.length && (half ? path.cost - sadrCost : sadrCost) <= limits.soundLimit,
+  );
+  return reports.map((report) => isVouchedFor && report.breaks.length <= 1 && isMendable(report));
 }
 
 export function hasTasri({ graph, feet }: Path, reports: HemistichReport[]): boolean {
   const arud = feet[graph.form.hashw.length];
   const [sadrEnd, ajuzEnd] = reports.map(({ prosodicText }) =>
-    foldSpelling(prosodicText.replace(/ى/g, 'ا'))
+    foldSpelling(prosodicText)
       .replace(/[اوي]$/, 'ا')
       .slice(-2),
   );

@@ -1,7 +1,7 @@
 import { letterCode } from './features';
 import { hashText, mix } from './hash';
 import type { Reading } from './reader';
-import { classify } from './softmax';
+import { classify, toCosts } from './softmax';
 import type { Sound } from './sounds';
 import type { Table } from './weights';
 import { NO_VOWEL, VOWEL_MARKS } from './words';
@@ -13,8 +13,12 @@ export interface Vowel {
   isSure: boolean;
 }
 
-/** A guess is shown when its cost is below this: about 97 times in 100. */
-const SURE_COST = 0.03;
+/** A guess is shown when it costs less than this. A wrong case ending is worse than none. */
+const SURE_COST = 0.2;
+const SURE_CASE_COST = 0.05;
+
+const bearsCase = (bare: string, index: number) =>
+  /^(?:[هك](?:ا|م|ما|ن)?|نا)?$/.test(bare.slice(index + 1));
 
 export const bearsVowel = ({ mark }: Sound) => mark === 'vowel' || mark === 'tanwin';
 
@@ -30,8 +34,18 @@ export function vowelFeatures({ place, sounds }: Reading, index: number): number
       .join(),
   );
   const inStem = mix(rhythm, index - stemStart);
-  const ending = hashText(bare.slice(index + 1));
-  const before = place.before?.keys.exact ?? 0;
+  const frame = mix(
+    hashText(`${bare.slice(0, stemStart)} ${bare.slice(index + 1)}`),
+    Number(sounds[index].mark === 'tanwin'),
+  );
+  const before = place.before?.keys;
+  const inContext = [
+    before?.exact ?? 0,
+    before?.shape ?? 0,
+    mix(before?.exact ?? 0, keys.head),
+    mix(before?.head ?? 0, before?.tail ?? 0),
+    mix(place.after?.keys.head ?? 0, keys.stemShape),
+  ].map((context) => mix(frame, context));
   return [
     mix(mix(keys.exact, index), rhythm),
     mix(keys.stem, mix(around, index - stemStart)),
@@ -39,19 +53,38 @@ export function vowelFeatures({ place, sounds }: Reading, index: number): number
     mix(around, (code(0) << 6) | code(1)),
     mix(soundAt(1), code(1)),
     mix(around, (code(-1) << 18) | (code(0) << 12) | (code(1) << 6) | code(2)),
-    mix(mix(ending, before), hashText(bare.slice(0, stemStart))),
-    mix(mix(ending, around), keys.head),
+    mix(mix(keys.head, index), rhythm),
+    ...(bearsCase(bare, index) ? inContext : []),
+    // Only the next word tells مَن from مِن.
+    ...(bare.length <= 3 ? [mix(keys.exact, mix(index, place.after?.keys.shape ?? 0))] : []),
   ].map((value, kind) => mix(kind + 1, value));
 }
 
-/** The vowel of each letter of a reading: as typed, or else the likeliest. */
-export function vowelsOf(table: Table, reading: Reading): Vowel[] {
-  return reading.place.word.letters.map(({ vowel, char, hasDaggerAlif }, index) => {
+function vowelCosts(table: Table, reading: Reading, index: number): number[] {
+  const { vowel } = reading.place.word.letters[index];
+  if (vowel === NO_VOWEL) return classify(table, vowelFeatures(reading, index), VOWEL_MARKS.length);
+  return [...VOWEL_MARKS].map((_, quality) => (quality === vowel ? 0 : Infinity));
+}
+
+/**
+ * The vowel of each letter of a reading: as typed, or else the likeliest. The last one has to
+ * suit `rhymesWith` too.
+ */
+export function vowelsOf(table: Table, reading: Reading, rhymesWith?: Reading): Vowel[] {
+  const { letters, bare } = reading.place.word;
+  return letters.map(({ vowel, char, hasDaggerAlif }, index) => {
     if (!bearsVowel(reading.sounds[index])) return { quality: NO_VOWEL, isSure: false };
     if (vowel !== NO_VOWEL) return { quality: vowel, isSure: true };
     if (char === 'آ' || hasDaggerAlif) return { quality: 0, isSure: true };
-    const costs = classify(table, vowelFeatures(reading, index), VOWEL_MARKS.length);
+    let costs = vowelCosts(table, reading, index);
+    if (rhymesWith && index === letters.length - 1) {
+      const theirs = vowelCosts(table, rhymesWith, rhymesWith.sounds.length - 1);
+      costs = toCosts(costs.map((cost, quality) => -cost - theirs[quality]));
+    }
     const least = Math.min(...costs);
-    return { quality: costs.indexOf(least), isSure: least < SURE_COST };
+    return {
+      quality: costs.indexOf(least),
+      isSure: least < (bearsCase(bare, index) ? SURE_CASE_COST : SURE_COST),
+    };
   });
 }

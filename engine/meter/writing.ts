@@ -15,12 +15,16 @@ function stillMark(char: string, before: Vowel | undefined): string {
 }
 
 /** The letter that is heard for a written one. */
-function spokenLetter(char: string, moves: boolean, { quality }: Vowel): string {
+function spokenLetter(bare: string, index: number, moves: boolean, vowels: Vowel[]): string {
+  const char = bare[index];
+  const { quality } = vowels[index];
   if (char === 'ة') return moves ? 'ت' : 'ه';
   if (char === 'آ') return moves ? 'ء' : 'ا';
+  if (char === 'ى') return moves || vowels[index - 1]?.quality === KASRA_QUALITY ? 'ي' : 'ا';
   if (!moves) return char;
+  if (char === 'أ' && index === bare.length - 1 && quality === KASRA_QUALITY) return 'ئ';
   if (char === 'ا') return quality === KASRA_QUALITY ? 'إ' : 'أ';
-  return char === 'ى' ? 'ي' : char;
+  return char;
 }
 
 /** A reading in prosodic writing: one marked letter for each beat. */
@@ -28,7 +32,7 @@ export function prosodicLetters({ place, sounds }: Reading, vowels: Vowel[]): st
   return sounds.flatMap(({ beats, writing }, index) => {
     const vowel = vowels[index];
     const vowelAt = beats.indexOf('1');
-    const own = spokenLetter(place.word.bare[index], vowelAt >= 0, vowel);
+    const own = spokenLetter(place.word.bare, index, vowelAt >= 0, vowels);
     return [...writing].map((sign, beat) => {
       if (sign === 'v') return LONG_VOWELS[vowel.quality];
       const char = sign === 'c' ? own : sign;
@@ -50,7 +54,9 @@ export function markedLetters({ place, sounds }: Reading, vowels: Vowel[]): stri
     const vowel = isSure ? (mark === 'tanwin' ? TANWIN_MARKS : VOWEL_MARKS)[quality] : '';
     const isHamza = char === 'ا' && (index > 0 || !place.opensLine);
     return (
-      (isHamza ? spokenLetter(char, true, vowels[index]) : char) + vowel + (isDoubled ? SHADDA : '')
+      (isHamza ? spokenLetter(place.word.bare, index, true, vowels) : char) +
+      vowel +
+      (isDoubled ? SHADDA : '')
     );
   });
 }

@@ -7,6 +7,7 @@ export const VERNACULAR_MODE: Mode = {
   meters: VERNACULAR_METERS,
   letterChoices: vernacularLetterChoices,
   breakCosts: { ...CLASSICAL_MODE.breakCosts },
+  soundLimit: 16,
   recognitionLimit: 16,
   allowsTadwir: false,
 };

@@ -13,6 +13,10 @@ export interface Slip {
 
 const PARTICLES = ['قَدْ', 'لَا', 'مَا', 'يَا', 'مِنْ', 'لَمْ', 'ثُمَّ', 'إِنَّ'];
 
+export function culpritsOf(kind: string, at: number): number[] {
+  return kind === 'drop' ? [at - 1, at] : kind === 'swap' ? [at, at + 1] : [at];
+}
+
 /** A sound verse with one slip of the kind that poets make. */
 export function putSlip(
   verse: Verse,
@@ -30,6 +34,6 @@ export function putSlip(
   if (kind === 'replace') words[at] = strangers[below(strangers.length)];
   if (kind === 'swap') words.splice(at, 2, words[at + 1], words[at]);
   if (kind === 'conjunction') words[at] = `وَ${words[at]}`;
-  const culprits = kind === 'drop' ? [at - 1, at] : kind === 'swap' ? [at, at + 1] : [at];
+  const culprits = culpritsOf(kind, at);
   return { verse: { ...verse, [half ? 'ajuz' : 'sadr']: words.join(' ') }, kind, half, culprits };
 }

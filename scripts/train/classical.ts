@@ -1,53 +1,96 @@
 import { writeFileSync } from 'node:fs';
 
+import type { Path } from '../../engine/meter/aligner';
 import { CLASSICAL_MODE } from '../../engine/meter/classical/mode';
-import { createMatcher } from '../../engine/meter/matcher';
+import { createMatcher, type Match, type Matcher } from '../../engine/meter/matcher';
+import { choosePath } from '../../engine/meter/verdict';
 import { packWeights } from '../../engine/meter/weights';
+import { parseWord } from '../../engine/meter/words';
+import { cleanHemistich } from '../../engine/text/hemistich';
 import { stripMarks } from '../../engine/text/marks';
-import { readClassicalCorpus, type Verse } from './classicalCorpus';
+import { readTable } from '../dataFiles';
+import { isWellVowelled, readClassicalCorpus, type Verse } from './classicalCorpus';
 import { createLearner, type Learner, type Retype } from './meter/learner';
 import { seededRandom, shuffled, type Random } from './meter/random';
 
-const SIZES = { memory: 4_200_000, embeddings: 1_300_000, vowels: 750_000, junctions: 200_000 };
-/** A verse that is sound only at a higher cost probably has a typo or a wrong label. */
-const TRUSTED_COST = 20;
+const SIZES = { memory: 4_000_000, embeddings: 1_200_000, vowels: 1_050_000, junctions: 200_000 };
+/** A verse that is sound only at a higher cost probably has a typo. */
+const TRUSTED_COST = 17;
+const LABEL_WEIGHT = 4;
 const BATCH = 20_000;
-
-const markShare = ({ sadr, ajuz }: Verse) =>
-  1 - stripMarks(sadr + ajuz).length / (sadr + ajuz).length;
+const LOOSE_SPELLINGS = [
+  [/[أإآ]/g, 'ا'],
+  [/ة$/, 'ه'],
+  [/ي$/, 'ى'],
+] as const;
 
 /** Most people type no marks, some a few, and some leave out hamzas and dots as well. */
 function pickTypist(random: Random): Retype {
   const draw = random();
   if (draw < 0.2) return (text) => text;
   if (draw < 0.25) return (text) => (random() < 0.25 ? text : stripMarks(text));
-  if (draw < 0.96) return stripMarks;
+  if (draw < 0.9) return stripMarks;
+  const habits = LOOSE_SPELLINGS.filter(() => random() < 0.7);
   return (text) =>
-    stripMarks(text)
-      .replace(/[أإآ]/g, 'ا')
-      .replace(/ة$/, 'ه')
-      .replace(/ي$/, draw < 0.98 ? 'ى' : 'ي');
+    habits.reduce((typed, [proper, loose]) => typed.replace(proper, loose), stripMarks(text));
+}
+
+const readingsOf = ({ arcs }: Path) => arcs.flatMap(({ readings }) => readings);
+
+/** The path in the verse's own meter, unless another fits so much better that its label is wrong. */
+function trustedPath({ paths, freeCost }: Match, label: string | undefined): Path | undefined {
+  if (!paths.length) return undefined;
+  const labelled = paths.filter(({ graph }) => graph.meter.id === label);
+  const path = choosePath(labelled[0]?.cost <= paths[0].cost + LABEL_WEIGHT ? labelled : paths);
+  return path.cost - freeCost <= TRUSTED_COST ? path : undefined;
+}
+
+function learnVerse(
+  learner: Learner,
+  matcher: Matcher,
+  { sadr, ajuz, meter }: Verse,
+  retype: Retype,
+): void {
+  const match = matcher.matchSound({ sadr, ajuz });
+  const path = trustedPath(match, meter);
+  if (!path) return;
+  const readings = readingsOf(path);
+  learner.learnReadings(readings, retype);
+  readings.forEach(learner.learnVowels);
+  learner.learnFeet(match, path);
+  if (readings.length === match.sadr.length + match.ajuz.length) return;
+  // A ṣadr that stops in mid-word may also be typed alone.
+  const [alone] = matcher.matchSound({
+    sadr,
+    meter: path.graph.meter.id,
+    form: path.graph.form.id,
+  }).paths;
+  if (alone) learner.learnReadings(readingsOf(alone), retype);
 }
 
 function learnFrom(learner: Learner, verses: Verse[], random: Random): void {
   for (let start = 0; start < verses.length; start += BATCH) {
     const matcher = createMatcher(CLASSICAL_MODE, learner.weights());
-    for (const verse of verses.slice(start, start + BATCH)) {
-      const match = matcher.matchSound(verse);
-      const [path] = match.paths;
-      if (!path || path.cost - match.freeCost > TRUSTED_COST) continue;
-      const readings = path.arcs.flatMap((arc) => arc.readings);
-      learner.learnReadings(readings, pickTypist(random));
-      readings.forEach(learner.learnVowels);
-      learner.learnFeet(match, path);
-      if (random() > 0.15) continue;
-      const line = matcher.matchSound({
-        sadr: random() < 0.8 ? verse.sadr : verse.ajuz,
-        meter: path.graph.meter.id,
-        form: path.graph.form.id,
-      });
-      if (line.paths.length) learner.learnFeet(line, line.paths[0]);
-    }
+    for (const verse of verses.slice(start, start + BATCH))
+      learnVerse(learner, matcher, verse, pickTypist(random));
+  }
+}
+
+/** Prose brings words that the verse lacks. They are fully vowelled, so their marks fix them. */
+function learnWords(learner: Learner, dataDir: string, random: Random): void {
+  const { read } = createMatcher(CLASSICAL_MODE, learner.weights());
+  for (const { form } of shuffled(readTable<'form'>(dataDir, 'words/frequencies.tsv.gz'), random)) {
+    const word = parseWord(cleanHemistich(form));
+    const [reading] = read({
+      word,
+      before: undefined,
+      after: undefined,
+      opensLine: false,
+      follower: 'moving',
+      marking: 4,
+    });
+    learner.learnReadings([reading], stripMarks);
+    learner.learnVowels(reading);
   }
 }
 
@@ -57,9 +100,10 @@ export function trainClassical(dataDir: string): void {
   const learner = createLearner(CLASSICAL_MODE, SIZES);
   learnFrom(
     learner,
-    verses.filter((verse) => verse.meter && markShare(verse) > 0.36).slice(0, BATCH),
+    verses.filter((verse) => verse.meter && isWellVowelled(verse)).slice(0, BATCH),
     random,
   );
+  learnWords(learner, dataDir, random);
   learnFrom(learner, verses, random);
   writeFileSync('assets/engine/classical.bin', packWeights(learner.weights()));
 }

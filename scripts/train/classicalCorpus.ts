@@ -1,6 +1,7 @@
 import { hashText } from '../../engine/meter/hash';
 import { foldSpelling } from '../../engine/text/fold';
 import { cleanHemistich, validateHemistich } from '../../engine/text/hemistich';
+import { stripMarks } from '../../engine/text/marks';
 import { readTable } from '../dataFiles';
 
 export interface Verse {
@@ -14,6 +15,11 @@ const DEVELOPMENT_SETS = ['meter', 'forms', 'broken', 'writing'];
 const HELD_OUT_SHARE = 25;
 
 export const keyOf = (cleaned: string) => foldSpelling(cleaned).replace(/[ ء]/g, '');
+
+/** Whether marks make up over a third of its characters, so that most letters bear one. */
+export function isWellVowelled({ sadr, ajuz }: Verse): boolean {
+  return stripMarks(sadr + ajuz).length < 0.64 * (sadr + ajuz).length;
+}
 
 function developmentKeys(dataDir: string): Set<string> {
   const rows = DEVELOPMENT_SETS.flatMap((name) =>

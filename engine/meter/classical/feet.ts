@@ -33,6 +33,7 @@ export const failun = foot({
   khabn: 'فَعِلُنْ',
   qat: 'فَعْلُنْ',
   tashith: 'فَعْلُنْ',
+  qabd: 'فَاعِلُ',
   tadhyil: 'فَاعِلَانْ',
   'khabn+tadhyil': 'فَعِلَانْ',
   'tashith+tadhyil': 'فَعْلَانْ',

@@ -12,7 +12,7 @@ import {
   STILL,
   type Sound,
 } from '../sounds';
-import { NO_VOWEL, type Letter } from '../words';
+import { NO_VOWEL, type Letter, type Word } from '../words';
 import { hidesVowelAfter, mayBeSunLam, mayBeUnspoken, mayBeWasl } from './spelling';
 
 const choice = (sound: Sound, cost = 0): Choice => ({ sound, cost });
@@ -24,15 +24,19 @@ const PLAIN = [...SHORT, ...RESTING];
 const LENGTHENED = [choice(LONG), choice(DOUBLED_LONG, 3)];
 const HIDING_VOWEL = [choice(LONG, -2), choice(DOUBLED_LONG, 1), ...PLAIN];
 const TANWIN = [choice(NUNATED, 1), choice(DOUBLED_NUNATED, 4)];
+const FORGOTTEN_TANWIN = [choice(NUNATED, 5), choice(DOUBLED_NUNATED, 8)];
 const LINKED_TANWIN = [choice(LINKED, 4), choice(DOUBLED_LINKED, 7)];
 /** An alif typed without its hamza or madda. */
 const BARE_HAMZA = [choice(MOVING, 3), choice(LONG, 6)];
+const INNER_ALIF = [...RESTING, ...BARE_HAMZA];
 
 const LENGTHENING_PRONOUN = /(?:ه|[هكت]م)$/;
 
-function tanwinChoices({ follower }: Place, letter: Letter): Choice[] {
+function tanwinChoices({ follower, marking }: Place, letter: Letter): Choice[] {
   if (follower === 'still') return LINKED_TANWIN;
-  return follower !== 'rhyme' || letter.hasTanwin ? TANWIN : [];
+  if (letter.hasTanwin) return TANWIN;
+  if (follower === 'rhyme') return [];
+  return marking > 1 ? FORGOTTEN_TANWIN : TANWIN;
 }
 
 function lastLetterChoices(place: Place, letter: Letter): Choice[] {
@@ -49,6 +53,22 @@ function lastLetterChoices(place: Place, letter: Letter): Choice[] {
   }
 }
 
+/** Whether a letter may be heard only as the doubling of the next: الشمس and قُدتُّ. */
+function mayMerge({ bare, letters }: Word, index: number): boolean {
+  if (letters[index + 1].hasShadda)
+    return mayBeSunLam(bare, index) || /^(?:[دط]ت|(.)\1)/.test(bare.slice(index));
+  const isVerb =
+    letters[index].hasSukun || (bare[index - 1] === 'ا' && letters[index - 1].vowel > 0);
+  return !isVerb && mayBeSunLam(bare, index);
+}
+
+/** Whether an alif after a particle may be a hamzat al-waṣl, unlike that of كان. */
+function opensStem({ bare, letters }: Word, index: number): boolean {
+  const next = letters[index + 1];
+  const mayRest = next.vowel === NO_VOWEL || next.hasShadda || next.char === 'ل';
+  return mayRest && index < bare.length - 2 && mayBeWasl(bare, index);
+}
+
 function consonantChoices(place: Place, index: number): Choice[] {
   const { bare, letters } = place.word;
   const letter = letters[index];
@@ -57,7 +77,8 @@ function consonantChoices(place: Place, index: number): Choice[] {
   if (letter.hasDaggerAlif && !'اىو'.includes(next))
     return 'ىو'.includes(letter.char) ? HIDING_VOWEL : LENGTHENED;
   let choices = hidesVowelAfter(bare, index) ? HIDING_VOWEL : PLAIN;
-  if (mayBeSunLam(bare, index)) choices = choices.concat(choice(SILENT, -3));
+  if (mayMerge(place.word, index))
+    choices = choices.concat(choice(SILENT, letter.char === 'ل' ? -3 : 2));
   if (index < bare.length - 2) return choices;
   if (next === 'ا' || next === 'ى' || bare.endsWith('عمرو')) {
     // Only the و of a plural verb rests before a last alif.
@@ -82,8 +103,8 @@ function alifChoices(place: Place, index: number, previous: Sound | undefined): 
     return /^[أا]?[وف]?(?:ه?ا?|ل)[أا]نا$/.test(bare) ? RESTING.concat(UNSPOKEN) : RESTING;
   }
   if (!followsVowel) return BARE_HAMZA;
-  const maySkip = mayBeWasl(bare, index) || mayBeUnspoken(bare, index);
-  return RESTING.concat(BARE_HAMZA, maySkip ? UNSPOKEN : []);
+  const maySkip = opensStem(place.word, index) || mayBeUnspoken(bare, index);
+  return maySkip ? INNER_ALIF.concat(choice(SILENT, bare[index + 1] === 'ل' ? -1 : 1)) : INNER_ALIF;
 }
 
 function obeysMarks(sound: Sound, letter: Letter, place: Place, isLast: boolean): boolean {
@@ -112,7 +133,11 @@ function mayFollow(
 ): boolean {
   const { bare } = place.word;
   const opensStill = sound.beats[0] === '0';
-  if (!previous) return !opensStill;
+  // بن between two names has lost the alif of its waṣl.
+  if (!previous)
+    return opensStill
+      ? sound === STILL && !place.opensLine && /^بنة?$/.test(bare)
+      : sound !== SILENT || bare.length > 1;
   if (previous === SILENT) {
     if (mayBeUnspoken(bare, index - 1)) return !opensStill;
     return (

@@ -11,6 +11,30 @@ import {
   mustafilun,
   mutafailun,
 } from './feet';
+import {
+  ANY_FAILUN,
+  FAILATUN,
+  FAILATUN_LAST,
+  FAILATUN_MAHDHUF,
+  FAILATUN_MAQSUR,
+  FAILATUN_MUSHAATH,
+  FAILUN,
+  FAILUN_MUDHAYYAL,
+  FAULUN,
+  FAULUN_OPENING,
+  KHABAB,
+  KHABAB_LAST,
+  MAFULATU_LAST,
+  MUFAALATUN,
+  MUSTAFILUN,
+  MUSTAFILUN_MAQTU,
+  MUSTAFILUN_MUDHAYYAL,
+  MUSTAFI_LUN,
+  MUSTAFI_LUN_LAST,
+  MUTAFAILUN,
+  MUTAFAILUN_MAQTU,
+  SHORT_BASIT_LAST,
+} from './slots';
 
 const pair = (arud: Slot, ...darbs: Slot[]): Ending => ({ arud, darbs });
 
@@ -22,35 +46,14 @@ function undivided(id: string, name: string, hashw: Slot[], lastFeet: Slot[]): F
   return { id, name, hashw, endings: lastFeet.map((last) => pair(last, last)), isUndivided: true };
 }
 
-/** One متفاعلن makes kāmil and one مفاعلَتن wāfir. Without it the rhythm is the plainer meter's. */
-const YIELDS_TO: Record<string, string> = { kamil: 'rajaz', wafir: 'hazaj' };
+/** One متفاعلن makes kāmil, one مفاعلَتن wāfir and one مفاعيلُ muḍāriʿ. Without it they yield. */
+const YIELDS_TO: Record<string, string> = { kamil: 'rajaz', wafir: 'hazaj', mudari: 'mujtathth' };
 
 function meter<Id extends string>(id: Id, name: string, forms: Form[]): Meter<Id> {
   return { id, name, yieldsTo: YIELDS_TO[id], forms };
 }
 
-const FAULUN = faulun('salim', 'qabd');
-const FAULUN_OPENING = faulun('kharm', 'kharm+qabd');
-const FAILUN = failun('salim', 'khabn');
-const KHABAB = failun('salim', 'khabn', 'tashith');
-const KHABAB_MUDHAYYAL = failun('tadhyil', 'khabn+tadhyil', 'tashith+tadhyil');
-const MUSTAFILUN = mustafilun('salim', 'khabn', 'tayy', 'khabl');
-const MUSTAFILUN_MAQTU = mustafilun('qat', 'khabn+qat');
-const MUSTAFILUN_MUDHAYYAL = mustafilun('tadhyil', 'khabn+tadhyil', 'tayy+tadhyil');
-const SHORT_BASIT_LAST = mustafilun('salim', 'khabn', 'tayy');
-const MUSTAFI_LUN = mustafiLun('salim', 'khabn', 'kaff', 'shakl');
-const MUSTAFI_LUN_LAST = mustafiLun('salim', 'khabn');
-const FAILATUN = failatun('salim', 'khabn', 'kaff', 'shakl');
-const FAILATUN_LAST = failatun('salim', 'khabn');
-const FAILATUN_MUSHAATH = failatun('salim', 'khabn', 'tashith');
-const FAILATUN_MAHDHUF = failatun('hadhf', 'khabn+hadhf');
-const FAILATUN_MAQSUR = failatun('qasr', 'khabn+qasr');
-const MUFAALATUN = mufaalatun('salim', 'asb', 'aql', 'naqs');
-const MUTAFAILUN = mutafailun('salim', 'idmar', 'waqs', 'khazl');
-const MUTAFAILUN_MAQTU = mutafailun('qat', 'idmar+qat');
-const MAFULATU_LAST = [mafulatu('waqf', 'khabn+waqf'), mafulatu('kashf', 'khabn+kashf')];
-
-/** The sixteen meters in their traditional order, each with its commonest form first. */
+/** The sixteen meters in their traditional order, each with its fullest form first. */
 export const CLASSICAL_METERS = [
   meter('tawil', 'الطويل', [
     form(
@@ -181,7 +184,10 @@ export const CLASSICAL_METERS = [
       'tamm',
       'الرمل التام',
       [FAILATUN, FAILATUN],
-      [pair(FAILATUN_MAHDHUF, FAILATUN_MAHDHUF, FAILATUN_LAST, FAILATUN_MAQSUR)],
+      [
+        pair(FAILATUN_MAHDHUF, FAILATUN_MAHDHUF, FAILATUN_LAST, FAILATUN_MAQSUR),
+        pair(FAILATUN_LAST, FAILATUN_LAST),
+      ],
     ),
     form(
       'majzu',
@@ -290,21 +296,30 @@ export const CLASSICAL_METERS = [
       'majzu',
       'مجزوء المتقارب',
       [FAULUN, FAULUN],
-      [pair(faulun('hadhf'), faulun('hadhf'), faulun('batr'))],
+      [
+        pair(faulun('hadhf'), faulun('hadhf'), faulun('batr')),
+        pair(FAULUN, faulun('salim'), faulun('qasr'), faulun('hadhf')),
+      ],
     ),
   ]),
   meter('mutadarik', 'المتدارك', [
     form(
       'tamm',
       'المتدارك التام',
+      [FAILUN, FAILUN, FAILUN],
+      [pair(ANY_FAILUN, ANY_FAILUN, FAILUN_MUDHAYYAL)],
+    ),
+    form(
+      'khabab',
+      'المتدارك (الخبب)',
       [KHABAB, KHABAB, KHABAB],
-      [pair(KHABAB, KHABAB, KHABAB_MUDHAYYAL)],
+      [pair(KHABAB_LAST, KHABAB_LAST, failun('khabn+tadhyil', 'tashith+tadhyil'))],
     ),
     form(
       'majzu',
       'مجزوء المتدارك',
-      [KHABAB, KHABAB],
-      [pair(KHABAB, KHABAB, KHABAB_MUDHAYYAL, failun('khabn+tarfil', 'tarfil'))],
+      [ANY_FAILUN, ANY_FAILUN],
+      [pair(ANY_FAILUN, ANY_FAILUN, FAILUN_MUDHAYYAL, failun('khabn+tarfil', 'tarfil'))],
     ),
   ]),
 ];

@@ -60,19 +60,20 @@ export function createLearner(mode: Mode, sizes: TableSizes) {
     learnReadings(readings: Pick<Reading, 'place' | 'sounds'>[], retype: Retype): void {
       const words = readings.map(({ place }) => parseWord(retype(place.word.text)));
       const marking = markingOf(words);
-      readings.forEach(({ place: { opensLine, follower }, sounds }, i) =>
-        teachReader(
-          {
-            word: words[i],
-            before: words[i - 1],
-            after: words[i + 1],
-            opensLine,
-            follower,
-            marking,
-          },
-          sounds,
-        ),
-      );
+      readings.forEach(({ place: { opensLine, follower }, sounds }, i) => {
+        const place = {
+          word: words[i],
+          before: words[i - 1],
+          after: words[i + 1],
+          opensLine,
+          follower,
+          marking,
+        };
+        teachReader(place, sounds);
+        // Some words end a ṣadr only when it rhymes, and would otherwise be unknown there.
+        if (follower === 'rhyme' && place.after)
+          teachReader({ ...place, follower: 'caesura' }, sounds);
+      });
     },
 
     /** Teaches the vowel classifier the vowels that were typed. */

@@ -14,10 +14,10 @@ import { rowStepper, weightStepper } from './adagrad';
 export type FloatWeights = Record<keyof Weights, Float32Array>;
 
 const MEMORY_RATE = 0.12;
-const EMBEDDING_RATE = 0.04;
-const OUTPUT_RATE = 0.03;
-/** A letter read this surely has nothing left to teach. */
-const KNOWN_COST = 0.002;
+const EMBEDDING_RATE = 0.045;
+const OUTPUT_RATE = 0.08;
+/** An error this small has nothing left to teach. */
+const NEGLIGIBLE = 0.001;
 
 /** Takes a gradient step towards the sounds that a word had in its place. */
 export function readerTeacher(letterChoices: LetterChoices, weights: FloatWeights) {
@@ -34,6 +34,7 @@ export function readerTeacher(letterChoices: LetterChoices, weights: FloatWeight
   const wordGradient = new Float64Array(HIDDEN_UNITS);
 
   function correctScore({ id }: Sound, error: number): void {
+    if (Math.abs(error) < NEGLIGIBLE) return;
     const { hidden, slots } = network;
     for (const slot of slots) stepMemory(slot + id, error);
     const row = network.outputSet * MAX_SOUNDS + id;
@@ -59,7 +60,7 @@ export function readerTeacher(letterChoices: LetterChoices, weights: FloatWeight
       if (choices.length === 1) continue;
       network.enterLetter(place, index);
       const costs = network.price(choices, history);
-      if (costs[answer] < KNOWN_COST) continue;
+      if (costs[answer] < NEGLIGIBLE) continue;
       letterGradient.fill(0);
       choices.forEach(({ sound }, i) =>
         correctScore(sound, Math.exp(-costs[i]) - Number(i === answer)),
