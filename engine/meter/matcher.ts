@@ -44,7 +44,7 @@ function candidates(forms: PricedForm[], request: ScanRequest): PricedForm[] {
 }
 
 export function createMatcher(mode: Mode, weights: Weights): Matcher {
-  const read = createReader(mode.letterChoices, weights);
+  const read = createReader(mode, weights);
   const compiled: Partial<Record<Layout, PricedForm[]>> = {};
 
   function search(

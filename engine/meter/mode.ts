@@ -47,6 +47,10 @@ export interface BreakCosts {
 export interface Mode {
   meters: Meter[];
   letterChoices: LetterChoices;
+  /** A word's readings that cost this much more than its likeliest are not tried. */
+  readingBeam: number;
+  /** A word is shown as unusually read when its reading costs more than this. */
+  unusualCost: number;
   breakCosts: BreakCosts;
   /** The most strain (see `strainOf`) that a sound verse may have, and a broken one. */
   soundLimit: number;

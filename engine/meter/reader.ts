@@ -1,5 +1,5 @@
 import { BITS_PER_SOUND } from './features';
-import type { LetterChoices, Place } from './mode';
+import type { Mode, Place } from './mode';
 import { Network } from './network';
 import { eitherCost } from './softmax';
 import type { Sound } from './sounds';
@@ -26,8 +26,6 @@ interface Prefix {
 }
 
 const MAX_READINGS = 10;
-/** A reading this much dearer than the best costs more than a break, so it could never be chosen. */
-const BEAM = 10;
 const START: Prefix = { earlier: undefined, sound: undefined, history: 0, beats: '', cost: 0 };
 const FORCED = [0];
 
@@ -55,7 +53,7 @@ function mergeByRhythm(place: Place, prefixes: Prefix[]): Reading[] {
   return readings.sort(byCost);
 }
 
-export function createReader(letterChoices: LetterChoices, weights: Weights): Reader {
+export function createReader({ letterChoices, readingBeam }: Mode, weights: Weights): Reader {
   const network = new Network(weights);
 
   function extend(prefixes: Prefix[], place: Place, index: number): Prefix[] {
@@ -73,7 +71,7 @@ export function createReader(letterChoices: LetterChoices, weights: Weights): Re
       for (let i = 0; i < choices.length; i++) {
         const cost = earlier.cost + costs[i];
         if (cost > limit) continue;
-        if (cost + BEAM < limit) limit = cost + BEAM;
+        if (cost + readingBeam < limit) limit = cost + readingBeam;
         const { sound } = choices[i];
         const history = extendHistory(earlier.history, sound);
         extended.push({ earlier, sound, history, beats: earlier.beats + sound.beats, cost });

@@ -8,9 +8,6 @@ import { fullyMarkedLetters, markedLetters, prosodicLetters } from './writing';
 
 export type HemistichReport = Omit<HemistichScan, 'isRecognised'>;
 
-/** A reading that costs more than this, under about one time in thirty, is unusual. */
-const UNUSUAL_COST = 3.5;
-
 export const toPattern = (beats: string) => beats.replace(/1/g, '/');
 
 /** How many beats two rhythms share at their start, and then at their end. */
@@ -35,8 +32,12 @@ function licencesOf({ readings }: Arc): { licence: Variation; beat: number }[] {
 }
 
 /** One entry for a word, or two when it was typed split between the hemistichs. */
-function wordScans(reading: Reading, vowels: Vowel[], parts: Match['sadr']): WordScan[] {
-  const isUnusual = reading.cost > UNUSUAL_COST;
+function wordScans(
+  reading: Reading,
+  vowels: Vowel[],
+  parts: Match['sadr'],
+  isUnusual: boolean,
+): WordScan[] {
   const letters = (isUnusual ? fullyMarkedLetters : markedLetters)(reading, vowels);
   const beats = reading.sounds.map((sound) => sound.beats);
   return parts.map(({ text, bare }) => ({
@@ -52,6 +53,7 @@ export function reportHemistichs(
   { sadr, ajuz }: Match,
   path: Path,
   vowelsOf: (reading: Reading) => Vowel[],
+  unusualCost: number,
 ): HemistichReport[] {
   const halves = ajuz.length ? [sadr, ajuz] : [sadr];
   const typed = halves.flat();
@@ -93,7 +95,8 @@ export function reportHemistichs(
   function spell(reading: Reading): string[] {
     const vowels = vowelsOf(reading);
     const partCount = reading.place.word === typed[words.length] ? 1 : 2;
-    words.push(...wordScans(reading, vowels, typed.slice(words.length, words.length + partCount)));
+    const parts = typed.slice(words.length, words.length + partCount);
+    words.push(...wordScans(reading, vowels, parts, reading.cost > unusualCost));
     const letters = prosodicLetters(reading, vowels);
     if (letters.length) letters[letters.length - 1] += ' ';
     return letters;

@@ -34,8 +34,11 @@ export function createScanner(mode: Mode, weights: Weights): Scanner {
   function scan(request: ScanRequest): VerseScan {
     const match = matcher.match(request);
     const path = choosePath(match.paths);
-    const reports = reportHemistichs(match, path, (reading) =>
-      vowelsOf(weights.vowels, reading, rhymePartner(path, reading)),
+    const reports = reportHemistichs(
+      match,
+      path,
+      (reading) => vowelsOf(weights.vowels, reading, rhymePartner(path, reading)),
+      mode.unusualCost,
     );
     const recognised = recognisedHalves(match, reports, request.meter ? null : mode);
     const isRecognised = recognised.includes(true);

@@ -1,4 +1,3 @@
-import { CLASSICAL_MODE } from '../meter/classical/mode';
 import type { Mode } from '../meter/mode';
 import { vernacularLetterChoices } from './letterChoices';
 import { VERNACULAR_METERS } from './meters';
@@ -6,8 +5,21 @@ import { VERNACULAR_METERS } from './meters';
 export const VERNACULAR_MODE: Mode = {
   meters: VERNACULAR_METERS,
   letterChoices: vernacularLetterChoices,
-  breakCosts: { ...CLASSICAL_MODE.breakCosts },
-  soundLimit: 16,
-  recognitionLimit: 16,
+  readingBeam: 8,
+  unusualCost: 5,
+  breakCosts: {
+    extraBeat: 7.5,
+    extraConjunction: 7.5,
+    missingBeat: 7.5,
+    wrongBeat: 8.5,
+    extraWord: 6,
+    extraParticle: 6,
+    missingWord: 7,
+    wrongWord: 7,
+    swappedWords: 7,
+    perBeat: 0.4,
+  },
+  soundLimit: 8,
+  recognitionLimit: 10.5,
   allowsTadwir: false,
 };

@@ -1,55 +1,19 @@
 import { createClassicalScanner } from '../../engine/meter/classical/scanner';
-import type { Scanner, ScanRequest, VerseScan } from '../../engine/meter/types';
+import type { Scanner } from '../../engine/meter/types';
 import { stripMarks } from '../../engine/text/marks';
 import { readAsset, readTable } from '../dataFiles';
 import { isWellVowelled, readClassicalCorpus, type Verse } from '../train/classicalCorpus';
 import { seededRandom } from '../train/meter/random';
+import { bare, isCaught, isSound, report, typed } from './report';
 import { culpritsOf, putSlip, SLIP_KINDS, type Slip } from './slips';
 
 type Damaged = Omit<Slip, 'kind'> & { kind: string; original: Verse };
 
-const typed = ({ sadr, ajuz }: Verse): ScanRequest => ({ sadr, ajuz });
-const bare = ({ sadr, ajuz }: Verse): ScanRequest => ({
-  sadr: stripMarks(sadr),
-  ajuz: stripMarks(ajuz),
-});
-const isSound = ({ meter, hemistichs }: VerseScan) =>
-  !!meter && hemistichs.every(({ confidence }) => confidence === 1);
-const isCaught = ({ meter, hemistichs }: VerseScan, half: number) =>
-  !!meter && hemistichs[half].confidence < 1;
 const looseLetters = (text: string) =>
   stripMarks(text)
     .replaceAll(' ', '')
     .replace(/[أإآؤئ]/g, 'ء')
     .replaceAll('ى', 'ا');
-
-/** Prints the percentage of rows that pass each check, in all and for each group. */
-function report<Row>(
-  title: string,
-  rows: Row[],
-  checks: Record<string, (row: Row) => boolean>,
-  groupOf?: (row: Row) => string,
-): void {
-  const results = rows.map((row) => ({
-    group: groupOf?.(row),
-    passes: Object.values(checks).map((check) => check(row)),
-  }));
-  const groups = ['all', ...(groupOf ? new Set(rows.map(groupOf).sort()) : [])];
-  const lines = groups.map((name) => {
-    const own = results.filter(({ group }) => name === 'all' || group === name);
-    const percent = (index: number) =>
-      Math.round((1000 * own.filter(({ passes }) => passes[index]).length) / own.length) / 10;
-    return [
-      name,
-      {
-        rows: own.length,
-        ...Object.fromEntries(Object.keys(checks).map((check, index) => [check, percent(index)])),
-      },
-    ];
-  });
-  console.log(title);
-  console.table(Object.fromEntries(lines));
-}
 
 function reportNaming({ scan }: Scanner, title: string, verses: Required<Verse>[]): void {
   report(

@@ -5,6 +5,8 @@ import { CLASSICAL_METERS } from './meters';
 export const CLASSICAL_MODE: Mode = {
   meters: CLASSICAL_METERS,
   letterChoices: classicalLetterChoices,
+  readingBeam: 10,
+  unusualCost: 3.5,
   breakCosts: {
     extraBeat: 8,
     extraConjunction: 3.5,

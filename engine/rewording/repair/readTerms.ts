@@ -55,7 +55,7 @@ function strangeness(vowellings: string[], { beats, place }: Reading): number {
 }
 
 export function createTermReader(mode: Mode, weights: Weights): TermReader {
-  const read = createReader(mode.letterChoices, weights);
+  const read = createReader(mode, weights);
 
   function readings(
     text: string,

@@ -2,7 +2,7 @@ import type { Follower } from '../../../engine/meter/mode';
 import { createReader, type Reading } from '../../../engine/meter/reader';
 import { parseWord } from '../../../engine/meter/words';
 import { stripMarks, SUKUN } from '../../../engine/text/marks';
-import { vernacularLetterChoices } from '../../../engine/vernacular/letterChoices';
+import { VERNACULAR_MODE } from '../../../engine/vernacular/mode';
 import type { Verse } from '../classicalCorpus';
 import type { Learner } from '../meter/learner';
 import { shuffled, type Random } from '../meter/random';
@@ -67,7 +67,7 @@ const typeLoosely = (text: string) =>
  * Whatever an outline leaves open is drawn from the reader's own beliefs, and so stays as it was.
  */
 export function learnStems(learner: Learner, verses: Verse[], random: Random): void {
-  const read = createReader(vernacularLetterChoices, learner.weights());
+  const read = createReader(VERNACULAR_MODE, learner.weights());
   const vowelled = shuffled(commonWords(verses), random);
   for (let start = 0; start < vowelled.length; start += WORDS_PER_RUN) {
     const words = vowelled
