@@ -29,6 +29,7 @@ export interface Matcher {
   match(request: ScanRequest): Match;
 }
 
+const RARE_COST = 2.5;
 const NO_TADWIR = { pause: 0, whole: Infinity, split: Infinity };
 
 function candidates(forms: PricedForm[], request: ScanRequest): PricedForm[] {
@@ -41,6 +42,17 @@ function candidates(forms: PricedForm[], request: ScanRequest): PricedForm[] {
   // An undivided form has no graph for two lines that do not rhyme.
   const ofForm = ofMeter.filter(({ graph }) => graph.form.id === request.form);
   return ofForm.length ? ofForm : ofMeter;
+}
+
+/** The reader that judges a verse. */
+export function strictly(read: Reader, { libertyCost }: Mode, verse: Word[]): Reader {
+  if (!libertyCost) return read;
+  return (place) =>
+    read(place).map((reading) =>
+      reading.cost > RARE_COST
+        ? { ...reading, cost: reading.cost + libertyCost(reading, verse) }
+        : reading,
+    );
 }
 
 export function createMatcher(mode: Mode, weights: Weights): Matcher {
@@ -56,7 +68,12 @@ export function createMatcher(mode: Mode, weights: Weights): Matcher {
     const ajuz = request.ajuz ? parseWords(cleanHemistich(request.ajuz)) : [];
     const junctions =
       allowsTadwir && ajuz.length ? junctionCosts(weights.junctions, sadr, ajuz) : NO_TADWIR;
-    const lattice = buildLattice(read, sadr, ajuz, junctions);
+    const lattice = buildLattice(
+      allowsBreaks ? strictly(read, mode, [...sadr, ...ajuz]) : read,
+      sadr,
+      ajuz,
+      junctions,
+    );
     const { layout, freeCost } = lattice;
     compiled[layout] ??= priceForms(compileAutomaton(mode.meters, layout), weights[layout]);
     const forms = candidates(compiled[layout], request);

@@ -1,3 +1,4 @@
+import type { Reading } from './reader';
 import type { Sound } from './sounds';
 import type { Meter } from './table';
 import type { Word } from './words';
@@ -51,6 +52,8 @@ export interface Mode {
   readingBeam: number;
   /** A word is shown as unusually read when its reading costs more than this. */
   unusualCost: number;
+  /** What is added to a rare reading's cost when a verse is judged, though not in training. */
+  libertyCost?: (reading: Reading, verse: Word[]) => number;
   breakCosts: BreakCosts;
   /** The most strain (see `strainOf`) that a sound verse may have, and a broken one. */
   soundLimit: number;

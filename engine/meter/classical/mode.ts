@@ -1,5 +1,6 @@
 import type { Mode } from '../mode';
 import { classicalLetterChoices } from './letterChoices';
+import { libertyCost } from './liberties';
 import { CLASSICAL_METERS } from './meters';
 
 export const CLASSICAL_MODE: Mode = {
@@ -7,6 +8,7 @@ export const CLASSICAL_MODE: Mode = {
   letterChoices: classicalLetterChoices,
   readingBeam: 10,
   unusualCost: 3.5,
+  libertyCost,
   breakCosts: {
     extraBeat: 8,
     extraConjunction: 3.5,
