@@ -84,9 +84,11 @@ const HELPING_VOWEL = 1.5;
 const RHYME_ALIF = 1;
 const PAUSE = 2.9;
 
-function letterCost(typed: string, right: string): number {
+function letterCost(typed: string, { letter: right, vowel }: Letter, isLast: boolean): number {
   const slip = SLIPS[typed + right];
   if (slip) return slip;
+  // Nobody mistakes the seat of a still hamza, which is all that parts يؤمن from يأمن.
+  if (vowel === STILL && !isLast && typed !== 'ء') return Infinity;
   return HAMZAS.includes(typed) && HAMZAS.includes(right) ? WRONG_SEAT : Infinity;
 }
 
@@ -129,7 +131,8 @@ export function mismatchCost(typed: Letter[], right: Letter[]): number {
     count > 2 && right[count - 1].letter === 'ا' && right[count - 2].vowel === STILL;
   const last = count - (endsInPluralAlif ? 2 : 1);
   for (let i = 0; i < count && cost < Infinity; i++) {
-    if (typed[i].letter !== right[i].letter) cost += letterCost(typed[i].letter, right[i].letter);
+    if (typed[i].letter !== right[i].letter)
+      cost += letterCost(typed[i].letter, right[i], i === last);
     cost += marksCost(typed[i], right[i], i ? typed[i - 1] : undefined, i === last);
   }
   return cost;

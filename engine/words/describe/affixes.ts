@@ -111,7 +111,7 @@ function spansOf(parse: Parse): Span[] {
 const isAdded = (sound: string) => sound < 'ء';
 
 function augmentRole(sound: string, { vowel }: Letter): string {
-  if (sound === 'E') return 'همزة وصل';
+  if (sound === 'E') return 'وصل';
   return vowel || sound === "'" || sound === 'Y' ? '' : 'مدّ';
 }
 
@@ -142,10 +142,11 @@ export function anatomyOf(parse: Parse, letters: Letter[]): Anatomy {
   const doublesRadical = /22|3.?3|4.?4/.test(word.stem.template);
   let start = 0;
   for (const { part, role, length } of spansOf(parse)) {
+    if (!length) continue;
     const end = start + length;
     // A letter with a shadda belongs to both spans when its second half starts an ending.
     const own = letters.filter(
-      ({ at, doubled }) => at < end && (at >= start || (doubled && at + 1 === start && length > 0)),
+      ({ at, doubled }) => at < end && (at >= start || (doubled && at + 1 === start)),
     );
     if (part === 'stem') {
       own.forEach((letter, place) => {

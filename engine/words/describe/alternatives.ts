@@ -7,7 +7,7 @@ import type { Parse } from '../reader';
 const MOST_ALTERNATIVES = 5;
 /** How much less likely than the best, in nats, an alternative may be; more if its root is new. */
 const SAME_ROOT_MARGIN = 4;
-export const NEW_ROOT_MARGIN = 7;
+export const NEW_ROOT_MARGIN = 5.5;
 
 export interface Alternative {
   best: Parse;

@@ -24,9 +24,9 @@ const ADVERBS = new Set(
   'عِنْد بَيْن قَبْل بَعْد فَوْق تَحْت أَمَام خَلْف وَرَاء دُون حِين أَمْس إِزَاء حِيَال تِلْقَاء قُدَّام قُبَيْل بُعَيْد'.split(' '),
 );
 
-/** These have an instrument's pattern but name none. */
-const NOT_INSTRUMENTS = new Set(
-  'مِيقَات مِيعَاد مِيلَاد مِيثَاق مِيرَاث مِقْدَار مِنْهَاج مِضْمَار مِحْرَاب مِرْصَاد'.split(' '),
+/** These look like instruments or verbal nouns, and are plain nouns. */
+const PLAIN_NOUNS = new Set(
+  'غَيْر جِهَة مِيقَات مِيعَاد مِيلَاد مِيثَاق مِيرَاث مِقْدَار مِنْهَاج مِضْمَار مِحْرَاب مِرْصَاد'.split(' '),
 );
 
 export function nounTypeOf(lexeme: Lexeme, citation: string): NounType {
@@ -36,7 +36,7 @@ export function nounTypeOf(lexeme: Lexeme, citation: string): NounType {
   if (traits & Trait.name) return 'name';
   if (isBrokenPlural(lexeme)) return 'plural';
   if (ADVERBS.has(citation)) return 'adverb';
-  if (NOT_INSTRUMENTS.has(citation)) return 'plain';
+  if (PLAIN_NOUNS.has(citation)) return 'plain';
   switch (pattern?.kind) {
     case 'activeParticiple':
     case 'passiveParticiple':

@@ -1,3 +1,5 @@
+import { NOUN_TYPES } from './nounTypes';
+
 export interface Described {
   word: string;
   root: string;
@@ -9,7 +11,8 @@ export interface Described {
 
 /** Short labels that tell a word's analyses apart: each says only as much as it needs to. */
 export function tabLabels(analyses: Described[]): string[] {
-  const name = ({ terms }: Described) => terms[0].split(' أو ')[0];
+  const name = ({ terms: [term] }: Described) =>
+    term === NOUN_TYPES.place.label ? 'اسم مكان' : term;
   const details: ((analysis: Described) => string)[] = [
     ({ terms }) => terms.slice(1).join(' '),
     ({ word }) => word,
