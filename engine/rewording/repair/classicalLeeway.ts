@@ -2,15 +2,17 @@ import { stripMarks } from '../../text/marks';
 import type { Language } from '../lexicon/language';
 import { parse, type ParsedWord } from '../syntax/parse';
 import { overtakingCost, runsOf, type Phrase, type Run } from '../syntax/phrases';
+import { isLocative } from '../syntax/wordClasses';
 import type { Work } from '../types';
 import { withoutConjunction, type Paraphrase } from '../wording/paraphrase';
 import { paraphrasesOf } from '../wording/rules';
 import { within } from '../work';
-import { areBound, insertionsAt, withInna } from './insertions';
+import { areBound, insertionsAt, withInna, withThumma } from './insertions';
 import type { Leeway, Line, WordLeeway } from './leeway';
 import { createStrain, tokenOf } from './strain';
 
-const IS_LIGHT = /^(?:ل?قد|ثم|يا|ألا|ها|جدا|حقا|أيضا|إذن|دوما|دائما|أبدا|كثيرا|إنما|هنا|لعمري)$/;
+const IS_LIGHT =
+  /^(?:ل?قد|ثم|يا|ألا|ها|جدا|حقا|أيضا|إذن|دوما|دائما|أبدا|كثيرا|إنما|هنا|لعمري|سوف)$/;
 const IS_NEGATION = /^[وف]?(?:لا|ما|لم|لن|ليس|إلا|غير)$/;
 const MOVING_COST = 1;
 /** Readings this much dearer than a word's likeliest are not what the poet meant. */
@@ -27,7 +29,7 @@ function dropping(word: ParsedWord, next: ParsedWord | undefined): Paraphrase {
     doubt,
   });
   if (IS_LIGHT.test(bare)) return at(1.4);
-  if (IS_NEGATION.test(bare)) return at(4.2, 1.2);
+  if (IS_NEGATION.test(bare)) return at(4.2, sense.job === 'verb' ? 4 : 1.2);
   const speaker =
     sense.job === 'pronoun'
       ? sense.agreement
@@ -40,7 +42,14 @@ function dropping(word: ParsedWord, next: ParsedWord | undefined): Paraphrase {
     sense.job === 'preposition' &&
     !sense.pronoun &&
     (next?.sense.job === 'an' || next?.sense.job === 'anna');
-  if (!sense.conjunction && (isRepeated || precedesAn)) return at(1.8);
+  const precedesPlace =
+    bare === 'من' &&
+    isLocative(next?.sense.reading.lemma ?? '') &&
+    next?.sense.reading.lemma !== 'أَجْل';
+  const isVague =
+    (/^ال(?:إنسان|شخص|رجل|شيء)$/.test(bare) && next?.role === 'adjective') ||
+    (bare === 'أي' && word.clause.isNegated);
+  if (!sense.conjunction && (isRepeated || precedesAn || precedesPlace || isVague)) return at(1.8);
   const isSpare =
     ['adjective', 'conjunct', 'state', 'adjunct'].includes(role) && !areBound(word, next);
   if (isSpare && (role === 'conjunct' || !sense.conjunction))
@@ -83,10 +92,12 @@ function leewayOf(word: ParsedWord, words: ParsedWord[], language: Language): Wo
       (senses.find(({ reading }) => reading.lemma === sense.reading.lemma)?.cost ?? 0) -
         senses[0].cost,
     );
-  const rewordings = [...paraphrasesOf(spot), ...withInna(spot)].map((each) => ({
-    ...each,
-    cost: each.cost + unsureness,
-  }));
+  const rewordings = [...paraphrasesOf(spot), ...withInna(spot), ...withThumma(spot)].map(
+    (each) => ({
+      ...each,
+      cost: each.cost + unsureness,
+    }),
+  );
   const likely = sense.isStandIn
     ? []
     : [sense, ...senses.filter(({ cost }) => cost < senses[0].cost + UNLIKELY_READING)];
@@ -94,7 +105,7 @@ function leewayOf(word: ParsedWord, words: ParsedWord[], language: Language): Wo
     paraphrases: [...rewordings, dropping(word, words[word.index + 1])],
     unjoiningCost: doubt > 4 ? Infinity : 0.8 + doubt / 2,
     needsConjunction:
-      role === 'conjunct' &&
+      (role === 'conjunct' || (role === 'topic' && word.index > 0)) &&
       sense.job === 'noun' &&
       !sense.hasPreposition &&
       sense.adjectiveCost > 0 &&

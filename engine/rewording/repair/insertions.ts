@@ -2,7 +2,14 @@
 import type { ParsedWord } from '../syntax/parse';
 import { toneOf } from '../syntax/tone';
 import { asides, beforeVerb, stressedSubjects, supposedSubjects } from '../wording/lightWords';
-import { conjunctionOf, listed, spoken, type Paraphrase, type Rule } from '../wording/paraphrase';
+import {
+  conjunctionOf,
+  listed,
+  spoken,
+  withoutConjunction,
+  type Paraphrase,
+  type Rule,
+} from '../wording/paraphrase';
 
 const OPENINGS = listed(
   'added',
@@ -85,5 +92,20 @@ export const withInna: Rule = ({ word, words, language }) => {
           cost: 1,
         },
       ]
+    : [];
+};
+
+/** ثم for the و or ف between two past events. */
+export const withThumma: Rule = ({ word, words }) => {
+  const { isSequel, isStatement, verb } = toneAt(word, words);
+  const { mood } = verb?.sense.reading.features ?? {};
+  const isEvent =
+    (word.role === 'verb' || word.role === 'preverb') &&
+    mood !== 'indicative' &&
+    isSequel &&
+    isStatement;
+  const said = spoken(word.sense.reading);
+  return word.isJoined && isEvent
+    ? [{ ...said, kind: 'form', span: 1, text: `ثُمَّ ${withoutConjunction(said.text)}`, cost: 1.3 }]
     : [];
 };

@@ -1,5 +1,4 @@
 /** Orders the wordings that fit the meter by how little they change and how well they read. */
-import { byCost } from '../../meter/reader';
 import { markingOf, parseWord } from '../../meter/words';
 import { stripMarks } from '../../text/marks';
 import { CAESURA, VERSE_EDGE } from '../lexicon/fluency';
@@ -35,6 +34,7 @@ const BEST_GRAMMAR_GAIN = 4;
 const FLUENCY_WEIGHT = 0.5;
 const COST_PER_FURTHER_CHANGE = 1.5;
 const FULLY_MARKED = 3;
+const PATCHING_COST = 3;
 const MOST_CHANGES = 3;
 /** Beyond this a wording is no longer the poet's line. */
 const WORST_COST = 11.5;
@@ -58,8 +58,16 @@ export interface RankJob {
   rhymeCost: number;
 }
 
+/** To drop a word of the poet's and pad its place is a last resort. */
+const isPatched = ({ doubt, changes }: Candidate) =>
+  doubt > 0 &&
+  changes.some(({ kind }) => kind === 'dropped') &&
+  changes.some(({ kind }) => kind === 'added');
+
+const standing = (candidate: Candidate) =>
+  candidate.cost + (isPatched(candidate) ? PATCHING_COST : 0);
 const bestFirst = (a: Candidate, b: Candidate) =>
-  Number(isOneMark(b)) - Number(isOneMark(a)) || byCost(a, b);
+  Number(isOneMark(b)) - Number(isOneMark(a)) || standing(a) - standing(b);
 
 const CASE_ENDING = /[\u064C-\u0650](?=ّ?(?:[هك][َُِ](?:ا|مْ|مَا)?|نَا)?$)/g;
 const EVIDENT_MARK = /ْ|َ(?=ّ?[اىة])|ِ(?=ي(?![َُِ]))|ُ(?=و(?![َُِ]))/g;
@@ -106,9 +114,12 @@ function* byFluency(drafts: Draft[], { line, language, rhymeCost }: RankJob): Wo
       -WORST_FLUENCY_LOSS * changes.length,
       FLUENCY_WEIGHT * (fluencyOf(text, line, language) - original),
     );
+    const doubts = historyOf(draft).flatMap(({ step }) =>
+      step?.wording.doubt ? step.wording : [],
+    );
+    if (doubts.filter(({ lost }) => lost).length > 1) continue;
     const doubt =
-      ((changes.length + 2) / 3) *
-      Math.max(...historyOf(draft).map(({ step }) => step?.wording.doubt ?? 0));
+      ((changes.length + 2) / 3) * Math.max(0, ...doubts.map((wording) => wording.doubt ?? 0));
     candidates.set(key, {
       words: inPoetsHand(transcript, line),
       changes,

@@ -22,12 +22,11 @@ export interface TermReader {
   remarkings(text: string, setting: Setting): Wording[];
 }
 
-/** A reading this much dearer than a word's likeliest would force the fit. */
-const FORCED_READING = 4.5;
+/** A reading that costs this much more than a word's likeliest would force the fit. */
+const FORCED_READING = 3.6;
 const LIKELY_READING = 3;
 const OTHER_VOWELLING_COST = 0.4;
 const UNKNOWN_VOWELLING_COST = 3;
-const READING_WEIGHT = 0.8;
 const MARKED_LETTER = /[^\u064B-\u0652\u0670][\u064B-\u0652\u0670]*/g;
 
 function contradicts({ mark, isDoubled }: Sound, letter: Letter): boolean {
@@ -54,7 +53,8 @@ function strangeness(vowellings: string[], { beats, place }: Reading): number {
   return !rank || !vowellings.length ? 0 : rank > 0 ? OTHER_VOWELLING_COST : UNKNOWN_VOWELLING_COST;
 }
 
-export function createTermReader(mode: Mode, weights: Weights): TermReader {
+/** `strictness` weighs the reader's costs. */
+export function createTermReader(mode: Mode, weights: Weights, strictness: number): TermReader {
   const read = createReader(mode, weights);
 
   function readings(
@@ -74,14 +74,14 @@ export function createTermReader(mode: Mode, weights: Weights): TermReader {
 
   const wordTerm = (text: string, setting: Setting) =>
     lazyTerm((opensLine) =>
-      readings(text, setting, opensLine, FORCED_READING).map((reading) => ({
+      readings(text, setting, opensLine, FORCED_READING / strictness).map((reading) => ({
         text,
         beats: reading.beats,
         next: Next[reading.place.follower],
         // Where the reader is sure, it is the grammar that lacks the word.
         cost: Math.max(
           0,
-          READING_WEIGHT * reading.cost +
+          strictness * reading.cost +
             Math.min(1, reading.cost) * strangeness(setting.vowellings, reading),
         ),
       })),

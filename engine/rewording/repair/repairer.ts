@@ -70,7 +70,8 @@ function suggestionOf(
 
 export function createRepairer({ isClassical, scanner, language }: Register): Repairer {
   const { mode, weights } = scanner;
-  const reader = createTermReader(mode, weights);
+  // A dialect word has many pronunciations, none of them much likelier than the rest.
+  const reader = createTermReader(mode, weights, isClassical ? 0.8 : 0.5);
   const trackOf = remembering((layout: Layout) =>
     createTrack(mode.meters, layout, weights, [footPrice]),
   );

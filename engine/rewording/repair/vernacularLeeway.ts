@@ -96,6 +96,15 @@ function cutCost(before: string | undefined, word: string | undefined): number {
         : 0.7;
 }
 
+/** A preposition or يا that no noun follows shows a slip. */
+function strainOf(words: string[]): number {
+  const bare = words.map(stripMarks);
+  const isStranded = (word: string, at: number) =>
+    /^(?:في|عن|على|يا)$/.test(word) &&
+    /^(?:وال|بال|لل|(?:و?لا|في|عن|على|قد|ثم|يا|ل[يكه])$)/.test(bare[at + 1] ?? 'لا');
+  return 6 * bare.filter(isStranded).length;
+}
+
 export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language): Work<Leeway> {
   const bare = line.words.map(stripMarks);
   const words: Leeway['words'] = [];
@@ -108,8 +117,10 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
           ? 3.8
           : 5.5;
     const spans = [1, 2, 3].filter((span) => at + span <= bare.length);
-    const [likeliest] = /^[وف]../.test(word) ? sensesOf(word) : [];
-    const isJoined = likeliest ? !!likeliest.conjunction : /^و../.test(word);
+    const senses = /^[وف]../.test(word) ? sensesOf(word) : [];
+    const isJoined = senses.length
+      ? senses.some(({ conjunction, cost }) => conjunction && cost < senses[0].cost + 2)
+      : /^و../.test(word);
     words.push({
       paraphrases: [
         ...spans.flatMap((span) => swapsOf(bare.slice(at, at + span).join(' '), span, thesaurus)),
@@ -122,7 +133,7 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
             IS_LIGHT.test(word) || word === 'و'
               ? 0
               : IS_PREPOSITION.test(word)
-                ? 0.2
+                ? 0.7
                 : IS_NEGATION.test(word)
                   ? 1
                   : 2.5,
@@ -158,5 +169,5 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
       ? 1.4 + (end - first) / 2
       : Infinity;
   };
-  return { words, insertions, movingCost, strainOf: () => 0 };
+  return { words, insertions, movingCost, strainOf };
 }

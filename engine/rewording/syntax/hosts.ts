@@ -65,10 +65,12 @@ export function hostsOf(state: State, joint: Joint, index: number): Host[] {
       index,
       'main',
       undefined,
-      outermost.verb || outermost.topic?.isPerson ? doerOf(outermost) : undefined,
+      joint !== 'stop' && (outermost.verb || outermost.topic?.isPerson)
+        ? doerOf(outermost)
+        : undefined,
     ),
     cost: endingCost(clause) + (isMarked ? 0 : isQuoted ? UNMARKED_QUOTATION : UNMARKED_SENTENCE),
-    sibling: outermost,
+    sibling: joint === 'stop' && outermost.verb?.agreement[0] !== '2' ? undefined : outermost,
   });
   return hosts;
 }

@@ -1,7 +1,7 @@
 /** What each kind of particle does to the clause, and asks of the next word. */
 import { wordSet } from '../lexicon/wordSet';
 import { fromHost, type Host } from './hosts';
-import type { Sense } from './senses';
+import { isElative, type Sense } from './senses';
 import {
   doerOf,
   hasCopula,
@@ -144,6 +144,12 @@ export function particleMoves(state: State, particle: Sense, hosts: Host[], inde
   }
   if (awaits) return awaitedMoves(state, particle, index);
   const moves = hosts.flatMap((host) => fromHost(movesIn(host.clause, particle, index), host));
+  const compares =
+    particle.reading.lemma === 'مِن' &&
+    !!state.sense &&
+    isElative(state.sense) &&
+    !state.sense.isDefinite;
+  if (compares) for (const move of moves) move.cost -= 2.5;
   const joinsNouns = job === 'conjunction' || (job === 'denial' && conjunction === 'wa');
   if (joinsNouns && nouns.length)
     moves.push({

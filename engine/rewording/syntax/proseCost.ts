@@ -5,7 +5,7 @@ import { isLocative, isQuantifier } from './wordClasses';
 
 /** Model-written: of two words spelt alike, the one that daily life means, and the one it does not. */
 const isEveryday = wordSet(`
-  جَدّ عِلْم حُلْم مَدْرَسَة رَجُل عُمْر سَنَة عَالَم مُعَلِّم حُبّ وَرْد عَمَل سَفَر أَمَل جَمَال مَرَّة حَال بُنَيّ رِضَى`);
+  جَدّ عِلْم حُلْم مَدْرَسَة رَجُل عُمْر سَنَة عَالَم مُعَلِّم حُبّ وَرْد عَمَل سَفَر أَمَل جَمَال مَرَّة حَال فَلَّاح بُنَيّ رِضَى`);
 const isBookish = wordSet('كَبَّر حَدَّث سَبَّح أَبِيّ سُنَّة عُمَر أَعَاش مَع');
 
 const isMostlyPassive = wordSet('وَلَد تَوَفَّى');
@@ -17,7 +17,7 @@ function verbCost({
   text,
 }: Reading): number {
   return (
-    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب)$/.test(stripMarks(text)) ? 3 : 0) +
+    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال)$/.test(stripMarks(text)) ? 5 : 0) +
     (mood === 'energetic' ? 6 : 0) +
     (voice === 'passive' ? (isMostlyPassive(lemma) ? -4 : 2) : 0) +
     (enclitics.length > 1 || (person === 1 && (enclitics[0] === 'ni' || enclitics[0] === 'na'))

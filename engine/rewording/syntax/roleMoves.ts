@@ -17,7 +17,8 @@ function subjectCost(
     cost += isPlural ? 1.5 : hasAdjunct || verb.pronoun ? 3 : 5;
   if (topic || (link === 'relative' && antecedent?.isPerson && !verb.pronoun && !hasAdjunct))
     cost += 3;
-  if (classes.isTime(noun.reading.lemma) && verb.transitivity > 0.3) cost += 2.5;
+  if (classes.isTime(noun.reading.lemma) && verb.transitivity > 0.3 && !noun.isDefinite)
+    cost += 2.5;
   if (objects > verb.reading.enclitics.length || hasPredicate) cost += 4;
   return cost + (verb.pronoun || noun.adjectiveCost < 2 ? 0 : thingAsDoerCost(noun, verb) / 2);
 }
@@ -85,24 +86,47 @@ function accusativeMoves(clause: Clause, noun: Sense): Move[] {
     return [...moves, { role: 'topic', cost: -0.5, clause: { ...clause, topic: noun } }];
   if (!verb) {
     const cost = classes.isGreeting(lemma) ? -1 : 6;
-    if (isIndefinite) moves.push({ role: 'lead', cost, clause: { ...clause, standsAlone: true } });
+    // A letter opens by calling its reader without يا: أخي الغالي.
+    const isCalled = noun.isPerson && noun.pronoun === '1s' && !clause.topic && !clause.hasAdjunct;
+    if (isIndefinite || isCalled)
+      moves.push({
+        role: 'lead',
+        cost: isCalled ? 2.5 : cost,
+        clause: { ...clause, standsAlone: true },
+      });
     return moves;
   }
   if (hasCopula(clause)) {
     const cost = clause.hasPredicate ? Infinity : predicateCost(clause.subject, noun) - 0.7;
     return [...moves, { role: 'predicate', cost, clause: { ...clause, hasPredicate: true } }];
   }
+  const lacksSubject =
+    verb.agreement[0] === '3' &&
+    verb.agreement.endsWith('s') &&
+    !clause.subject &&
+    !clause.topic &&
+    clause.link !== 'relative';
   if (objects < (classes.takesTwoObjects(verb.reading.lemma) ? 2 : 1)) {
     const cost =
       (objects ? 0 : -Math.log(verb.transitivity) - verb.objectOdds(noun) / 2) +
       (noun.adjectiveCost ? 0 : 1) +
-      (verb.pronoun && !clause.subject && noun.isPerson ? 2.5 : 0);
+      (lacksSubject
+        ? verb.pronoun && noun.isPerson
+          ? 2.5
+          : verb.transitivity < 0.9
+            ? 1.5
+            : 0
+        : 0);
     moves.push({ role: 'object', cost, clause: { ...clause, objects: objects + 1 } });
   }
   if (root === verb.reading.root && !noun.isDefinite)
     moves.push({ role: 'state', cost: 0.5, clause });
   else if (isIndefinite)
-    moves.push({ role: 'state', cost: noun.adjectiveCost < 2 ? 1.3 : 4.5, clause });
+    moves.push({
+      role: 'state',
+      cost: noun.adjectiveCost < 2 ? 1.3 : noun.isPerson || classes.isAbstract(lemma) ? 2 : 4.5,
+      clause,
+    });
   return moves;
 }
 

@@ -10,7 +10,7 @@ import { stemKey } from '../lexicon/wordSet';
 import { remembering } from '../work';
 import { usesOf, type Agreement, type Job } from './functionWords';
 import { proseCost } from './proseCost';
-import { isIntransitive, isPerson, isQualifier, isTransitive } from './wordClasses';
+import { isIntransitive, isPerson, isQualifier, isTransitive, mayTakeGoal } from './wordClasses';
 
 export interface Sense {
   reading: Reading;
@@ -78,7 +78,7 @@ function adjectiveCostOf(
   if (wordClass === 'adjective' || lexeme.traits & Trait.nisba) return 0;
   const classes = entriesOf(lemma, thesaurus).map(({ setClass }) => setClass);
   if (classes.includes('adj')) return classes.includes('noun') ? 0.8 : 0;
-  return DESCRIBING_PATTERNS.test(lexeme.pattern?.kind ?? '') || pattern === 'فَعِيل' ? 1.5 : 5;
+  return DESCRIBING_PATTERNS.test(lexeme.pattern?.kind ?? '') || pattern === 'فَعِيل' ? 1.5 : 7;
 }
 
 /** The name of God and أيّ are listed among the particles, but take a case as nouns do. */
@@ -143,6 +143,7 @@ export function createSenses(
   function transitivityOf({ wordClass, lemma, lexeme, features }: Reading): number {
     if (wordClass !== 'verb') return 0;
     if (features.voice === 'passive' || isIntransitive(lemma)) return 0.01;
+    if (mayTakeGoal(lemma)) return 0.25;
     return isTransitive(lemma) ? 0.93 : Math.max(0.03, Math.min(0.85, 9 * pronounShare(lexeme)));
   }
 

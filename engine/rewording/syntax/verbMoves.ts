@@ -61,7 +61,10 @@ function continuityCost(sibling: Clause | undefined, verb: Sense): number {
   if (!earlier) return 0;
   const [old, own] = [earlier.reading.features, verb.reading.features];
   const keepsTense = old.mood === 'jussive' ? own.mood === 'jussive' : old.tense === own.tense;
-  return (earlier.agreement === verb.agreement ? -1.5 : 0) + (keepsTense ? -0.5 : 0.5);
+  return (
+    (earlier.agreement === verb.agreement ? -1.5 : 0) +
+    (keepsTense ? (own.tense === 'imperative' && !sibling?.asks ? -2.2 : -0.5) : 0.5)
+  );
 }
 
 /** The clauses that a verb may open inside another with no conjunction. */

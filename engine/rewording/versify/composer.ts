@@ -2,6 +2,7 @@
 import { CLASSICAL_METERS } from '../../meter/classical/meters';
 import { byCost } from '../../meter/reader';
 import type { Scanner } from '../../meter/types';
+import { wordsOf } from '../lexicon/wordSet';
 import { search, type Draft } from '../search/beam';
 import type { Node } from '../search/graph';
 import { costAhead, lookAhead, outlineOf, type Outlook } from '../search/outlook';
@@ -20,8 +21,12 @@ const MOST_SEARCHES = 6;
 const SHARE_REPLACEABLE = 0.4;
 const MOST_LEFT_OUT = 0.65;
 const LONG_TEXT = 24;
-/** Weighing sixteen meters over a long text takes too long. These lose the least of one. */
-const PLIANT_METERS = ['rajaz', 'mutaqarib', 'ramal', 'kamil', 'khafif'];
+/** Those that lose the least of a text come first. A long text has time for only the first few. */
+const METERS_BY_PLIANCY = wordsOf(`
+  rajaz mutaqarib ramal kamil khafif basit mutadarik sari
+  wafir munsarih mujtathth tawil madid hazaj muqtadab mudari`);
+/** Edges times meters, for a sentence and for a long text. */
+const EFFORT = { short: 60_000, long: 160_000 };
 
 interface Prospect {
   meter: string;
@@ -61,13 +66,16 @@ export function createComposer(scanner: Scanner) {
   const terrainOf = remembering((meter: string) => surveyTerrain(startsOf(meter)));
 
   /** The meters that a text can be put in, the most promising first. */
-  function* prospectsOf(graph: Node, meters: string[]): Work<Prospect[]> {
-    const share = 1 / (meters.length + 1);
-    const outline = yield* within(0, share, outlineOf(graph));
+  function* prospectsOf(graph: Node, target: string, effort: number): Work<Prospect[]> {
+    const outline = yield* within(0, 0.3, outlineOf(graph));
+    const size = outline.reduce((sum, { edges }) => sum + edges.length, 0);
+    const meters =
+      target === 'auto' ? METERS_BY_PLIANCY.slice(0, Math.ceil(effort / size)) : [target];
+    const share = 0.7 / meters.length;
     const prospects: Prospect[] = [];
     for (const [index, meter] of meters.entries()) {
       const work = lookAhead(outline, terrainOf(meter), guessClosing);
-      const outlook = yield* within((index + 1) * share, (index + 2) * share, work);
+      const outlook = yield* within(0.3 + index * share, 0.3 + (index + 1) * share, work);
       const costs = startsOf(meter).map((start) =>
         costAhead(outlook.get(graph) as Float32Array, start, 0),
       );
@@ -133,13 +141,8 @@ export function createComposer(scanner: Scanner) {
   }
 
   return function* compose(graph: Node, words: Token[], meter: string): Work<Version[]> {
-    const allMeters =
-      words.length > LONG_TEXT ? PLIANT_METERS : CLASSICAL_METERS.map(({ id }) => id);
-    const prospects = yield* within(
-      0,
-      0.5,
-      prospectsOf(graph, meter === 'auto' ? allMeters : [meter]),
-    );
+    const effort = words.length > LONG_TEXT ? EFFORT.long : EFFORT.short;
+    const prospects = yield* within(0, 0.5, prospectsOf(graph, meter, effort));
     const found: { version: Version; cost: number }[] = [];
     let bound = Infinity;
     for (let round = 0; round < MOST_SEARCHES && prospects.length; round++) {

@@ -4,7 +4,7 @@ import { gluedTerm, type Wording } from '../search/graph';
 import type { ParsedWord } from '../syntax/parse';
 import { conjunctionOf, listed, withoutConjunction } from '../wording/paraphrase';
 import type { Run } from '../syntax/phrases';
-import { toWording } from './wordings';
+import { OPENING_STAMP, toWording } from './wordings';
 
 const opensRun = ({ index, clause }: ParsedWord, words: ParsedWord[]) =>
   clause.id !== words[index - 1]?.clause.id;
@@ -53,7 +53,8 @@ export function joints(
       (tone.isMain || first.pause !== 'comma');
     const and: Wording = {
       ...conjunction('وَ'),
-      cost: first.index ? 0.4 : 1.3,
+      cost: first.index ? 0.4 : first.role === 'calling' || !tone.isStatement ? 2.5 : 1.3,
+      stamp: first.index ? 0 : OPENING_STAMP,
       changes: [{ kind: 'added', from: '', to: 'و' }],
     };
     return mayJoin ? [{ cost: 0, midlineCost: 4 }, and] : [{ cost: 0 }];

@@ -73,7 +73,12 @@ function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
     noun.role === 'apposition'
   )
     return [];
-  const becomesDefinite = state === 'indefinite' && !governor?.isOpen && !noun.sense.hasPreposition;
+  const becomesDefinite =
+    state === 'indefinite' &&
+    !governor?.isOpen &&
+    !noun.sense.hasPreposition &&
+    governor?.reading.lemma !== 'رُبَّ' &&
+    !run.tone.isNegative;
   if (state !== 'definite' && !becomesDefinite) return [];
   const isManner = isAbstract(noun.sense.reading.lemma) && !governor?.isOpen && role !== 'subject';
   const article: Proclitic[] = becomesDefinite ? ['al'] : [];

@@ -3,6 +3,7 @@ import type { Language } from '../lexicon/language';
 import { link, nodeAt, type Node, type Wording } from '../search/graph';
 import type { ParsedWord } from '../syntax/parse';
 import { overtakingCost, type Run } from '../syntax/phrases';
+import { isPlainNoun } from '../syntax/wordClasses';
 import { asides, beforeVerb, openers, stressedSubjects } from '../wording/lightWords';
 import type { Paraphrase } from '../wording/paraphrase';
 import { remembering } from '../work';
@@ -21,9 +22,12 @@ interface Stretch {
 }
 
 const WORST_ORDER = 4.6;
+const MOST_REACH = 6;
 
 function pauseAfter({ sense, role, leansOnNext }: ParsedWord, otherwise: number): number {
-  const isParticle = sense.job !== 'noun' && !sense.pronoun && (leansOnNext || role === 'lead');
+  const isParticle = leansOnNext
+    ? !isPlainNoun(sense.reading)
+    : role === 'lead' && sense.job !== 'noun' && !sense.pronoun;
   return isParticle ? Pause.particle : leansOnNext ? Pause.genitive : otherwise;
 }
 
@@ -82,14 +86,18 @@ export function createRunLayout(optionsOf: Options, language: Language) {
     }
   }
 
-  /** Each node stands for the set of the run's phrases that have been said. */
-  function layOrders(run: Run, stretch: Stretch): void {
+  /** Each node stands for the set of the run's phrases that have been said. Some may be `laid` already. */
+  function layOrders(
+    run: Run,
+    stretch: Stretch,
+    laid = new Map<number, Node>(),
+  ): Map<number, Node> {
     const { phrases, tone } = run;
     const everything = (1 << phrases.length) - 1;
-    const nodes = new Map<number, Node>().set(0, stretch.from).set(everything, stretch.to);
+    const nodes = new Map(laid).set(0, stretch.from).set(everything, stretch.to);
     for (let said = 0; said < everything; said++) {
       const node = nodes.get(said);
-      if (!node) continue;
+      if (!node || laid.has(said)) continue;
       const before = phrases.filter((_, at) => said & (1 << at));
       const isUnderWay = before.some(
         ({ role, words }) => role !== 'lead' || words[0].sense.pronoun,
@@ -102,7 +110,8 @@ export function createRunLayout(optionsOf: Options, language: Language) {
           return;
         const passed = phrases.slice(0, at).filter((other) => !before.includes(other));
         const cost = passed.reduce((sum, other) => sum + overtakingCost(phrase, other, run), 0);
-        if (cost > WORST_ORDER) return;
+        // A long run has orders enough without the far-fetched ones.
+        if (cost > WORST_ORDER || passed.length + phrases.length > MOST_REACH) return;
         const to = nodes.get(next) ?? nodeAt(node.progress + phrase.words.length);
         nodes.set(next, to);
         layPhrase({ phrase, before, run, language }, cost, {
@@ -114,11 +123,14 @@ export function createRunLayout(optionsOf: Options, language: Language) {
         if (omitting < Infinity) link(node, to, [omission(phrase.words, omitting)]);
       });
     }
+    return nodes;
   }
 
   /** A run as it stands, and after each pronoun that may stress its subject. */
   function layRun(run: Run, stretch: Stretch): void {
-    layOrders(run, stretch);
+    // Once the verb is said, it no longer matters how the clause opened.
+    const verbBit = 1 << run.phrases.findIndex((phrase) => phrase.role === 'verb');
+    const shared = new Map([...layOrders(run, stretch)].filter(([said]) => said & verbBit));
     const [{ role, words }] = run.phrases;
     if (
       !run.opensClause ||
@@ -135,6 +147,7 @@ export function createRunLayout(optionsOf: Options, language: Language) {
       layOrders(
         { ...run, tone },
         { ...stretch, from: through(stretch.from, subjects.map(addition), Pause.word) },
+        shared,
       );
     }
   }

@@ -1,6 +1,6 @@
 /** The shapes that a whole phrase may take, which depend on what is said before it. */
 import { skeletonSet } from '../lexicon/wordSet';
-import { isEitherGender, isQuantifier, isTime } from '../syntax/wordClasses';
+import { isCollective, isEitherGender, isQuantifier, isTime } from '../syntax/wordClasses';
 import { listed, type Paraphrase } from '../wording/paraphrase';
 import { nounShapes } from './nounShapes';
 import { inCase, reshaped, type Place, type Shape } from './reshape';
@@ -25,7 +25,9 @@ function verbShapes({ phrase: { words }, before, run, language }: Place): Shape[
   const { agreement, reading } = doer.words[0].sense;
   const verb = words[words.length - 1];
   const isUnclear =
-    doer.words.some(({ role }) => role === 'conjunct') || isQuantifier(reading.lemma);
+    doer.words.some(({ role }) => role === 'conjunct') ||
+    isQuantifier(reading.lemma) ||
+    (isCollective(reading.lemma) && agreement !== '3mp');
   if (
     isUnclear ||
     agreement === '3d' ||

@@ -15,8 +15,8 @@ const RAREST_FOOT = 7.5;
 const HARSH_FOOT_COST = 13;
 const UNRHYMED_OPENING_COST = 0.8;
 const COUPLET_COST = 1;
-const UNRHYMED_COST = 3;
-const LIKELY_RHYME_COST = 1.5;
+const UNRHYMED_COST = 4;
+const LIKELY_RHYME_COST = 2;
 const OTHER_DARB_COST = 2.5;
 /** The cost of stopping on a ṣadr's last word as on a rhyme, where the ʿajuz does not answer it. */
 const UNANSWERED_PAUSE_COST = 1.8;

@@ -28,6 +28,15 @@ const unclipped = (text: string) =>
     ),
   );
 
+/** A poem opens with و or with ألا, not both. */
+export const OPENING_STAMP = 1;
+
+/** An aside is not said twice, in any of its forms. Cheap particles may be. */
+function stampOf(added: string, cost: number): number {
+  if (added.startsWith('ألا')) return OPENING_STAMP;
+  return cost < 2 ? 0 : 2 << (hashText(added.replace(/^يا |^ب/, '').slice(0, 2)) % 29);
+}
+
 export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
   const { kind, span, text, cost, pronoun, isGlued, kept } = paraphrase;
   const change = changeOf(
@@ -50,10 +59,7 @@ export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
     changes: foldSpelling(change.from) === folded ? [] : [change],
     added: growth > 0 ? growth : -growth / WORDS_PER_ADDED,
     lost: stemsOf(replaced).filter((stem) => !folded.includes(stem)).length,
-    stamp:
-      kind === 'added' && cost >= 2
-        ? 1 << (hashText(change.to.replace(/^يا |^ب/, '').slice(0, 2)) % 30)
-        : 0,
+    stamp: kind === 'added' ? stampOf(change.to, cost) : 0,
   };
 }
 

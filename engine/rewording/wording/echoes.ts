@@ -4,7 +4,7 @@ import type { Reading } from '../../words/types';
 import { wordSet } from '../lexicon/wordSet';
 import type { Agreement } from '../syntax/functionWords';
 import { isElative } from '../syntax/senses';
-import { isAbstract, isPlace, isPlainNoun } from '../syntax/wordClasses';
+import { isAbstract, isCollective, isPlace, isPlainNoun } from '../syntax/wordClasses';
 import { listed, spoken, type Paraphrase, type Rule } from './paraphrase';
 import { describes, withSwaps } from './swaps';
 
@@ -93,7 +93,7 @@ export const pointedAt: Rule = ({ word, words }) => {
   const isHead =
     ['subject', 'topic', 'object', 'governed'].includes(word.role) &&
     words[word.index - 1]?.sense.job !== 'calling';
-  if (job !== 'noun' || !isHead || !isPlainNoun(reading)) return [];
+  if (job !== 'noun' || !isHead || !isPlainNoun(reading) || isCollective(reading.lemma)) return [];
   const isNarrated = words.some(
     ({ clause, sense }) => clause.id === word.clause.id && sense.reading.features.tense === 'past',
   );

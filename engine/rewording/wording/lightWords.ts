@@ -65,6 +65,7 @@ export function beforeVerb(
     before?.role === 'preverb'
   )
     return [];
+  if (verb.sense.reading.proclitics.length) return [];
   const { link, hasInna, antecedent } = verb.clause;
   if ((link === 'adverbial' && !hasInna) || antecedent?.reading.lemma === 'مَن') return [];
   return added(opensClause && isMain && !hasLead ? 'قَدْ 0.7, لَقَدْ 0.8, هَا قَدْ 1.9' : 'قَدْ 0.7');

@@ -94,7 +94,12 @@ export const ownOrDefinite: Rule = (spot) => {
   const { lemma } = reading;
   const owner = word.role === 'subject' || word.role === 'topic' ? undefined : ownerOf(word);
   if (reading.features.state === 'definite') {
-    if (owner && OWNERS[owner] && isOwn(lemma) && (owner[0] === '1' || !isTime(lemma)))
+    if (
+      owner &&
+      OWNERS[owner] &&
+      isOwn(lemma) &&
+      (owner[0] === '1' || !(isTime(lemma) || isShared(lemma)))
+    )
       return owned(OWNERS[owner], 1.1);
     const isTruth = word.role === 'topic' && word.clause.link === 'main' && !word.sense.isPerson;
     return isShared(lemma)
@@ -109,7 +114,9 @@ export const ownOrDefinite: Rule = (spot) => {
     ...(pronoun && (isUnderstood || (isMine && !word.sense.isPerson))
       ? owned(undefined, isUnderstood ? 1.7 : 3.5)
       : []),
-    ...(isMine && isShared(lemma) ? owned(pronoun === '1s' ? 'na' : 'i', 2) : []),
+    ...(isMine && isShared(lemma)
+      ? owned(pronoun === '1s' ? 'na' : 'i', pronoun === '1s' ? 2 : 3.5)
+      : []),
   ];
 };
 

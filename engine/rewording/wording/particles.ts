@@ -1,7 +1,7 @@
 /** Particles that say the same as one another. The lists are model-written. */
 import { stripMarks, SUKUN } from '../../text/marks';
 import { skeletonSet } from '../lexicon/wordSet';
-import { isPlace, isTime } from '../syntax/wordClasses';
+import { isPlace, isPlainNoun, isTime } from '../syntax/wordClasses';
 import {
   conjunctionOf,
   listed,
@@ -19,6 +19,16 @@ const takesBa = skeletonSet(
   'علم عرف شعر أحسّ أخبر وعد أيقن ظنّ أراد تمنّى رجا ودّ حلم نصح أمر قرّر أدرك',
 );
 
+const WITH_LAM: Record<string, string> = {
+  '1s': 'لِي 0.8',
+  '1p': 'لَنَا 0.8',
+  '2ms': 'لَكَ 0.8',
+  '2fs': 'لَكِ 0.8',
+  '2mp': 'لَكُمْ 0.8',
+  '3ms': 'لَهُ 0.8',
+  '3fs': 'لَهَا 0.8',
+  '3mp': 'لَهُمْ 0.8',
+};
 const WITH_INNA: Record<string, string> = {
   '1s': 'إِنِّي 0.6, إِنَّنِي 0.6',
   '1p': 'إِنَّا 0.6, إِنَّنَا 0.6',
@@ -41,6 +51,8 @@ function alternatives({ word, words }: Spot): string {
   const { job, pronoun, hasPreposition, conjunction, reading } = word.sense;
   const next = words[word.index + 1]?.sense;
   const own = conjunction ? withoutConjunction(reading.text) : reading.text;
+  const verb = word.clause.verb?.reading.lemma ?? '';
+  if (pronoun && reading.lemma === 'إِلَى') return takesLam(verb) ? (WITH_LAM[pronoun] ?? '') : '';
   if (!next) return '';
   if (job === 'anna' && reading.proclitics.includes('li') && word.index && !word.isJoined)
     return causes(own, next.agreement === pronoun && next.reading.features.tense === 'past');
@@ -54,7 +66,9 @@ function alternatives({ word, words }: Spot): string {
   const opens = words[word.index - 1]?.clause.id !== word.clause.id;
   if (conjunction && /^ه[ُِ][وي]َ$/.test(own)) return `${own.replace(/[ُِ]/, SUKUN)} 0.1`;
   if (job === 'pronoun')
-    return opens && word.clause.link === 'main' && (!word.isJoined || next.job === 'verb')
+    return opens &&
+      word.clause.link === 'main' &&
+      (word.senses[0].conjunction !== 'wa' || next.job === 'verb')
       ? (WITH_INNA[word.sense.agreement] ?? '')
       : '';
   const isRepeated =
@@ -64,9 +78,25 @@ function alternatives({ word, words }: Spot): string {
     return '+ 0.4';
   if (job === 'purpose' && own === 'حَتَّى') return 'إِلَى أَنْ 1.2';
   const noun = next.job === 'noun' && !next.isStandIn ? next.reading.lemma : '';
-  const verb = word.clause.verb?.reading.lemma ?? '';
   const isPast = next.reading.features.tense === 'past';
   switch (stripMarks(reading.lemma)) {
+    case 'الذي':
+      return word.role === 'adjective'
+        ? ''
+        : /^(?:subject|topic)$/.test(word.role) || next.pronoun?.[0] !== '3'
+          ? 'مَنْ 1.4'
+          : 'مَا 1.4';
+    case 'ليس':
+      return own === 'لَيْسَ' &&
+        word.clause.link === 'main' &&
+        !word.clause.topic &&
+        words.some((other) => other.sense.job === 'except' && other.clause.id === word.clause.id)
+        ? 'مَا 0.6'
+        : '';
+    case 'مثل':
+      return word.sense.isOpen && noun && word.role !== 'governed' ? 'كَ+ 0.7' : '';
+    case 'أيها':
+      return word.role === 'calling' ? `يَا ${own} 0.5` : '';
     case 'في':
       if (/^(?:صباح|مساء|فجر|غروب|ظهر)$/.test(stripMarks(noun))) return 'بِ+ 1.1, عِنْدَ 1';
       return isPlace(noun) || isTime(noun) || stripMarks(noun) === 'كل' ? 'بِ+ 0.9' : '';
@@ -104,3 +134,30 @@ export const otherParticles: Rule = (spot) =>
     pronoun: spoken(spot.word.sense.reading).pronoun,
     text: conjunctionOf(spot.word) + each.text,
   }));
+
+/** A one-letter preposition, said as a word of its own. */
+export const freedPrepositions: Rule = ({ word, language }) => {
+  const { reading } = word.sense;
+  const { proclitics, lemma } = reading;
+  const verb = word.clause.verb?.reading.lemma ?? '';
+  const preposition = [
+    proclitics.includes('bi') && (isPlace(lemma) || isTime(lemma)) && !word.clause.verb && 'فِي',
+    proclitics.includes('li') && (movesTowards(verb) || takesLam(verb)) && 'إِلَى',
+    proclitics.includes('ka') && (word.clause.verb ? 'مِثْلَ' : 'كَمِثْلِ'),
+  ].find(Boolean);
+  const noun =
+    preposition &&
+    isPlainNoun(reading) &&
+    language.reinflect(reading, { proclitics: proclitics.filter((each) => each === 'al') });
+  return noun
+    ? [
+        {
+          ...spoken(noun),
+          kind: 'form',
+          span: 1,
+          text: `${conjunctionOf(word)}${preposition} ${noun.text}`,
+          cost: 0.8,
+        },
+      ]
+    : [];
+};

@@ -2,12 +2,13 @@ import { byCost } from '../../meter/reader';
 import { doubled, pointedAt, stressedPronoun } from './echoes';
 import { namesOfGod, otherNumber, otherVowelling, ownOrDefinite, shortened } from './nounForms';
 import type { Rule } from './paraphrase';
-import { otherParticles } from './particles';
+import { freedPrepositions, otherParticles } from './particles';
 import { setPhrases, synonyms } from './swaps';
 import { otherNegations, otherTenses, participles } from './verbForms';
 
 const RULES = [
-  ...[synonyms, setPhrases, otherParticles, otherTenses, otherNegations, participles],
+  ...[synonyms, setPhrases, otherParticles, freedPrepositions],
+  ...[otherTenses, otherNegations, participles],
   ...[shortened, otherVowelling, ownOrDefinite, otherNumber, namesOfGod],
   ...[doubled, pointedAt, stressedPronoun],
 ];

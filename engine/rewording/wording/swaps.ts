@@ -5,7 +5,7 @@ import { profileOf } from '../lexicon/fluency';
 import type { Swap } from '../lexicon/synonyms';
 import { keyOf } from '../lexicon/wordSet';
 import type { ParsedWord } from '../syntax/parse';
-import { isEitherGender, isLocative, isQuantifier } from '../syntax/wordClasses';
+import { isEitherGender, isLocative, isQuantifier, isTime } from '../syntax/wordClasses';
 import { remembering } from '../work';
 import { conjunctionOf, spoken, withoutConjunction } from './paraphrase';
 import type { Paraphrase, Rule, Spot } from './paraphrase';
@@ -53,14 +53,29 @@ export function withSwaps(spot: Spot, reading: Reading | undefined): Swap[] {
   const isGrammatical =
     wordClass === 'verb'
       ? /^(?:كان|ليس|زال|دام)$/.test(stripMarks(lemma))
-      : isLocative(lemma) || isQuantifier(lemma) || isAdverb;
+      : isLocative(lemma) || isQuantifier(lemma);
+  // خالد and سعيد are names where an adjective would need the article.
+  const mayBeName =
+    word.sense.adjectiveCost < 2 &&
+    reading.features.state === 'indefinite' &&
+    ['topic', 'subject'].includes(word.role);
   const swaps =
-    isGrammatical || word.sense.isStandIn ? [] : language.swapsOf(reading, describes(word));
+    isGrammatical || mayBeName || word.sense.isStandIn
+      ? []
+      : language.swapsOf(reading, describes(word));
   return [
     { reading, cost: 0 },
     ...swaps
       .filter(
         ({ suitsPeople }) => suitsPeople === undefined || suitsPeople === describesPerson(spot),
+      )
+      .filter(
+        (swap) =>
+          !isAdverb ||
+          (isTime(lemma) &&
+            isTime(swap.reading.lemma) &&
+            swap.reading.features.state !== 'indefinite' &&
+            !/^(?:يَوْم|لَيْلَة)$/.test(lemma)),
       )
       .map((swap) => ({ ...swap, cost: swap.cost + oddness(spot, swap.reading, reading) })),
   ];

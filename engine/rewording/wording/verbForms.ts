@@ -119,7 +119,7 @@ export const participles: Rule = (spot) => {
   const isState =
     own[0] === word &&
     (link === 'complement' ? !!outer && hasCopula(outer) : describesObject || describesDoer);
-  if (objects && !isState) return [];
+  if (!isState && (objects || topic?.agreement !== word.clause.verb?.agreement)) return [];
   const agreement = (isState ? word.sense : topic)?.agreement;
   // The speaker's gender is unknown.
   if (
