@@ -33,7 +33,7 @@ export interface Suggestion {
 
 export const HALVES = ['sadr', 'ajuz', 'alone'] as const;
 
-export interface Hemistich {
+interface Hemistich {
   /** Fully vowelled. */
   words: ShownWord[];
   half: (typeof HALVES)[number];

@@ -3,7 +3,7 @@ import { foldSpelling } from '../../text/fold';
 import { groupBy } from '../../words/groupBy';
 import { remembering } from '../work';
 
-export type SetClass = 'noun' | 'adj' | 'verb' | 'fixed';
+type SetClass = 'noun' | 'adj' | 'verb' | 'fixed';
 
 export interface Member {
   /** The dictionary form, and then a noun's plurals or a verb's present. */

@@ -9,7 +9,7 @@ import { remembering } from '../work';
 import type { Leeway } from './leeway';
 import type { Setting, TermReader } from './readTerms';
 
-export interface LineJob {
+interface LineJob {
   words: string[];
   leeway: Leeway;
   reader: TermReader;

@@ -50,7 +50,7 @@ function fluencyOf(text: string, { before, after }: Line, { affinity, profile }:
 
 const isOneMark = ({ changes }: Candidate) => changes.length === 1 && changes[0].kind === 'mark';
 
-export interface RankJob {
+interface RankJob {
   line: Line;
   leeway: Leeway;
   language: Language;

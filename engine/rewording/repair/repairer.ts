@@ -17,7 +17,7 @@ import { situationOf, type Situation } from './situation';
 import { vernacularLeeway } from './vernacularLeeway';
 
 /** Suggestions for the hemistich at `index` of a request's scan, best first. */
-export type Repairer = (request: ScanRequest, scan: VerseScan, index: number) => Work<Suggestion[]>;
+type Repairer = (request: ScanRequest, scan: VerseScan, index: number) => Work<Suggestion[]>;
 
 const MOST_SUGGESTIONS = 5;
 const MOST_RESCANS = 7;
@@ -73,7 +73,7 @@ export function createRepairer({ isClassical, scanner, language }: Register): Re
   // A dialect word has many pronunciations, none of them much likelier than the rest.
   const reader = createTermReader(mode, weights, isClassical ? 0.8 : 0.5);
   const trackOf = remembering((layout: Layout) =>
-    createTrack(mode.meters, layout, weights, [footPrice]),
+    createTrack(mode.meters, layout, weights, footPrice),
   );
 
   function findWordings(

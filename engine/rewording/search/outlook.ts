@@ -23,7 +23,7 @@ interface Edge {
 }
 
 /** A graph reduced to rhythms and costs, from its end back to its start. */
-export type Outline = { node: Node; edges: Edge[] }[];
+type Outline = { node: Node; edges: Edge[] }[];
 
 /** A guess at the cost of ending a hemistich at a point, and going on with these costs ahead. */
 export type ClosingGuess = (

@@ -4,7 +4,7 @@ import { stripMarks } from '../../text/marks';
 const SOUNDS: Record<string, string> = { أ: 'ء', إ: 'ء', ؤ: 'ء', ئ: 'ء', آ: 'ءَا', ى: 'ا' };
 
 /** A word from its rawī on, and the ridf before that. The ridfs و and ي alternate freely. */
-export function rhymeTail(word: string): string {
+function rhymeTail(word: string): string {
   const [rawi] = classicalEnding(word).rawis;
   const sounds = word
     .replace(/[أإؤئآى]/g, (letter) => SOUNDS[letter])

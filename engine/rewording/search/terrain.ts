@@ -4,14 +4,14 @@ import { ANY_WORD } from './graph';
 import { landingsOf, type Point } from './track';
 
 /** A rhythm's way from one point to another. */
-export interface Stride {
+interface Stride {
   from: number;
   to: Point;
   cost: number;
 }
 
 /** Strides that stay within a hemistich, and those that end one. */
-export interface Strides {
+interface Strides {
   onward: Stride[];
   closing: Stride[];
 }

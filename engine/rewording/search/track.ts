@@ -9,7 +9,7 @@ import { ANY_PAUSE, ANY_WORD, Next } from './graph';
 /** A foot's price to the ear, from its learned cost in nats. Infinity leaves the foot out. */
 export type FootPrice = (learnedCost: number, foot: Foot, graph: FormGraph) => number;
 
-/** One form, with one set of prices for its feet. */
+/** What the points of one form share. */
 interface Course {
   priceOf(foot: Foot): number;
   atGate: Map<Gate, Point[]>;
@@ -133,19 +133,18 @@ export const restart = (point: Point) =>
 
 export const startsVerse = (point: Point) => point === restart(point);
 
-/** The start of each form, once for each set of prices that leaves it open. */
+/** The start of each form that the prices leave open. */
 export function createTrack(
   meters: Meter[],
   layout: Layout,
   weights: Weights,
-  footPrices: FootPrice[],
+  footPrice: FootPrice,
 ): Point[] {
   return compileAutomaton(meters, layout)
-    .forms.flatMap((graph) =>
-      footPrices.map((price) => {
-        const priceOf = (foot: Foot) => price(weights[layout][foot.index] * COST_UNIT, foot, graph);
-        return gatePoint({ graph, course: { priceOf, atGate: new Map() } }, graph.start);
-      }),
-    )
+    .forms.map((graph) => {
+      const priceOf = (foot: Foot) =>
+        footPrice(weights[layout][foot.index] * COST_UNIT, foot, graph);
+      return gatePoint({ graph, course: { priceOf, atGate: new Map() } }, graph.start);
+    })
     .filter(({ feet }) => feet.length);
 }

@@ -16,7 +16,7 @@ import {
 export type PhraseRole =
   'lead' | 'verb' | 'subject' | 'topic' | 'predicate' | 'object' | 'state' | 'adjunct' | 'calling';
 /** A `preverb` joins the phrase of its verb, and the others that of the word before them. */
-export type InnerRole = 'preverb' | 'governed' | 'adjective' | 'apposition' | 'conjunct';
+type InnerRole = 'preverb' | 'governed' | 'adjective' | 'apposition' | 'conjunct';
 export type Role = PhraseRole | InnerRole;
 
 export interface Clause {

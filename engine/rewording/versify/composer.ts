@@ -12,7 +12,7 @@ import { historyOf, textOf } from '../search/transcript';
 import type { Token } from '../syntax/advance';
 import type { Version, Work } from '../types';
 import { remembering, within } from '../work';
-import { createVerseJudge, FOOT_PRICES, guessClosing, LONE_HEMISTICH_COST } from './verses';
+import { createVerseJudge, footPrice, guessClosing, LONE_HEMISTICH_COST } from './verses';
 import { hemistichEnds, versionOf } from './version';
 import { stemsOf, WORDS_PER_ADDED } from './wordings';
 
@@ -52,7 +52,7 @@ function shun(draft: Draft): void {
 }
 
 export function createComposer(scanner: Scanner) {
-  const track = createTrack(CLASSICAL_METERS, 'rhymed', scanner.weights, FOOT_PRICES);
+  const track = createTrack(CLASSICAL_METERS, 'rhymed', scanner.weights, footPrice);
   const endHemistich = createVerseJudge(track);
 
   const isSound = remembering((verse: string) => {

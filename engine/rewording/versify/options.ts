@@ -10,7 +10,7 @@ import { remembering } from '../work';
 import { omissions } from './omissions';
 import { toWording } from './wordings';
 
-export interface Option extends Pick<Paraphrase, 'span' | 'mustOpen'> {
+interface Option extends Pick<Paraphrase, 'span' | 'mustOpen'> {
   wording: Wording;
 }
 

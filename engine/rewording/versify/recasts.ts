@@ -24,7 +24,7 @@ const DIRECT_VERBS = new Map(
 
 const RECASTING_COST = 1.8;
 
-export interface Recast {
+interface Recast {
   run: Run;
   cost: number;
   /** The words that it does without. */

@@ -46,27 +46,17 @@ const formCost = remembering(({ meter, form }: FormGraph) => {
 const has = ({ shape }: Foot, ...ids: string[]) =>
   shape.variations.some(({ id }) => ids.includes(id));
 
-const footPrice: FootPrice = (cost, foot, { meter, form }) => {
+export const footPrice: FootPrice = (cost, foot, { meter, form }) => {
   // These short forms are so rare that a reader takes them for broken long ones.
   if (form.id === 'majzu' && ['basit', 'mutaqarib'].includes(meter.id)) return Infinity;
+  // Mutadārik runs on فاعلن or, as khabab, on فعْلن. The ear does not take the two together.
+  if (meter.id === 'mutadarik' && form.id !== 'khabab' && has(foot, 'tashith')) return Infinity;
   if (has(foot, 'kharm') || cost > RAREST_FOOT) return Infinity;
   const isHarsh =
     has(foot, 'shakl', 'waqs', 'khazl', 'aql') || (has(foot, 'naqs') && form.id !== 'majzu');
   if (foot.position === form.hashw.length && !isHarsh) return Math.max(0, cost - 2.5) / 2;
   return isHarsh || cost > UGLY_FOOT ? HARSH_FOOT_COST : 1.4 * Math.max(0, cost - PLAIN_FOOT);
 };
-
-/** Mutadārik runs on فاعلن or, as khabab, on فعْلن. The ear does not take the two together. */
-export const FOOT_PRICES: FootPrice[] = [
-  (cost, foot, graph) =>
-    graph.meter.id === 'mutadarik' && has(foot, 'tashith')
-      ? Infinity
-      : footPrice(cost, foot, graph),
-  (cost, foot, graph) =>
-    graph.meter.id === 'mutadarik' && has(foot, 'khabn', 'tashith')
-      ? footPrice(cost, foot, graph)
-      : Infinity,
-];
 
 /** How a finished hemistich sounded, kept for the draft that ended it. */
 interface Close {

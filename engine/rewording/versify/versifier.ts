@@ -8,7 +8,7 @@ import { proseGraph } from './proseGraph';
 import { findProseProblem } from './proseLimits';
 
 /** Turns prose into verse in one of the sixteen meters, or with `auto` in whichever suit it. */
-export type Versifier = (text: string, meter: string) => Work<Versified>;
+type Versifier = (text: string, meter: string) => Work<Versified>;
 
 const FEWEST_WORDS = 5;
 
