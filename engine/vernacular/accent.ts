@@ -1,17 +1,16 @@
 import type { LetterChoices } from '../meter/mode';
 import type { ScanRequest } from '../meter/types';
+import { NO_VOWEL } from '../meter/words';
 import { foldSpelling } from '../text/fold';
 import { cleanHemistich } from '../text/hemistich';
 import { choice } from './choices';
 import { vernacularLetterChoices } from './letterChoices';
 import { SHORTENED, UNCOUNTED } from './sounds';
 
-/** How much likelier a clipped vowel or opening consonant is than in the Gulf, in nats. */
+/** How much likelier a clipped vowel is than in the Gulf, in nats. */
 const CLIPPING_ODDS = 3;
 
-const NORTHERN_FORMS = 'abudhiyya nassari darmi zuhayri nayil mawwal ataba muanna qarradi'.split(
-  ' ',
-);
+const NORTHERN_FORMS = 'abudhiyya nassari darmi zuhayri nayil mawwal ataba muanna'.split(' ');
 
 /** Model-written, in folded spelling: words that Gulf poets hardly use. */
 const IRAQI =
@@ -31,10 +30,17 @@ export function isNorthern({ sadr, ajuz = '', meter = '' }: ScanRequest): boolea
   );
 }
 
-/** The reader learned nearly all it knows from Gulf verse, which seldom clips what these dialects do. */
-export const northernLetterChoices: LetterChoices = (place, index, previous) =>
-  vernacularLetterChoices(place, index, previous).map((each) =>
-    [SHORTENED, UNCOUNTED].includes(each.sound)
-      ? choice(each.sound, each.cost - CLIPPING_ODDS)
-      : each,
+/** A line may open on two consonants, of which only the second is counted: شمالك. */
+const OPENING_CLUSTER = /^[بتشعلم][^اأإآويى]./;
+const CLUSTER_COST = 1;
+
+/** The reader learned nearly all it knows from Gulf verse, which clips far less. */
+export const northernLetterChoices: LetterChoices = (place, index, previous) => {
+  const choices = vernacularLetterChoices(place, index, previous).map(({ sound, cost }) =>
+    choice(sound, sound === SHORTENED ? cost - CLIPPING_ODDS : cost),
   );
+  const { bare, letters } = place.word;
+  const mayClip =
+    place.opensLine && !index && letters[0].vowel === NO_VOWEL && OPENING_CLUSTER.test(bare);
+  return mayClip ? choices.concat(choice(UNCOUNTED, CLUSTER_COST)) : choices;
+};

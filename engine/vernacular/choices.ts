@@ -1,5 +1,12 @@
 import type { Choice, Place } from '../meter/mode';
-import { DOUBLED_LINKED, DOUBLED_NUNATED, LINKED, NUNATED, type Sound } from '../meter/sounds';
+import {
+  DOUBLED_LINKED,
+  DOUBLED_NUNATED,
+  LINKED,
+  NUNATED,
+  SILENT,
+  type Sound,
+} from '../meter/sounds';
 import { UNCOUNTED } from './sounds';
 import { isHa, mayTakeTanwin } from './spelling';
 
@@ -7,6 +14,8 @@ import { isHa, mayTakeTanwin } from './spelling';
 export type Setting = 'start' | 'vowel' | 'still' | 'dropped';
 
 export const choice = (sound: Sound, cost = 0): Choice => ({ sound, cost });
+
+export const UNSPOKEN = [choice(SILENT)];
 
 export const endsLine = ({ follower }: Place) => follower === 'caesura' || follower === 'rhyme';
 
@@ -26,6 +35,8 @@ export function tanwinChoices(
   const { bare, letters } = place.word;
   const isTyped = letters[index].hasTanwin;
   if (!isTyped && (endsLine(place) || !mayTakeTanwin(bare))) return [];
+  // A noun before the article is mostly in construct, which takes no tanwīn.
+  if (place.after?.bare.startsWith('ال')) cost += 2;
   const isLinked = place.follower === 'still';
   const single = isLinked ? choice(LINKED, cost + 1.5) : choice(NUNATED, cost);
   if (setting === 'still' || isHa(bare[index])) return [single];

@@ -1,9 +1,18 @@
 import { narrow } from '../meter/classical/letterChoices';
 import { mayBeUnspoken } from '../meter/classical/spelling';
 import type { Choice, LetterChoices, Place } from '../meter/mode';
-import { DOUBLED, DOUBLED_LONG, LONG, MOVING, SILENT, STILL, type Sound } from '../meter/sounds';
-import { choice, endsLine, settingAfter, tanwinChoices, type Setting } from './choices';
-import { HELPED, HELPED_DESPITE_SUKUN, PROSTHETIC, SHORTENED, UNCOUNTED } from './sounds';
+import { DOUBLED, MOVING, SILENT, STILL, type Sound } from '../meter/sounds';
+import { alifChoices } from './alif';
+import { choice, endsLine, settingAfter, tanwinChoices, UNSPOKEN, type Setting } from './choices';
+import {
+  DOUBLED_WITH_ALIF,
+  HELPED,
+  HELPED_DESPITE_SUKUN,
+  PROSTHETIC,
+  SHORTENED,
+  UNCOUNTED,
+  WITH_ALIF,
+} from './sounds';
 import {
   assimilationCost,
   followsParticles,
@@ -11,21 +20,24 @@ import {
   isAlif,
   isHa,
   isWeak,
+  mayOpenWithAnd,
 } from './spelling';
 import { obeysMarks } from './typedMarks';
 import { lastLetterChoices, loneLetterChoices } from './wordEnd';
 
-const UNSPOKEN = [choice(SILENT)];
-
 /** A word may open on two consonants: the first leans back, or takes a prosthetic i-. */
-function firstLetterChoices({ word: { bare }, opensLine }: Place, index: number): Choice[] {
+function firstLetterChoices(
+  { word: { bare }, opensLine, follower }: Place,
+  index: number,
+): Choice[] {
   const choices = [choice(MOVING)];
-  if (bare.length - index < 3) return choices;
   const next = bare[index + 1];
-  if (!'اىآ'.includes(next)) choices.push(opensLine ? choice(PROSTHETIC, 3) : choice(STILL, 1.5));
-  if (index) return choices;
-  if (bare[0] === 'و') choices.push(choice(UNCOUNTED, opensLine ? 2 : 4));
-  else if (opensLine && !isAlif(next) && !isWeak(next)) choices.push(choice(UNCOUNTED, 6));
+  const isShort = bare.length - index < 3;
+  const mayLeanBack = !isShort || (follower === 'still' && !isWeak(next));
+  if (mayLeanBack && !'اىآ'.includes(next))
+    choices.push(opensLine ? choice(PROSTHETIC, 3) : choice(STILL, 1.5));
+  if (!index && !isShort && mayOpenWithAnd(bare))
+    choices.push(choice(UNCOUNTED, opensLine ? 2 : 4));
   return choices;
 }
 
@@ -72,35 +84,6 @@ function pluralWawChoices(place: Place, index: number): Choice[] {
   return place.word.letters[index].hasTanwin ? tanwinChoices(place, index, 'vowel', 0) : choices;
 }
 
-function lastAlifChoices(place: Place, hasHamza: boolean, setting: Setting): Choice[] {
-  const isLinked = place.follower === 'still';
-  if (setting !== 'vowel') return hasHamza ? [choice(isLinked ? MOVING : LONG)] : UNSPOKEN;
-  if (isLinked) return hasHamza ? [choice(SILENT), choice(HELPED, 1)] : UNSPOKEN;
-  return endsLine(place) ? [choice(STILL)] : [choice(STILL), choice(SHORTENED, 4)];
-}
-
-/** A hamza may drop or stay, and people type any of ا أ إ آ for any other. */
-function alifChoices(place: Place, index: number, setting: Setting): Choice[] {
-  const { bare } = place.word;
-  const char = bare[index];
-  const hasHamza = char === 'أ' || char === 'إ';
-  if (index === bare.length - 1) return lastAlifChoices(place, hasHamza, setting);
-
-  const madda = choice(LONG, char === 'آ' ? -1 : 6);
-  const isArticle = !hasHamza && bare[index + 1] === 'ل';
-  if (setting === 'start' && place.opensLine)
-    return [choice(MOVING), choice(SILENT, bare[1] === 'و' ? 1 : 4), madda];
-  if (setting === 'start') return [choice(SILENT), choice(MOVING, isArticle ? 4 : 1), madda];
-  if (setting !== 'vowel') return [choice(MOVING), madda];
-  if (followsParticles(bare, index)) {
-    const long = choice(STILL, isArticle || hasHamza ? 2 : -1);
-    return [choice(SILENT), long, choice(MOVING, hasHamza ? 1 : 4), madda];
-  }
-  const isClosing = index === bare.length - 2 && place.follower !== 'moving';
-  const choices = isClosing ? [choice(STILL)] : [choice(STILL), choice(SHORTENED, 5.5)];
-  return char === 'ا' ? choices : choices.concat(hasHamza ? choice(MOVING) : choice(LONG));
-}
-
 function spelledChoices(place: Place, index: number, previous: Sound | undefined): Choice[] {
   const { bare, letters } = place.word;
   const setting = settingAfter(previous);
@@ -111,7 +94,7 @@ function spelledChoices(place: Place, index: number, previous: Sound | undefined
 
   const hidesVowel = letters[index].hasDaggerAlif || hidesAlifAfter(bare, index);
   if (previous === SILENT && bare[index - 1] === 'ل')
-    return hidesVowel ? [choice(DOUBLED), choice(DOUBLED_LONG, 1)] : [choice(DOUBLED)];
+    return hidesVowel ? [choice(DOUBLED), choice(DOUBLED_WITH_ALIF, 1)] : [choice(DOUBLED)];
   if (index === bare.length - 2 && setting === 'vowel' && bare.endsWith('وا'))
     return pluralWawChoices(place, index);
 
@@ -121,7 +104,7 @@ function spelledChoices(place: Place, index: number, previous: Sound | undefined
       : innerLetterChoices(place, index, setting);
   // Emiratis spell the conjunction أو.
   if (index === 1 && bare[1] === 'و' && setting === 'dropped') choices.push(choice(UNCOUNTED, 2));
-  if (hidesVowel) choices.push(choice(LONG, -2));
+  if (hidesVowel) choices.push(choice(WITH_ALIF, -3));
   if (bare[index] === 'و' && mayBeUnspoken(bare, index)) choices.push(choice(SILENT, 2));
   const cost = setting === 'still' ? Infinity : assimilationCost(bare, index);
   return cost < Infinity ? choices.concat(choice(SILENT, cost)) : choices;

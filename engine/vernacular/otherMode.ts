@@ -3,7 +3,7 @@ import type { VerseScan } from '../meter/types';
 type Scans = Record<'classical' | 'vernacular', VerseScan>;
 
 /** The odds, in nats, that the words must give the other mode, by how its scan compares. */
-const NEEDED_ODDS = { better: 2.5, alike: 6 };
+const NEEDED_ODDS = { better: 2, alike: 4 };
 
 /** 0 for a sound verse, 1 for a broken one, and 2 for one whose meter is not recognised. */
 function misfit({ meter, hemistichs }: VerseScan): number {

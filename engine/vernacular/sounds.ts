@@ -1,4 +1,8 @@
-import { SILENT, type Sound } from '../meter/sounds';
+import { DOUBLED_LONG, LONG, SILENT, type Sound } from '../meter/sounds';
+
+/** With an unwritten alif: a madda, or the alif of هذا and الله. */
+export const WITH_ALIF: Sound = { ...LONG, id: 15, writing: 'cا' };
+export const DOUBLED_WITH_ALIF: Sound = { ...DOUBLED_LONG, id: 16, writing: 'ccا' };
 
 /** A letter that takes a colourless helper vowel, as it could not otherwise be said. */
 export const HELPED: Sound = { id: 10, beats: '1', writing: 'c', isDoubled: false, mark: 'none' };
@@ -37,7 +41,7 @@ export const SHORTENED: Sound = {
   licence: {
     id: 'shortened',
     name: 'خطف المدّ',
-    explanation: 'حرف مدّ يُنطق حركة قصيرة، فلا يُحسب في الوزن.',
+    explanation: 'يُنطق حرف المدّ، أو الهاء في آخر الكلمة، حركةً قصيرة فلا يُحسب في الوزن.',
   },
 };
 

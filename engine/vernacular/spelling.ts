@@ -6,11 +6,18 @@ const PARTICLES = '[وف]?(?:[بكلعهمفيش]|يا|ما|لا|[بلف]ه)?';
 const BEFORE_STEM = new RegExp(`^${PARTICLES}(?:[اأآ]?ل)?$|^عبد$`);
 const BEFORE_ARTICLE_LAM = new RegExp(`^(?:(?:${PARTICLES}|عبد|ا[بف])[اأإآ]|[وف]?[لبعه])$`);
 const DEFINITE = /^[وف]?(?:[بكهف]?ال|عال.|لل)../;
+const NEVER_NUNATED =
+  /^و?(?:م[عن]|عن|وش|بس|عشان|[اأإ]نت|(?:ما)?ه[وي]|(?:ما)?(?:[بل]|في|علي|من|عن|عند)(?:[يكه]|[كه]م))$/;
+const ENDS_IN_PRONOUN = /...(?:ها|هم|كم)$|....ني$/;
+/** Common words whose first و belongs to their root. */
+const ROOT_WAW = /^و(?:حد|قت|طن|جه|جو?د|رو?د|لد|صا?ل|عد|سط|صف|جن|د|ين|لي?ف)ت?(?:[هةيك]|ها|هم|نا)?$/;
+/** بالي, مالك and عاله only look as if they held the article. */
+const FALSE_ARTICLE = /^و?[بعمفكهلش]ال[يىهكة]$/;
 const SUN_LETTERS = 'تثدذرزسشصضطظلنچژ';
 
 /** Whether only particles or the article stand before this letter. */
 export function followsParticles(bare: string, index: number): boolean {
-  return BEFORE_STEM.test(bare.slice(0, index));
+  return BEFORE_STEM.test(bare.slice(0, index)) && !FALSE_ARTICLE.test(bare);
 }
 
 /** The cost of reading this letter as an article's lām that merges into the next letter. */
@@ -29,7 +36,13 @@ export function hidesAlifAfter(bare: string, index: number): boolean {
   return !isPronoun && hidesVowelAfter(bare, index);
 }
 
-export const mayTakeTanwin = (bare: string) => !DEFINITE.test(bare);
+export const mayTakeTanwin = (bare: string) =>
+  ![DEFINITE, NEVER_NUNATED, ENDS_IN_PRONOUN].some((pattern) => pattern.test(bare));
+
+export const mayOpenWithAnd = (bare: string) => bare[0] === 'و' && !ROOT_WAW.test(bare);
+
+/** مع and أنت, which are also said معا and أنتا. */
+export const mayEndInAlif = (bare: string) => /^و?(?:مع|[اأإ]نت)$/.test(bare);
 
 export const isAlif = (char: string) => 'اأإآ'.includes(char);
 

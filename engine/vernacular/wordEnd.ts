@@ -2,8 +2,16 @@ import type { Choice, Place } from '../meter/mode';
 import { DOUBLED, DOUBLED_LONG, LONG, MOVING, SILENT, STILL } from '../meter/sounds';
 import { NO_VOWEL } from '../meter/words';
 import { choice, endsLine, tanwinChoices, type Setting } from './choices';
-import { DOUBLED_HELPED, HELPED, PAUSED, PROSTHETIC, SHORTENED, UNCOUNTED } from './sounds';
-import { isHa, isWeak } from './spelling';
+import {
+  DOUBLED_HELPED,
+  HELPED,
+  PAUSED,
+  PROSTHETIC,
+  SHORTENED,
+  UNCOUNTED,
+  WITH_ALIF,
+} from './sounds';
+import { isHa, isWeak, mayEndInAlif } from './spelling';
 
 /** A word of one letter: a particle written apart, or a tanwīn spelled ن. */
 export function loneLetterChoices(place: Place): Choice[] {
@@ -42,7 +50,8 @@ export function lastLetterChoices(place: Place, index: number, setting: Setting)
     if (isWeak(char) || isHa(char)) choices.push(choice(SILENT, isHa(char) ? 2.5 : 0));
     return choices;
   }
-  if (isVowelled) choices.push(choice(LONG, 3));
+  if (mayEndInAlif(place.word.bare)) choices.push(choice(WITH_ALIF, 3));
+  else if (isVowelled) choices.push(choice(LONG, 3));
   if (isVowelled || setting === 'still') choices.push(choice(moving));
   if (setting === 'still') {
     if (isHa(char) || char === 'ء') choices.push(choice(SILENT, isHa(char) ? 3 : 0));

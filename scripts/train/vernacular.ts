@@ -10,7 +10,7 @@ import { learnDialect } from './vernacular/dialect';
 import { learnPoems } from './vernacular/poems';
 import { learnStems } from './vernacular/stems';
 
-const SIZES = { memory: 1_500_000, embeddings: 400_000, vowels: 150_000, junctions: 8 };
+const SIZES = { memory: 1_400_000, embeddings: 400_000, vowels: 300_000, junctions: 8 };
 
 export function trainVernacular(dataDir: string): void {
   const random = seededRandom(11);

@@ -50,6 +50,14 @@ export const NAMED_METERS: Meter[] = [
   meter('sakhri', 'الصخري (الأبوذية، العتابا)', feet(WAFIR, LAST.hazajFaulun), {
     aliases: ['abudhiyya', 'nassari', 'ataba'],
     note: 'على تفاعيل الوافر، وهو وزن الأبوذية والنصّاري في العراق والعتابا في الشام.',
+    forms: [
+      {
+        id: 'qafla',
+        name: 'قفلة العتابا',
+        hashw: WAFIR,
+        endings: [{ arud: LAST.hazajFaulun, darbs: [LAST.fau] }],
+      },
+    ],
   }),
   meter('shaybani', 'الشيباني', feet(repeated('mafailun', 3), LAST.mafailun), {
     note: 'هزج بأربع تفعيلات في الشطر.',

@@ -1,5 +1,6 @@
 import { hashText } from '../../../engine/meter/hash';
 import { cleanHemistich, validateHemistich } from '../../../engine/text/hemistich';
+import { stripMarks } from '../../../engine/text/marks';
 import { readTable } from '../../dataFiles';
 import { keyOf, type Verse } from '../classicalCorpus';
 
@@ -7,6 +8,12 @@ export type Poem = Verse[];
 
 /** One poem in this many is never trained on, so that costs can be tuned on it. */
 const HELD_OUT_SHARE = 10;
+
+/** A word as vernacular poets often type it: without marks, its hamza or the dots of ة. */
+export const typeLoosely = (word: string) =>
+  stripMarks(word)
+    .replace(/^(و?(?:ب?ال)?)[أإ]/, '$1ا')
+    .replace(/ة$/, 'ه');
 
 export function readDevelopmentSet(dataDir: string) {
   return readTable<'meter' | 'sadr' | 'ajuz' | 'poem_id'>(dataDir, 'vernacular/meter.tsv');

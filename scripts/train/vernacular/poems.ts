@@ -6,15 +6,13 @@ import type { Learner } from '../meter/learner';
 import { shuffled, type Random } from '../meter/random';
 import type { Poem } from './corpus';
 import { voteOn } from './vote';
-import { withSureVowels } from './vowels';
+import { teachVowels } from './vowels';
 import { createWitnesses } from './witnesses';
 
 const ROUNDS = 2;
 const POEMS_PER_BATCH = 200;
 /** Text that is sound only at a higher cost probably has a typo. */
 const TRUSTED_COST = { line: 10, verse: 13 };
-/** The share of sound hemistichs that are also counted alone, to price a lone hemistich's feet. */
-const LONE_SHARE = 0.15;
 const MARKS_KEPT_SHARE = 0.3;
 
 /** Self-training: each poem votes for its meter, and its lines are learned as they scan in it. */
@@ -39,11 +37,10 @@ export function learnPoems(learner: Learner, corpus: Poem[], random: Random): vo
       const together = align(matcher, { ...verse, meter });
       for (const sadr of [verse.sadr, verse.ajuz]) {
         const own = together.splice(0, sadr.split(' ').length);
-        const alone = !own.length || random() < LONE_SHARE ? align(matcher, { sadr, meter }) : [];
-        const readings = own.length ? own : alone;
+        const readings = own.length ? own : align(matcher, { sadr, meter });
         if (!readings.length || !areBelieved(readings, poem)) continue;
         learner.learnReadings(readings, random() < MARKS_KEPT_SHARE ? (text) => text : stripMarks);
-        readings.map(withSureVowels).forEach(learner.learnVowels);
+        for (const reading of readings) teachVowels(learner, reading);
       }
     }
   }
