@@ -24,13 +24,11 @@ export function Words({ hemistich, onPress }: Props) {
             key={index}
             aria-label={METER.readingsTitle(word.text)}
             onPress={() => onPress(index)}
-            style={CENTRED}
+            style={[styles.word, word.isUnusual && styles.unusual, isCause && styles.cause]}
           >
-            <View style={[styles.word, word.isUnusual && styles.unusual, isCause && styles.cause]}>
-              <Text variant="verse" color={isCause ? 'broken' : 'ink'}>
-                {word.marked}
-              </Text>
-            </View>
+            <Text variant="verseSmall" color={isCause ? 'broken' : 'ink'}>
+              {word.marked}
+            </Text>
           </Touchable>
         );
       })}
@@ -40,7 +38,7 @@ export function Words({ hemistich, onPress }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   words: { ...ROW, flexWrap: 'wrap', justifyContent: 'center', columnGap: 2 },
-  word: { borderBottomWidth: 2, borderColor: colors.border },
+  word: { ...CENTRED, borderBottomWidth: 2, borderColor: colors.border },
   unusual: { borderColor: colors.gold },
   cause: { borderColor: colors.broken },
 }));
