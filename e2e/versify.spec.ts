@@ -48,6 +48,9 @@ test('a generation reopens free after a restart', async ({ page }) => {
   await page.reload();
   await button(page, line).click();
   await expect(field(page, 'كلامك')).toHaveValue(PROSE);
+  await expect(button(page, 'انظِمه شعرًا')).toBeDisabled();
+  await page.reload();
+  await field(page, 'كلامك').fill(PROSE);
   await button(page, /انظِمه شعرًا\s*مجانًا/).click();
   expect(await firstLine(page)).toBe(line);
   await expectBalance(page, 79);

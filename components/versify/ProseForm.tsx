@@ -52,6 +52,7 @@ export function ProseForm({ versifying }: { versifying: Versifying }) {
           label={VERSIFY.versify}
           detail={versifying.isFree ? VERSIFY.free : counted(GENERATION_COST, COMMANDS)}
           busy={versifying.isBusy}
+          disabled={versifying.isCurrent}
           onPress={versifying.versify}
         />
       ) : (

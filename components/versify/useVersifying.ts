@@ -72,8 +72,19 @@ export function useVersifying(onShown: () => void) {
     await remember(outcome);
   }
 
-  const isFree = Boolean(paidBefore);
-  const state = { commission, problem, shown, recents, progress, isFree, isBusy, hasFailed };
+  const isCurrent = shown !== null && paidBefore === shown;
+  const isFree = Boolean(paidBefore) && !isCurrent;
+  const state = {
+    commission,
+    problem,
+    shown,
+    recents,
+    progress,
+    isFree,
+    isCurrent,
+    isBusy,
+    hasFailed,
+  };
   return { ...state, edit, versify, cancel, reopen };
 }
 

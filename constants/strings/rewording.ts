@@ -2,7 +2,7 @@ import type { Change, ChangeKind, VersifyProblem } from '../../engine/rewording/
 import { MAX_PROSE_LENGTH } from '../../engine/rewording/versify/proseLimits';
 import { arabicDigits } from './numbers';
 
-const quoted = (text: string) => `«${text}»`;
+const quoted = (text: string) => `«${arabicDigits(text)}»`;
 
 const CHANGE_NAMES: Record<ChangeKind, (from: string, to: string) => string> = {
   mark: (from, to) => `ضبط: ${to} بدل ${from}`,

@@ -28,7 +28,7 @@ function dropping(word: ParsedWord, next: ParsedWord | undefined): Paraphrase {
     cost,
     doubt,
   });
-  if (IS_LIGHT.test(bare)) return at(1.4);
+  if (IS_LIGHT.test(bare) || text === next?.text) return at(1.4);
   if (IS_NEGATION.test(bare)) return at(4.2, sense.job === 'verb' ? 4 : 1.2);
   const speaker =
     sense.job === 'pronoun'

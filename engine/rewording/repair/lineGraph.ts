@@ -105,7 +105,7 @@ export function layLine(start: Node, { words, leeway, reader, pauses, isVowelled
         ),
         cost: unjoiningCost,
         changes: [{ kind: 'dropped', from: word[0], to: '' }],
-        doubt: needsConjunction ? 0.2 : 0,
+        doubt: needsConjunction ? 0.5 : 0,
       });
     }
     link(filled[at], gaps[at + 1], wordings, at);

@@ -20,6 +20,8 @@ export interface Candidate {
   words: WrittenWord[];
   changes: Change[];
   cost: number;
+  /** Its cost before anyone has read it. */
+  plainCost: number;
   /** How much better it reads than the line as typed. */
   gain: number;
   /** The gain that its changes call for. */
@@ -34,6 +36,9 @@ const BEST_GRAMMAR_GAIN = 4;
 const FLUENCY_WEIGHT = 0.5;
 const COST_PER_FURTHER_CHANGE = 1.5;
 const FULLY_MARKED = 3;
+const DOUBT_WEIGHT = 1.5;
+const MOST_UNANSWERED = 2.2;
+const MOST_UNAVOIDABLE = 3;
 const PATCHING_COST = 3;
 const MOST_CHANGES = 3;
 /** Beyond this a wording is no longer the poet's line. */
@@ -93,8 +98,33 @@ function inPoetsHand({ hemistichs, changes }: Transcript, { words: typed }: Line
   });
 }
 
+/** What a draft pays for rare readings and feet, as against for its changes. */
+const soundCost = (draft: Draft) =>
+  historyOf(draft).reduce((cost, { step }) => cost - (step?.wording.cost ?? 0), draft.cost);
+
+function doubtOf(draft: Draft, changes: Change[]): number {
+  const doubtful = historyOf(draft).flatMap(({ step }) =>
+    step?.wording.doubt ? step.wording : [],
+  );
+  if (doubtful.filter(({ lost }) => lost).length > (changes.length < MOST_CHANGES ? 1 : 0))
+    return Infinity;
+  return ((changes.length + 2) / 3) * Math.max(0, ...doubtful.map(({ doubt }) => doubt ?? 0));
+}
+
+/** A doubtful change pays for as much of its doubt as the gain leaves unanswered. */
+function priced(candidate: Candidate, gain: number): Candidate {
+  const { plainCost, doubt } = candidate;
+  const unanswered = doubt && Math.max(0, doubt - gain);
+  return {
+    ...candidate,
+    cost: unanswered > MOST_UNANSWERED ? Infinity : plainCost - gain + DOUBT_WEIGHT * unanswered,
+  };
+}
+
 function* byFluency(drafts: Draft[], { line, language, rhymeCost }: RankJob): Work<Candidate[]> {
   const original = fluencyOf(line.words.join(' '), line, language);
+  // Every wording pays for the odd words that the poet chose, and none is to blame for them.
+  const unavoidable = Math.min(MOST_UNAVOIDABLE, ...drafts.map(soundCost));
   const candidates = new Map<string, Candidate>();
   for (const [index, draft] of drafts.entries()) {
     const transcript = transcribe(draft);
@@ -106,48 +136,42 @@ function* byFluency(drafts: Draft[], { line, language, rhymeCost }: RankJob): Wo
       text.slice(text.lastIndexOf(' ') + 1),
       line.words[line.words.length - 1],
     );
-    const cost =
-      draft.cost + COST_PER_FURTHER_CHANGE * (changes.length - 1) + (rhymes ? 0 : rhymeCost);
-    if (cost === Infinity) continue;
+    const plainCost =
+      draft.cost -
+      unavoidable +
+      COST_PER_FURTHER_CHANGE * (changes.length - 1) +
+      (rhymes ? 0 : rhymeCost);
+    if (plainCost === Infinity) continue;
     // The model knows famous lines by heart, so any change to one reads far worse than it is.
     const gain = Math.max(
       -WORST_FLUENCY_LOSS * changes.length,
       FLUENCY_WEIGHT * (fluencyOf(text, line, language) - original),
     );
-    const doubts = historyOf(draft).flatMap(({ step }) =>
-      step?.wording.doubt ? step.wording : [],
-    );
-    if (doubts.filter(({ lost }) => lost).length > 1) continue;
-    const doubt =
-      ((changes.length + 2) / 3) * Math.max(0, ...doubts.map((wording) => wording.doubt ?? 0));
+    const words = inPoetsHand(transcript, line);
     candidates.set(key, {
-      words: inPoetsHand(transcript, line),
+      words,
       changes,
-      cost: cost - gain,
+      plainCost,
+      cost: plainCost - gain,
       gain,
-      doubt,
+      doubt: doubtOf(draft, changes),
     });
     yield index / drafts.length;
   }
   return [...candidates.values()]
-    .filter(({ doubt, gain }) => !doubt || gain + BEST_GRAMMAR_GAIN / 1.5 > doubt)
+    .filter(({ doubt, gain }) => gain + BEST_GRAMMAR_GAIN > doubt || !doubt)
     .sort(bestFirst);
 }
 
 export function* rank(drafts: Draft[], job: RankJob): Work<Candidate[]> {
   const { strainOf } = job.leeway;
-  const candidates = (yield* within(0, 0.5, byFluency(drafts.slice(0, MOST_DRAFTS), job))).slice(
-    0,
-    MOST_PARSED,
-  );
+  const fluent = yield* within(0, 0.5, byFluency(drafts.slice(0, MOST_DRAFTS), job));
   const original = strainOf(job.line.words);
-  for (const [index, candidate] of candidates.entries()) {
+  const candidates: Candidate[] = [];
+  for (const candidate of fluent.slice(0, MOST_PARSED)) {
     const ease = GRAMMAR_WEIGHT * (original - strainOf(candidate.words.map(({ text }) => text)));
-    candidate.gain += Math.min(ease, BEST_GRAMMAR_GAIN);
-    candidate.cost -= Math.min(ease, BEST_GRAMMAR_GAIN);
-    yield 0.5 + index / candidates.length / 2;
+    candidates.push(priced(candidate, candidate.gain + Math.min(ease, BEST_GRAMMAR_GAIN)));
+    yield 0.5 + candidates.length / MOST_PARSED / 2;
   }
-  return candidates
-    .filter(({ cost, gain, doubt }) => cost <= WORST_COST && (!doubt || gain >= doubt))
-    .sort(bestFirst);
+  return candidates.filter(({ cost }) => cost <= WORST_COST).sort(bestFirst);
 }

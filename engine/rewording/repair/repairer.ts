@@ -26,7 +26,7 @@ const WORST_GAP = 3.5;
 const PLAIN_COST = 1.5;
 const OTHER_FORM_COST = 2;
 const LIMITS = {
-  bound: 14,
+  bound: 16,
   beam: 12,
   width: 100,
   mostAdded: 2,

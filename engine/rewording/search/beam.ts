@@ -64,6 +64,13 @@ function fitsOf(drafts: Draft[], saying: Saying): Fit[] {
   return fits;
 }
 
+/** An aside reads as padding when it has been said before, or comes hard upon another. */
+function paddingCost(draft: Draft, stamp: number): number {
+  let last: Draft | undefined = draft;
+  while (last && (!last.saying || last.step?.wording.isGlued)) last = last.earlier;
+  return REPEATING_COST * (Number(!!(draft.stamps & stamp)) + Number(!!last?.step?.wording.stamp));
+}
+
 const stateOf = ({ point, next }: Draft) => (point.id << 2) | next;
 
 /** The drafts that reach the graph's end at the end of a hemistich, cheapest first. */
@@ -112,7 +119,7 @@ export function* search(job: Search): Work<Draft[]> {
       if ((to === end && next & ANY_WORD) || earlier.added + added > allowances[to.progress])
         continue;
       const surcharge =
-        (lost && lossCost(earlier.lost, lost)) + (earlier.stamps & stamp ? REPEATING_COST : 0);
+        (lost && lossCost(earlier.lost, lost)) + (stamp && paddingCost(earlier, stamp));
       const cost = earlier.cost + price + landing.cost + surcharge;
       if (cost >= limit) continue;
       const draft: Draft = {

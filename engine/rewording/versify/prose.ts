@@ -19,6 +19,9 @@ const LONE_PROCLITIC = /^(?:[وف][َ]?|[وف]?[َ]?[بلك][َِ]?)$/;
 const UNITS = wordsOf('- - - ثلاث أربع خمس ست سبع ثماني تسع عشر');
 const TENS = wordsOf('- - عشر ثلاث أربع خمس ست سبع ثمان تسع');
 
+/** Hides the stops inside a time or a fraction from the cutting into sentences. */
+const asOnePiece = (number: string) => number.replace(/[.,:/٫٬]/g, '⁄');
+
 /** The spellings of a number that is one word, before the thing that it counts. */
 function spellingsOf(digits: string, counted: Sense | undefined): string[] {
   const value = digits.includes('⁄')
@@ -37,9 +40,7 @@ function cut(text: string): { pieces: Omit<Token, 'senses'>[]; signs: string[] }
   const pieces: Omit<Token, 'senses'>[] = [];
   const signs: string[] = [];
   let pause: Token['pause'] = 'none';
-  for (const part of text
-    .replace(NUMBER, (number) => number.replace(/[.,:/٫٬]/g, '⁄'))
-    .split(PAUSES)) {
+  for (const part of text.replace(NUMBER, asOnePiece).split(PAUSES)) {
     if (PAUSES.test(part) && pieces.length)
       pause = pause !== 'stop' && /[,،—–]/.test(part) ? 'comma' : 'stop';
     for (const piece of cleanText(part).match(PIECES) ?? []) {
@@ -59,6 +60,7 @@ function cut(text: string): { pieces: Omit<Token, 'senses'>[]; signs: string[] }
 
 export function* readProse(text: string, sensesOf: (word: string) => Sense[]) {
   const { pieces, signs } = cut(text);
+  const typedNumbers = new Map(text.match(NUMBER)?.map((number) => [asOnePiece(number), number]));
 
   function read(piece: Omit<Token, 'senses'>, next: string | undefined): Token {
     const [, proclitic = '', digits] = /^(.*?)(\p{Nd}.*)$/u.exec(piece.text) ?? [];
@@ -72,7 +74,11 @@ export function* readProse(text: string, sensesOf: (word: string) => Sense[]) {
     const counts = digits ? ['عشرين', 'بعض'].map((word) => proclitic + word) : undefined;
     const isVowelled = !digits && piece.text.length >= 1.5 * stripMarks(piece.text).length;
     const asTyped = isVowelled ? piece.text.replace(/[^اويى\u064B-\u0652]$/, `$&${SUKUN}`) : '';
-    return { ...piece, senses: standInSenses(sensesOf, asTyped, counts) };
+    return {
+      ...piece,
+      text: typedNumbers.get(piece.text) ?? piece.text,
+      senses: standInSenses(sensesOf, asTyped, counts),
+    };
   }
 
   const tokens: Token[] = [];

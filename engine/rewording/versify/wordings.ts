@@ -9,6 +9,7 @@ import type { ChangeKind } from '../types';
 import { changeOf, type Paraphrase } from '../wording/paraphrase';
 
 const SHORTEST_STEM = 3;
+const ASIDE_SURCHARGE = 1;
 /** It takes this many of the user's words to earn an added one, so losing one uses up its share. */
 export const WORDS_PER_ADDED = 3;
 
@@ -53,7 +54,8 @@ export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
           ? vowelledTerm(text, pronoun)
           : unclipped(text)
         : undefined,
-    cost,
+    // Prose has other ways to fit than a finished line has, so an aside weighs more here.
+    cost: kind === 'added' && !span && cost > 2 ? cost + ASIDE_SURCHARGE : cost,
     isGlued,
     kept,
     changes: foldSpelling(change.from) === folded ? [] : [change],

@@ -83,7 +83,7 @@ function alternatives({ word, words }: Spot): string {
     case 'الذي':
       return word.role === 'adjective'
         ? ''
-        : /^(?:subject|topic)$/.test(word.role) || next.pronoun?.[0] !== '3'
+        : /^(?:subject|topic)$/.test(word.role) || next.job !== 'verb' || next.pronoun?.[0] !== '3'
           ? 'مَنْ 1.4'
           : 'مَا 1.4';
     case 'ليس':
