@@ -16,12 +16,6 @@ const OPENINGS = listed(
   0,
   'أَلَا 2.2, لَعَمْرُكَ 2.8, لَعَمْرِي 2.8, أَجَلْ 3, خَلِيلَيَّ 3.4, يَا صَاحِ 3.2, يَا صَاحِبِي 3.2, صَاحِ 3.3, وَ+ 0.8, فَ+ 1.7',
 );
-/** An oath may break into any kind of sentence. */
-const OATHS = listed(
-  'added',
-  0,
-  'لَعَمْرِي 4.4, لَعَمْرُكَ 4.6, وَاللَّهِ 4.6, لَعَمْرُ اللَّهِ 4.8, وَايْمُ اللَّهِ 5, لَعَمْرُ أَبِيكَ 5.2',
-);
 const ANSWERING_FA = listed('added', 0, 'فَ+ 0.6');
 const CONJUNCTIONS = listed('added', 0, 'وَ+ 1.1, فَ+ 2.2');
 /** Particles that a poet may have forgotten to type. */
@@ -61,10 +55,7 @@ export function insertionsAt(all: ParsedWord[], index: number, closesLine: boole
   const insertions = before
     ? asides(toneAt(before, all)).filter(({ cost }) => cost < DEAREST_ASIDE)
     : [];
-  if (before)
-    insertions.push(
-      ...OATHS.filter(({ text }) => insertions.every((other) => other.text !== text)),
-    );
+
   if (isJoined) return insertions;
   const tone = toneAt(word, all);
   const opensClause = !all.slice(0, index).some(({ clause }) => clause.id === word.clause.id);

@@ -94,6 +94,7 @@ export function asides(tone: Tone): Paraphrase[] {
     callsAMan && 'يَا صَاحِ 4.5, يَا صَاحِبِي 4.5, صَدِيقِي 4.8',
     !hasTime && isPersonal && tense !== 'past' && 'الْآنَ 5, الْيَوْمَ 5.2',
     asserts && !namesGod && 'وَاللَّهِ 2.8, وَرَبِّي 3',
+    !asserts && 'لَعَمْرِي 4.4, لَعَمْرُكَ 4.5, وَاللَّهِ 4.5',
     tone.isParallel && 'أَيْضًا 2.4, كَذَاكَ 2.6, كَذَلِكَ 2.6',
     isStatement && 'حَقًّا 2.2, بِحَقٍّ 2.8, حَقِيقَةً 4.2',
     tone.isOfMany && !isNegative && 'جَمِيعًا 2.6',
