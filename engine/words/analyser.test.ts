@@ -11,7 +11,9 @@ const vowelled = ({ pieces }) => pieces.map(({ text }) => text).join('');
 
 describe('words that other analysers get wrong', () => {
   test('فهم is both ف ه م and ف + هم', () => {
-    expect(analyses('فهم')).toContainEqual(expect.objectContaining({ root: 'ف ه م' }));
+    expect(analyses('فهم')).toContainEqual(
+      expect.objectContaining({ root: 'ف ه م', pattern: 'فَعِلَ' }),
+    );
     expect(analyses('فهم')).toContainEqual(
       expect.objectContaining({ root: '', prefixes: ['ف'], pos: 'ضمير منفصل' }),
     );
@@ -48,6 +50,7 @@ test.each([
   ['عَلَّمَ', 'ع ل م', 'فَعَّلَ', 'فعل ماضٍ', 'ل'],
   ['قُلْ', 'ق و ل', 'فُلْ', 'فعل أمر', ''],
   ['يَعِدُ', 'و ع د', 'يَعِلُ', 'فعل مضارع', ''],
+  ['يؤذي', 'ء ذ ي', 'يُفْعِلُ', 'فعل مضارع', ''],
   ['رَمَوْا', 'ر م ي', 'فَعَوْا', 'فعل ماضٍ', ''],
   ['قَاضٍ', 'ق ض ي', 'فَاعٍ', 'اسم فاعل', 'ا'],
   ['استقامة', 'ق و م', 'اسْتِفَالَة', 'مصدر', 'استا'],

@@ -84,10 +84,11 @@ export function alternativesOf(parses: Parse[]): Alternative[] {
   if (!first) return [];
   const within = (margin: number) => (other: Alternative) =>
     other.odds > first.odds * Math.exp(other.best.typingCost - first.best.typingCost - margin);
+  // The three likeliest come first; after them, a new root is worth more than another vowelling.
   const chosen = [
     ...new Set([
       first,
-      ...all.slice(0, 2).filter(within(SAME_ROOT_MARGIN)),
+      ...all.slice(0, 3).filter(within(SAME_ROOT_MARGIN)),
       ...otherLeaders.filter(within(NEW_ROOT_MARGIN)),
       ...all.filter(within(SAME_ROOT_MARGIN)),
     ]),

@@ -35,6 +35,7 @@ const BLANK_ROW = {
   logprob: '-99',
 };
 
+const FORM_THREE_PRESENT = /^ي.ؤ.?ا/;
 const GLOSS_OF_NAME = /^علم (ل|قديم)/;
 
 const wordOf = ({ lemma, pos }: LemmaRow) => [`${lemmaKey(lemma)} ${pos.startsWith('verb')}`];
@@ -48,6 +49,10 @@ function withPresentVowels(row: LemmaRow): LemmaRow[] {
   const vowels = /^.(.ي|ي[^و])$|^و/.test(row.root) ? 'ia' : row.root.includes('و') ? 'ua' : 'uia';
   return [...vowels].map((vowel) => ({ ...row, imperfect_vowel: vowel }));
 }
+
+/** The list takes every verb like آذى for Form III, though most are Form IV, so both are tried. */
+const withFormFour = (row: LemmaRow) =>
+  FORM_THREE_PRESENT.test(row.imperfect) ? [row, { ...row, imperfect: '' }] : [row];
 
 export function readLemmaRows(dataDir: string): LemmaRow[] {
   const glossed = ['verb', 'noun'].flatMap((pos) =>
@@ -71,9 +76,9 @@ export function readLemmaRows(dataDir: string): LemmaRow[] {
       : ours.find((root) => differInOneRadical(root, row.root));
     return { ...row, root: twin ?? (isDoubtful ? ours[0] : undefined) ?? row.root };
   };
-  const rows = readTable<Exclude<keyof LemmaRow, 'isGlossed'>>(dataDir, 'words/lemmas.tsv.gz').map(
-    withOurRoot,
-  );
+  const rows = readTable<Exclude<keyof LemmaRow, 'isGlossed'>>(dataDir, 'words/lemmas.tsv.gz')
+    .map(withOurRoot)
+    .flatMap(withFormFour);
   const nameOf = (row: LemmaRow) => wordOf(row) + row.root;
   const present = new Set(
     rows.filter(({ pos }) => /^(noun$|noun_[nq]|adj|verb$)/.test(pos)).map(nameOf),
@@ -88,7 +93,8 @@ export function readLemmaRows(dataDir: string): LemmaRow[] {
 function pickVerb(verbs: Lexeme[], row: LemmaRow): Lexeme | undefined {
   const augmented = verbs.filter(({ pattern }) => !isFormOne(pattern!));
   // آمن may be فاعَل or أَفْعَل.
-  if (augmented.length) return /^ي.ؤ.?ا/.test(row.imperfect) ? augmented[0] : augmented.at(-1);
+  if (augmented.length)
+    return FORM_THREE_PRESENT.test(row.imperfect) ? augmented[0] : augmented.at(-1);
   const vowel = row.imperfect_vowel[0] ?? 'u';
   const fitting = verbs.filter(({ pattern }) => pattern!.presentTemplate === `a12${vowel}3`);
   return (vowel === 'a' ? fitting.at(-1) : fitting[0]) ?? verbs[0];
