@@ -5,7 +5,7 @@ import type { Morphology } from '../../words/morphology';
 import { Trait, type Features, type Form, type Lexeme, type Reading } from '../../words/types';
 import { remembering } from '../work';
 import type { Entry, Member, Thesaurus } from './thesaurus';
-import { keyOf, stemKey } from './wordSet';
+import { keyOf, stemKey, wordSet } from './wordSet';
 
 export interface Swap {
   reading: Reading;
@@ -29,6 +29,12 @@ const COST_PER_RANK = 0.2;
 const SIDE_SENSE_COST = 0.9;
 /** A word rarer than this, in nats, is felt as far-fetched. */
 const FAMILIAR_COST = 10;
+const UNLISTED_PLURAL_COST = 2.8;
+const RARE_PLURAL = 12.5;
+/** Model-written: nouns whose plurals differ in sense. */
+const hasPluralsBySense = wordSet(
+  'بَيْت عَيْن أَمْر عَامِل كَاتِب شَاهِد صَاحِب جَانِب عَبْد وَجْه حَاجِب يَد عَرَض رَاجِل بَلَد',
+);
 const SOUND_PLURAL = /(?:ات|ون)$/;
 
 export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Synonyms {
@@ -144,6 +150,18 @@ export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Sy
           });
         }
       }
+    }
+    const isPlural = reading.wordClass !== 'verb' && reading.features.number === 'plural';
+    for (const made of isPlural && !hasPluralsBySense(reading.lemma)
+      ? morphology.inflect(reading.lexeme, reading)
+      : []) {
+      if (
+        made.text !== reading.text &&
+        made.lexeme.baseId >= 0 &&
+        made.lexeme.cost < RARE_PLURAL &&
+        !swaps.has(made.text)
+      )
+        swaps.set(made.text, { reading: made, cost: UNLISTED_PLURAL_COST });
     }
     return [...swaps.values()];
   }

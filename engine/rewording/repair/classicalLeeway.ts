@@ -7,7 +7,7 @@ import type { Work } from '../types';
 import { withoutConjunction, type Paraphrase } from '../wording/paraphrase';
 import { paraphrasesOf } from '../wording/rules';
 import { within } from '../work';
-import { areBound, insertionsAt, withInna, withThumma } from './insertions';
+import { areBound, insertionsAt, withInna, withOtherArticle, withThumma } from './insertions';
 import type { Leeway, Line, WordLeeway } from './leeway';
 import { createStrain, tokenOf } from './strain';
 
@@ -92,12 +92,12 @@ function leewayOf(word: ParsedWord, words: ParsedWord[], language: Language): Wo
       (senses.find(({ reading }) => reading.lemma === sense.reading.lemma)?.cost ?? 0) -
         senses[0].cost,
     );
-  const rewordings = [...paraphrasesOf(spot), ...withInna(spot), ...withThumma(spot)].map(
-    (each) => ({
+  const rewordings = [paraphrasesOf, withInna, withThumma, withOtherArticle]
+    .flatMap((rule) => rule(spot))
+    .map((each) => ({
       ...each,
       cost: each.cost + unsureness,
-    }),
-  );
+    }));
   const likely = sense.isStandIn
     ? []
     : [sense, ...senses.filter(({ cost }) => cost < senses[0].cost + UNLIKELY_READING)];

@@ -1,6 +1,7 @@
 /** The light words that may enter a fuṣḥā line, by where they would stand. */
 import type { ParsedWord } from '../syntax/parse';
 import { toneOf } from '../syntax/tone';
+import { isPlainNoun } from '../syntax/wordClasses';
 import { asides, beforeVerb, stressedSubjects, supposedSubjects } from '../wording/lightWords';
 import {
   conjunctionOf,
@@ -21,7 +22,7 @@ const CONJUNCTIONS = listed('added', 0, 'وَ+ 1.1, فَ+ 2.2');
 /** Particles that a poet may have forgotten to type. */
 const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 2.8, فِي 2.8').map((each) => ({
   ...each,
-  doubt: each.isGlued ? 0.2 : 1.2,
+  doubt: each.isGlued ? 0.2 : 2.2,
 }));
 /** Dearer asides are a last resort that a poet's own line does not need. */
 const DEAREST_ASIDE = 4.6;
@@ -109,4 +110,26 @@ export const withThumma: Rule = ({ word, words }) => {
   return word.isJoined && isEvent
     ? [{ ...said, kind: 'form', span: 1, text: `ثُمَّ ${withoutConjunction(said.text)}`, cost: 1.3 }]
     : [];
+};
+
+/** An object, or a noun after a preposition, may often gain or lose its article. */
+export const withOtherArticle: Rule = ({ word, words, language }) => {
+  const { reading, hasPreposition } = word.sense;
+  const { state } = reading.features;
+  const next: ParsedWord | undefined = words[word.index + 1];
+  const isLoose = word.role === 'object' || word.role === 'governed' || hasPreposition;
+  const isDescribed =
+    next?.role === 'adjective' || next?.role === 'conjunct' || next?.clause.link === 'describing';
+  if (
+    !isLoose ||
+    isDescribed ||
+    state === 'construct' ||
+    !isPlainNoun(reading) ||
+    words[word.index - 1]?.role === 'calling'
+  )
+    return [];
+  const proclitics =
+    state === 'definite' ? reading.proclitics.slice(0, -1) : [...reading.proclitics, 'al' as const];
+  const made = language.reinflect(reading, { proclitics, features: { state: 'indefinite' } });
+  return made ? [{ kind: 'form', span: 1, text: made.text, cost: 4.6 }] : [];
 };

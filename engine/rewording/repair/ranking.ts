@@ -38,6 +38,7 @@ const COST_PER_FURTHER_CHANGE = 1.5;
 const FULLY_MARKED = 3;
 const DOUBT_WEIGHT = 1.5;
 const MOST_UNANSWERED = 2.2;
+const ODD_PAIR = -0.3;
 const MOST_UNAVOIDABLE = 3;
 const PATCHING_COST = 3;
 const MOST_CHANGES = 3;
@@ -112,12 +113,12 @@ function doubtOf(draft: Draft, changes: Change[]): number {
 }
 
 /** A doubtful change pays for as much of its doubt as the gain leaves unanswered. */
-function priced(candidate: Candidate, gain: number): Candidate {
+function priced(candidate: Candidate, gain: number, mostUnanswered: number): Candidate {
   const { plainCost, doubt } = candidate;
   const unanswered = doubt && Math.max(0, doubt - gain);
   return {
     ...candidate,
-    cost: unanswered > MOST_UNANSWERED ? Infinity : plainCost - gain + DOUBT_WEIGHT * unanswered,
+    cost: unanswered > mostUnanswered ? Infinity : plainCost - gain + DOUBT_WEIGHT * unanswered,
   };
 }
 
@@ -163,14 +164,24 @@ function* byFluency(drafts: Draft[], { line, language, rhymeCost }: RankJob): Wo
     .sort(bestFirst);
 }
 
+/** Two neighbours that seldom meet suggest a slip, and so give a doubtful change the benefit. */
+function hasOddPair({ line: { words }, language: { affinity, profile } }: RankJob): boolean {
+  return words.some(
+    (word, at) => at > 0 && affinity(profile(words[at - 1]), profile(word)) < ODD_PAIR,
+  );
+}
+
 export function* rank(drafts: Draft[], job: RankJob): Work<Candidate[]> {
   const { strainOf } = job.leeway;
   const fluent = yield* within(0, 0.5, byFluency(drafts.slice(0, MOST_DRAFTS), job));
   const original = strainOf(job.line.words);
+  const mostUnanswered = hasOddPair(job) ? MOST_UNANSWERED : 0;
   const candidates: Candidate[] = [];
   for (const candidate of fluent.slice(0, MOST_PARSED)) {
     const ease = GRAMMAR_WEIGHT * (original - strainOf(candidate.words.map(({ text }) => text)));
-    candidates.push(priced(candidate, candidate.gain + Math.min(ease, BEST_GRAMMAR_GAIN)));
+    candidates.push(
+      priced(candidate, candidate.gain + Math.min(ease, BEST_GRAMMAR_GAIN), mostUnanswered),
+    );
     yield 0.5 + candidates.length / MOST_PARSED / 2;
   }
   return candidates.filter(({ cost }) => cost <= WORST_COST).sort(bestFirst);

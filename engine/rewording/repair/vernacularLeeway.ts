@@ -114,7 +114,9 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
       : IS_NEGATION.test(word)
         ? 4.5
         : IS_PREPOSITION.test(word)
-          ? 3.8
+          ? bare[at + 1] === 'يا'
+            ? 1
+            : 3.8
           : 5.5;
     const spans = [1, 2, 3].filter((span) => at + span <= bare.length);
     const senses = /^[وف]../.test(word) ? sensesOf(word) : [];

@@ -15,8 +15,8 @@ const LINKED_TANWIN_COST = 1.2;
 const STILLED_RHYME_COST = 0.5;
 
 export interface Ending {
-  /** It ends in the pronoun هُ or هِ, or in the speaker's yāʾ. */
-  pronoun?: 'his' | 'my';
+  /** It ends in هُ or هِ, in the speaker's yāʾ, or surely in no pronoun, as تَحْكُمْ does. */
+  pronoun?: 'his' | 'my' | 'none';
 }
 
 /** A rhyme may stop on the last letter and lose its vowel; a doubled letter then counts once. */
@@ -74,7 +74,7 @@ function waysWithStillEnd(text: string, beats: string, ending: Ending): Way[] {
   const ways: Way[] = [[text, beats, Next.moving | ANY_PAUSE, 0]];
   const moved = `${beats.slice(0, -1)}1`;
   const withVowel = (vowel: string) => text.replace(/ْ(ا?)$/, `${vowel}$1`);
-  if (PLURAL_PRONOUN.test(text)) {
+  if (ending.pronoun !== 'none' && PLURAL_PRONOUN.test(text)) {
     const long: Way = [withVowel(DAMMA), `${moved}0`, Next.moving | ANY_PAUSE, 0.4];
     return [...ways, [withVowel(DAMMA), moved, Next.still, 0], long];
   }
@@ -132,9 +132,10 @@ const termsEndingIn = (ending: Ending) =>
 const TERMS = {
   his: termsEndingIn({ pronoun: 'his' }),
   my: termsEndingIn({ pronoun: 'my' }),
-  none: termsEndingIn({}),
+  none: termsEndingIn({ pronoun: 'none' }),
+  unknown: termsEndingIn({}),
 };
 
 /** Spelling cannot tell a pronoun from a root's own last letter, so the caller does. */
 export const vowelledTerm = (text: string, pronoun?: Ending['pronoun']): Term =>
-  TERMS[pronoun ?? 'none'](text);
+  TERMS[pronoun ?? 'unknown'](text);

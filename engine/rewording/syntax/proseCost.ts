@@ -17,7 +17,9 @@ function verbCost({
   text,
 }: Reading): number {
   return (
-    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال)$/.test(stripMarks(text)) ? 5 : 0) +
+    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي)$/.test(stripMarks(text))
+      ? 5
+      : 0) +
     (mood === 'energetic' ? 6 : 0) +
     (voice === 'passive' ? (isMostlyPassive(lemma) ? -4 : 2) : 0) +
     (enclitics.length > 1 || (person === 1 && (enclitics[0] === 'ni' || enclitics[0] === 'na'))

@@ -43,7 +43,11 @@ function moodCost({ role, sense }: State, verb: Sense, clause: Clause, sibling?:
   if (hasOwnMood(verb)) return particle ? Infinity : 0;
   if (governed) return tense === 'present' && mood === governed ? -1 : Infinity;
   if (tense === 'imperative')
-    return particle || clause.link !== 'main' || clause.topic ? Infinity : 0;
+    return particle || clause.link !== 'main' || clause.topic
+      ? Infinity
+      : clause.standsAlone
+        ? -2
+        : 0;
   if (tense === 'past')
     return (particle === 'لَا' ? 4 : 0) + (clause.mood === 'subjunctive' ? 3 : 0);
   const forbids =

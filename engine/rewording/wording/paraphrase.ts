@@ -31,8 +31,9 @@ export interface Spot {
 
 export type Rule = (spot: Spot) => Paraphrase[];
 
-export function spoken({ text, enclitics }: Reading): Ending & { text: string } {
+export function spoken({ text, enclitics, features }: Reading): Ending & { text: string } {
   const last = enclitics[enclitics.length - 1];
+  if (!last && features.mood) return { text, pronoun: 'none' };
   return { text, pronoun: last === 'hu' ? 'his' : last === 'i' ? 'my' : undefined };
 }
 

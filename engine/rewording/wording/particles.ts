@@ -117,7 +117,7 @@ function alternatives({ word, words }: Spot): string {
     case 'إذا':
       return isPast ? 'إِنْ 0.9' : '';
     case 'إن':
-      return isPast && job === 'condition' ? 'إِذَا 0.9, إِذَا مَا 1.2' : '';
+      return isPast && job === 'condition' && !word.isJoined ? 'إِذَا 0.9, إِذَا مَا 1.2' : '';
     case 'هل':
       return word.isJoined || next.reading.text[0] === 'ا' ? '' : 'أَ+ 0.8, تُرَى هَلْ 1.5';
     case 'لكن':
