@@ -1,5 +1,5 @@
 import { Fragment, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 
 import { HALF_NAMES, HEMISTICH_PROBLEMS, METER } from '../../constants/strings/meter';
 import { ROW, SPACE } from '../../constants/theme';
@@ -19,6 +19,8 @@ import { VowelKeys } from './VowelKeys';
 
 /** Far past any hemistich, so a huge paste is still refused as too long, but is never laid out. */
 const MAX_FIELD_LENGTH = 5000;
+/** In a narrower window, a hemistich of a long meter would wrap at the usual size. */
+const NARROW_WIDTH = 375;
 
 interface Props {
   verse: TypedVerse;
@@ -33,6 +35,7 @@ interface Caret {
 
 /** The two hemistich fields, and the vowel keys that write into whichever was used last. */
 export function VerseFields({ verse, problems, onChange }: Props) {
+  const { width } = useWindowDimensions();
   const inputs = useRef<Partial<Record<Half, TextInput | null>>>({});
   const caret = useRef<Caret>({ half: 'sadr', at: Infinity });
   const [focused, setFocused] = useState<Half | null>(null);
@@ -71,7 +74,7 @@ export function VerseFields({ verse, problems, onChange }: Props) {
             <Input
               ref={(input) => void (inputs.current[half] = input)}
               label={HALF_NAMES[half]}
-              variant="verse"
+              variant={width < NARROW_WIDTH ? 'verseSmall' : 'verse'}
               multiline
               blurOnSubmit
               enterKeyHint={half === 'sadr' ? 'next' : 'done'}

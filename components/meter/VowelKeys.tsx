@@ -22,7 +22,7 @@ export function VowelKeys({ onMark }: { onMark(mark: string): void }) {
     >
       {Object.entries(MARK_NAMES).map(([mark, name]) => (
         <Touchable key={mark} aria-label={name} onPress={() => onMark(mark)} style={styles.key}>
-          <Text variant="verse" allowFontScaling={false} style={styles.mark}>
+          <Text aria-hidden variant="verse" allowFontScaling={false} style={styles.mark}>
             {MARK_CARRIER + mark}
           </Text>
         </Touchable>

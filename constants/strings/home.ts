@@ -6,7 +6,7 @@ export const HOME = {
   versify: { title: 'نظم النثر', hint: 'من كلامك إلى بيت' },
   poems: {
     title: 'قصائدي',
-    hint: (count: number) => (count > 0 ? counted(count, POEMS) : 'اكتب واحفظ ما تحب'),
+    hint: (count: number) => (count > 0 ? counted(count, POEMS) : 'اكتبها واحفظها'),
   },
   display: { title: 'عرض الأبيات', hint: 'بيتًا بعد بيت' },
   verseOfTheDay: 'بيت اليوم',
