@@ -1,15 +1,16 @@
-import { useRef, useState } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { METER } from '../../constants/strings/meter';
 import { SPACE } from '../../constants/theme';
 import { useEngines } from '../../contexts/EnginesContext';
 import { usePreload } from '../../hooks/usePreload';
+import { useResultScroll } from '../../hooks/useResultScroll';
 import type { ScanOutcome } from '../../services/scanning/scanVerse';
 import type { Half } from '../../services/scanning/typedVerse';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { Screen, type ScreenScroller } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 import { BalanceBadge } from '../wallet/BalanceBadge';
 import { Invitation } from './Invitation';
 import { RecentScans } from './RecentScans';
@@ -19,41 +20,30 @@ import { ScanResult } from './ScanResult';
 import { usePoemLink } from './usePoemLink';
 import { useScanSession } from './useScanSession';
 
-/** After a scan, the result starts no lower than this share of the window. */
-const RESULT_TOP = 0.2;
-
 export function MeterScreen() {
   const session = useScanSession();
   const poemLink = usePoemLink(session);
-  const { height } = useWindowDimensions();
-  const scroller = useRef<ScreenScroller>(null);
-  const formHeight = useRef(0);
+  const { scrollRef, onFormLayout, showForm, showResult } = useResultScroll();
   const [replaced, setReplaced] = useState<{ half: Half; was: string; now: string } | null>(null);
   const { form, shown, recents } = session;
   const canUndo = replaced !== null && form[replaced.half] === replaced.now;
   usePreload(useEngines().scanners[form.mode]);
 
-  const scrollTo = (y: number) => scroller.current?.scrollTo({ y: Math.max(0, y) });
-
   function onScanned(outcome: ScanOutcome) {
-    Keyboard.dismiss();
     poemLink?.noteScan(outcome);
-    requestAnimationFrame(() => scrollTo(formHeight.current - height * RESULT_TOP));
+    showResult();
   }
 
   function replace(half: Half, text: string) {
     const was = canUndo && replaced.half === half ? replaced.was : form[half];
     setReplaced({ half, was, now: text });
     session.edit({ [half]: text });
-    scrollTo(0);
+    showForm();
   }
 
   return (
-    <Screen title={METER.title} headerEnd={<BalanceBadge />} scrollRef={scroller}>
-      <View
-        style={styles.form}
-        onLayout={({ nativeEvent }) => (formHeight.current = nativeEvent.layout.height)}
-      >
+    <Screen title={METER.title} headerEnd={<BalanceBadge />} scrollRef={scrollRef}>
+      <View style={styles.form} onLayout={onFormLayout}>
         <ScanForm session={session} onScan={() => session.scan(onScanned)} />
       </View>
       {shown && !session.isCurrent && (
@@ -75,10 +65,7 @@ export function MeterScreen() {
       {shown && session.isCurrent && !poemLink && <SaveToPoem verse={form} outcome={shown} />}
       {!shown && !poemLink && !form.sadr && !form.ajuz && <Invitation onTry={session.edit} />}
       {!poemLink && recents.length > 0 && (
-        <RecentScans
-          scans={recents}
-          onOpen={(query) => session.reopen(query).then(() => scrollTo(0))}
-        />
+        <RecentScans scans={recents} onOpen={(query) => session.reopen(query).then(showForm)} />
       )}
     </Screen>
   );
