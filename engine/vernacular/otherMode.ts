@@ -2,8 +2,8 @@ import type { VerseScan } from '../meter/types';
 
 type Scans = Record<'classical' | 'vernacular', VerseScan>;
 
-/** The odds, in nats, that the words must give the other mode, by how its scan compares. */
-const NEEDED_ODDS = { better: 2, alike: 4 };
+/** The odds, in nats, that the words must give the other mode, by how much lower its `misfit` is. */
+const NEEDED_ODDS = [4, 1.5, 0];
 
 /** 0 for a sound verse, 1 for a broken one, and 2 for one whose meter is not recognised. */
 function misfit({ meter, hemistichs }: VerseScan): number {
@@ -20,5 +20,5 @@ export function belongsToOtherMode(mode: keyof Scans, { classical, vernacular }:
     mode === 'classical' ? [classical, vernacular, 1] : [vernacular, classical, -1];
   if (!other.meter || misfit(other) > misfit(own)) return false;
   const odds = sign * (vernacular.dialectOdds ?? 0);
-  return odds >= NEEDED_ODDS[misfit(other) < misfit(own) ? 'better' : 'alike'];
+  return odds >= NEEDED_ODDS[misfit(own) - misfit(other)];
 }

@@ -49,6 +49,10 @@ describe('meters', () => {
     expect(verdict(scan(verse))).toEqual([id, 1, 1]);
   });
 
+  it('knows the short line that closes an ʿatābā', () => {
+    expect(scan('على درب الجبل قلبي سبقني * ومن كتر الهوى والشوق داب').meter.form).toBe('qafla');
+  });
+
   it('lets either hemistich end in an extra still letter', () => {
     expect(scan(`${SADR} * ${AJUZ}`).hemistichs[0].feet[2].name).toBe('فَاعِلَاتَانْ');
     expect(scan(`${AJUZ} * ${SADR}`).hemistichs[1].feet[2].name).toBe('فَاعِلَاتَانْ');
@@ -62,6 +66,11 @@ describe('dārmī', () => {
     const { hemistichs, alternatives } = scan(`${FIRST} * قلبي يظل مشغول يسال شحالك`);
     expect(hemistichs.map(({ feet }) => feet[1].pattern)).toEqual(['/0/00', '/0/00']);
     expect(alternatives.map(({ id }) => id)).toEqual(['mashub']);
+  });
+
+  it('clips last vowels as Iraqis do', () => {
+    const verse = 'ما اكدر على الهجران يا نور عيني * تجري دموعي سيول لو تنسى ديني';
+    expect(verdict(scan(verse))).toEqual(['darmi', 1, 1]);
   });
 
   it('is masḥūb without the rhyme', () => {
@@ -137,12 +146,12 @@ describe('pronunciation', () => {
   });
 
   it('offers other readings, whose spellings force them', () => {
-    const options = scanner.otherReadings({ sadr: SADR, ajuz: AJUZ }, 1, 0);
+    const options = scanner.otherReadings({ sadr: SADR, ajuz: AJUZ }, 0, 3);
     const forced = options.map(({ spelling }) =>
-      scan(`${SADR} * ${AJUZ.replace('والقلب', spelling)}`),
+      scan(`${SADR.replace('السهر', spelling)} * ${AJUZ}`),
     );
-    expect(options.map(({ pattern }) => pattern)).toContain('/0//0');
-    expect(forced.map(({ hemistichs }) => hemistichs[1].words[0].pattern)).toEqual(
+    expect(options.map(({ pattern }) => pattern)).toContain('0/0/');
+    expect(forced.map(({ hemistichs }) => hemistichs[0].words[3].pattern)).toEqual(
       options.map(({ pattern }) => pattern),
     );
   });

@@ -1,7 +1,7 @@
 import { createScanner } from '../meter/scanner';
 import type { Scanner, ScanRequest, VerseScan } from '../meter/types';
 import { openWeights } from '../meter/weights';
-import { isNorthern, northernLetterChoices } from './accent';
+import { DARMI_MODE, isNorthern, NORTHERN_MODE } from './accent';
 import { isPlainDarmi, mayBeDarmi, preferDarmi } from './darmi';
 import { DIALECT_BYTES, dialectOdds } from './dialect';
 import { VERNACULAR_MODE } from './mode';
@@ -13,13 +13,14 @@ export function createVernacularScanner(bytes: Uint8Array): Scanner {
   const dialectTable = new Int8Array(bytes.buffer, bytes.byteOffset, bytes.length).subarray(
     -DIALECT_BYTES,
   );
-  const northernMode = { ...VERNACULAR_MODE, letterChoices: northernLetterChoices };
   const gulf = createScanner(VERNACULAR_MODE, weights);
-  const northern = createScanner(northernMode, weights);
+  const northern = createScanner(NORTHERN_MODE, weights);
+  const darmi = createScanner(DARMI_MODE, weights);
   const counted = createSyllableCounter(VERNACULAR_MODE, weights);
 
   function scannerFor(request: ScanRequest): Scanner {
     if (usualSyllables(request.meter)) return counted;
+    if (request.meter === 'darmi') return darmi;
     return isNorthern(request) ? northern : gulf;
   }
 
@@ -27,8 +28,8 @@ export function createVernacularScanner(bytes: Uint8Array): Scanner {
     const scanner = scannerFor(request);
     const first = scanner.scan(request);
     if (request.meter || !mayBeDarmi(first, scanner === northern)) return first;
-    const darmi = northern.scan({ ...request, meter: 'darmi' });
-    return isPlainDarmi(darmi) ? preferDarmi(darmi, first) : first;
+    const second = darmi.scan({ ...request, meter: 'darmi' });
+    return isPlainDarmi(second) ? preferDarmi(second, first) : first;
   }
 
   return {

@@ -12,6 +12,9 @@ import { learnStems } from './vernacular/stems';
 
 const SIZES = { memory: 1_400_000, embeddings: 400_000, vowels: 300_000, junctions: 8 };
 
+/** Most vowels are learned from fuṣḥā, so their weights are scaled down and few are shown as certain. */
+const VOWEL_TRUST = 0.55;
+
 export function trainVernacular(dataDir: string): void {
   const random = seededRandom(11);
   const classical = readClassicalCorpus(dataDir).training;
@@ -20,8 +23,10 @@ export function trainVernacular(dataDir: string): void {
   learnStems(learner, classical, random);
   learnPoems(learner, poems, random);
   const dialect = learnDialect(classical, poems.flat(), random);
+  const weights = learner.weights();
+  weights.vowels = Float32Array.from(weights.vowels, (weight) => weight * VOWEL_TRUST);
   writeFileSync(
     'assets/engine/vernacular.bin',
-    Buffer.concat([packWeights(learner.weights()), new Uint8Array(dialect.buffer)]),
+    Buffer.concat([packWeights(weights), new Uint8Array(dialect.buffer)]),
   );
 }

@@ -43,7 +43,8 @@ export function withStemVowels(reading: Reading, vowelled: string, random: Rando
   const endingAt = bare.search(PRONOUN) - 1;
   return withVowels(reading, reading.place.word, (index) => {
     const { vowel } = letters[index];
-    const isLong = 'اويى'.includes(bare[index + 1]) && reading.sounds[index + 1].beats === '0';
+    // Ay and aw are not long vowels here: most dialects say ē and ō.
+    const isLong = ['اى', 'و', 'ي'][vowel]?.includes(bare[index + 1]);
     if (isLong || vowel === NO_VOWEL || isAlif(bare[index])) return vowel;
     if (index === endingAt || index === bare.length - 1) return NO_VOWEL;
     if (random() >= SHIFTED_SHARE) return vowel;
