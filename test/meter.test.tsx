@@ -2,6 +2,23 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openApp } from './support/openApp';
 
+// al-Mutanabbī, punctuated as a website might.
+const SADR = 'على قدر أهل العزم ، تأتي العزائم!';
+
+const press = async (text) => fireEvent.press(await screen.findByText(text));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const typedSadr = () => screen.getByLabelText('الصدر').props.value;
+
+async function pin(meter) {
+  await press('البحر');
+  fireEvent.press((await screen.findAllByText(meter)).at(-1));
+}
+
+async function scanSadr(verdict = 'الصدر · الطويل') {
+  await press('زِن الشطر');
+  await screen.findByText(verdict);
+}
+
 test('a broken verse gets a red foot and a haptic, for two commands', async () => {
   const haptics = { tap: jest.fn(), warning: jest.fn() };
   openApp('/meter', { haptics });
@@ -13,4 +30,18 @@ test('a broken verse gets a red foot and a haptic, for two commands', async () =
   expect(await screen.findByText('٧٨')).toBeTruthy();
   expect(haptics.tap).toHaveBeenCalledTimes(1);
   expect(haptics.warning).toHaveBeenCalledTimes(1);
+});
+
+test('judging again keeps the punctuation, and text that it replaces can be had back', async () => {
+  openApp('/meter');
+  await type('الصدر', SADR);
+  await scanSadr();
+  await pin('الهزج');
+  await screen.findByText(/بعيد عن وزن/);
+  expect(typedSadr()).toBe(SADR);
+
+  await type('الصدر', 'شطر لم يوزن بعد');
+  await press('الطويل · موزون');
+  await press('تراجع');
+  expect(typedSadr()).toBe('شطر لم يوزن بعد');
 });

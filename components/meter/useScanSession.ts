@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import type { Mode } from '../../constants/meters';
 import { COMMON } from '../../constants/strings/common';
+import { METER } from '../../constants/strings/meter';
 import { useEngines } from '../../contexts/EnginesContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useToast } from '../../contexts/ToastContext';
@@ -19,6 +20,7 @@ import {
 import {
   checkVerse,
   filledHalves,
+  refillVerse,
   spreadVerse,
   type VerseProblems,
 } from '../../services/scanning/typedVerse';
@@ -66,11 +68,19 @@ export function useScanSession() {
     onScanned?.(outcome);
   }
 
+  function offerUndo(next: ScanQuery) {
+    const refilled = refillVerse(form, next);
+    const isAmongRecents = isCurrent && shown?.isPaid;
+    if (isAmongRecents || filledHalves(form).every((half) => refilled[half] === form[half])) return;
+    toast(METER.textReplaced, { label: METER.undo, onPress: () => setForm(form) });
+  }
+
   /** Shows, without a charge, a verse that has been paid for. */
   function reopen(paidQuery: ScanQuery) {
     return scanVerse(engines, paidQuery).then(
       (outcome) => {
-        setForm(paidQuery);
+        offerUndo(paidQuery);
+        setForm((last) => ({ ...paidQuery, ...refillVerse(last, paidQuery) }));
         setProblems({});
         show(outcome, true);
       },

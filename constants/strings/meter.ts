@@ -46,6 +46,7 @@ export const METER = {
 
   stale: 'النتيجة أدناه لما قبل التعديل. زِن البيت من جديد لتتحدّث.',
   suggestionApplied: 'وضعنا الاقتراح مكان الشطر. زِن البيت لتتحقّق منه.',
+  textReplaced: 'وضعنا البيت مكان ما كتبت',
   undo: 'تراجع',
   sound: (confidence: number) => `موزون ${percent(confidence)}`,
   broken: (confidence: number) => `مكسور ${percent(confidence)}`,

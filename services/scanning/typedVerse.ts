@@ -1,4 +1,9 @@
-import { splitVerse, validateHemistich, type HemistichProblem } from '../../engine/text/hemistich';
+import {
+  cleanHemistich,
+  splitVerse,
+  validateHemistich,
+  type HemistichProblem,
+} from '../../engine/text/hemistich';
 
 export const HALVES = ['sadr', 'ajuz'] as const;
 
@@ -27,6 +32,12 @@ export function checkVerse(typed: TypedVerse): {
   return verse.sadr || verse.ajuz
     ? { verse, problems }
     : { verse: null, problems: { sadr: 'empty' } };
+}
+
+/** The fields that show a cleaned verse. One that already reads so keeps its punctuation. */
+export function refillVerse(typed: TypedVerse, verse: TypedVerse): TypedVerse {
+  const fill = (half: Half) => (cleanHemistich(typed[half]) === verse[half] ? typed : verse)[half];
+  return { sadr: fill('sadr'), ajuz: fill('ajuz') };
 }
 
 /** Moves the second half of a whole verse, typed in the first field, into the empty second one. */
