@@ -45,3 +45,27 @@ test('judging again keeps the punctuation, and text that it replaces can be had 
   await press('تراجع');
   expect(typedSadr()).toBe('شطر لم يوزن بعد');
 });
+
+describe('a poem’s verse', () => {
+  const openInMeter = async () => fireEvent.press(await screen.findByLabelText('زِن البيت ١'));
+
+  beforeEach(async () => {
+    openApp('/poems/a?isNew=1');
+    await type('صدر البيت ١', SADR);
+    await openInMeter();
+    await screen.findByLabelText('الصدر');
+  });
+
+  async function leaveAndReopen() {
+    fireEvent.press(screen.getByLabelText('رجوع'));
+    await openInMeter();
+  }
+
+  test('is not offered for a second charge because of its punctuation', async () => {
+    await scanSadr();
+    await leaveAndReopen();
+    await screen.findByText('الصدر · الطويل');
+    expect(screen.getByRole('button', { name: /زِن الشطر/ })).toBeDisabled();
+    expect(typedSadr()).toBe(SADR);
+  });
+});

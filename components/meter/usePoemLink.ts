@@ -12,7 +12,7 @@ import {
   type VerseAddress,
 } from '../../services/poems/poemVerse';
 import type { ScanOutcome } from '../../services/scanning/scanVerse';
-import { HALVES, type TypedVerse } from '../../services/scanning/typedVerse';
+import { checkVerse, HALVES, type TypedVerse } from '../../services/scanning/typedVerse';
 import type { ScanSession } from './useScanSession';
 
 /** Ties the screen to the poem's verse that it was opened with, if any. */
@@ -27,8 +27,9 @@ export function usePoemLink(session: ScanSession) {
     const verse = { sadr: found.sadr, ajuz: found.ajuz ?? '' };
     const { dialect, meter, form, isPaid } = found;
     setLink({ address, verse });
-    const fill = isPaid ? session.reopen : session.edit;
-    fill({ ...verse, mode: dialect, meter: meter ?? undefined, form: form ?? undefined });
+    const query = { ...verse, mode: dialect, meter: meter ?? undefined, form: form ?? undefined };
+    session.edit(query);
+    if (isPaid) void session.reopen({ ...query, ...checkVerse(verse).verse });
   });
 
   useEffect(() => {
