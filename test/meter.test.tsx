@@ -68,4 +68,14 @@ describe('a poem’s verse', () => {
     expect(screen.getByRole('button', { name: /زِن الشطر/ })).toBeDisabled();
     expect(typedSadr()).toBe(SADR);
   });
+
+  test('is not paid for by a scan in the wrong meter, which was free', async () => {
+    await pin('الهزج');
+    await scanSadr(/بعيد عن وزن/);
+    await leaveAndReopen();
+    await screen.findByLabelText('الصدر');
+    expect(screen.queryByText('الصدر · الطويل')).toBeNull();
+    await scanSadr();
+    expect(screen.getByText('٧٩')).toBeTruthy();
+  });
 });

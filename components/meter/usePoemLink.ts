@@ -25,11 +25,11 @@ export function usePoemLink(session: ScanSession) {
   const open = useEffectEvent((address: VerseAddress, found: PoemVerse | null) => {
     if (!found) return toast(METER.verseMissing);
     const verse = { sadr: found.sadr, ajuz: found.ajuz ?? '' };
-    const { dialect, meter, form, isPaid } = found;
+    const { dialect, meter, form, isPaid, isJudged } = found;
     setLink({ address, verse });
     const query = { ...verse, mode: dialect, meter: meter ?? undefined, form: form ?? undefined };
     session.edit(query);
-    if (isPaid) void session.reopen({ ...query, ...checkVerse(verse).verse });
+    if (isPaid || isJudged) void session.reopen({ ...query, ...checkVerse(verse).verse }, isPaid);
   });
 
   useEffect(() => {

@@ -75,14 +75,14 @@ export function useScanSession() {
     toast(METER.textReplaced, { label: METER.undo, onPress: () => setForm(form) });
   }
 
-  /** Shows, without a charge, a verse that has been paid for. */
-  function reopen(paidQuery: ScanQuery) {
-    return scanVerse(engines, paidQuery).then(
+  /** Shows, without a charge, a verse that has been scanned before. */
+  function reopen(known: ScanQuery, isPaid = true) {
+    return scanVerse(engines, known).then(
       (outcome) => {
-        offerUndo(paidQuery);
-        setForm((last) => ({ ...paidQuery, ...refillVerse(last, paidQuery) }));
+        offerUndo(known);
+        setForm((last) => ({ ...known, ...refillVerse(last, known) }));
         setProblems({});
-        show(outcome, true);
+        show(outcome, isPaid);
       },
       () => toast(COMMON.actionFailed),
     );

@@ -19,8 +19,10 @@ export interface PoemVerse extends VerseText {
   dialect: Mode;
   meter: string | null;
   form: string | null;
-  /** Whether this very text has been scanned already, so that showing it again is free. */
+  /** Whether this very text has been charged for, so that judging it in any way is free. */
   isPaid: boolean;
+  /** Whether it has a verdict in this meter and form. An unrecognised one was not charged for. */
+  isJudged: boolean;
 }
 
 interface PaidScan {
@@ -35,13 +37,16 @@ export async function readPoemVerse(
   const poem = await poems.read(poemId);
   const verse = poem?.verses.find(({ id }) => id === verseId);
   if (!poem || !verse) return null;
+  const settled = currentSettlement(poem);
+  const mark = currentMark(poem, verse);
   return {
     ...shownVerse(verse),
     title: poem.title,
     dialect: poem.dialect,
     meter: poem.meter,
-    form: currentSettlement(poem)?.form ?? null,
-    isPaid: currentMark(poem, verse) !== null,
+    form: settled?.form ?? null,
+    isPaid: Boolean(mark?.paid),
+    isJudged: Boolean(settled && mark?.verdict),
   };
 }
 
