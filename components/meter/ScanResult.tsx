@@ -10,7 +10,7 @@ import { OtherModeOffer } from './OtherModeOffer';
 import { VerseNotes } from './VerseNotes';
 
 interface Props {
-  outcome: ScanOutcome;
+  outcome: ScanOutcome & { isPaid: boolean };
   /** Judges the same verse again, free, in another mode, meter or reading. */
   onRejudge(query: ScanQuery): void;
   /** Fills a field with a suggestion. */
@@ -18,10 +18,12 @@ interface Props {
 }
 
 export function ScanResult({ outcome, onRejudge, onReplace }: Props) {
-  const { query, scan } = outcome;
+  const { query, scan, isPaid } = outcome;
+  // Any verse goes unrecognised, and so unpaid, in a meter pinned for that purpose.
+  const maySwitchFree = isPaid || !query.meter;
   return (
     <>
-      <OtherModeOffer query={query} onAccept={onRejudge} />
+      {maySwitchFree && <OtherModeOffer query={query} onAccept={onRejudge} />}
       {filledHalves(query).map((half, index) => (
         <HemistichCard
           key={half}
