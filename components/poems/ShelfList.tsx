@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 
 import { COMMON } from '../../constants/strings/common';
 import { POEMS_TEXT } from '../../constants/strings/poems';
@@ -68,6 +68,8 @@ export function ShelfList({ query, favouritesOnly, emptyHint, renderPoem, conten
       // An edited poem moves to the head of the list, where it should be seen.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The keyboard hides the last rows. In a browser, `on-drag` would close it at every letter.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={contentStyle}
     />
   );
