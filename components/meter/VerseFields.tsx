@@ -76,6 +76,7 @@ export function VerseFields({ verse, problems, onChange }: Props) {
               label={HALF_NAMES[half]}
               variant={width < NARROW_WIDTH ? 'verseSmall' : 'verse'}
               multiline
+              submitBehavior={half === 'sadr' ? 'submit' : 'blurAndSubmit'}
               blurOnSubmit
               enterKeyHint={half === 'sadr' ? 'next' : 'done'}
               maxLength={MAX_FIELD_LENGTH}
