@@ -35,7 +35,7 @@ export const LOOKS = {
   confirmRemove: 'احذف',
   reset: 'استعد المظهر الأصلي',
   wasReset: 'عاد المظهر الأصلي',
-  wasReplaced: 'استُبدل تنسيقك',
+  wasReplaced: 'تغيّر المظهر',
   undo: 'تراجع',
 
   face: 'نوع الخط',

@@ -44,7 +44,7 @@ export const METER = {
   recents: 'آخر ما وزنت، ويُفتح مجانًا',
   recentVerdict: (meter: string, isSound: boolean) => `${meter} · ${isSound ? 'موزون' : 'مكسور'}`,
 
-  stale: 'النتيجة أدناه لما قبل التعديل. زِن البيت من جديد لتتحدّث.',
+  stale: 'النتيجة أدناه لما قبل التعديل. زِن البيت من جديد لتحديثها.',
   suggestionApplied: 'وضعنا الاقتراح مكان الشطر. زِن البيت لتتحقّق منه.',
   textReplaced: 'وضعنا البيت مكان ما كتبت',
   undo: 'تراجع',

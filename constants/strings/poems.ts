@@ -91,7 +91,7 @@ export const PASTE = {
   hint: 'بيت في كلّ سطر وبين شطريه فاصل، أو شطر في كلّ سطر. نقرأ العنوان ونحذف أرقام الأبيات.',
   found: (count: number) => `في النصّ ${counted(count, VERSES)}، وهذا مطلعه`,
   add: 'أضف الأبيات',
-  added: (count: number) => `تمّت إضافة ${countedOblique(count, VERSES)}`,
+  added: (count: number) => `أضفنا ${countedOblique(count, VERSES)}`,
   halved: 'لم نجد فاصلًا بين الشطرين، فقسمنا كلّ بيت عند منتصفه. راجع القسمة.',
   pasteTooLong: 'هذا النصّ أطول من أن يُلصق دفعة واحدة. الصقه على أجزاء.',
   poemTooLong: (most: number) =>

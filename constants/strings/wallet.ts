@@ -11,7 +11,7 @@ export const ACTION_NAMES = {
   scan: 'وزن الشعر',
   morph: 'تحليل كلمة',
   generate: 'نظم النثر',
-  render: 'إخراج صورة',
+  render: 'إنشاء صورة',
 };
 
 export const LEDGER = {
