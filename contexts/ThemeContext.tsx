@@ -6,7 +6,7 @@ import type { Stored } from '../services/storage/schema';
 import { useRecords } from './RecordsContext';
 import { useProvided } from './useProvided';
 
-export type ThemeChoice = Stored<'theme'>;
+type ThemeChoice = Stored<'theme'>;
 
 interface ThemeSetting {
   choice: ThemeChoice;

@@ -10,13 +10,13 @@ interface Props {
   icon: IconName;
   title: string;
   hint: string;
-  onPress?(): void;
+  onPress(): void;
 }
 
 export function Tile({ icon, title, hint, onPress }: Props) {
   const styles = useStyles();
   return (
-    <Touchable disabled={!onPress} onPress={onPress} style={styles.tile}>
+    <Touchable onPress={onPress} style={styles.tile}>
       <Medallion icon={icon} />
       <Text variant="strong" style={styles.title}>
         {title}

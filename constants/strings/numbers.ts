@@ -45,5 +45,4 @@ const noun = (one: string, two: string, few: string, many: string, other: string
 export const COMMANDS = noun('أمر واحد', 'أمران', 'أوامر', 'أمرًا', 'أمر');
 export const POEMS = noun('قصيدة واحدة', 'قصيدتان', 'قصائد', 'قصيدة', 'قصيدة');
 export const VERSES = noun('بيت واحد', 'بيتان', 'أبيات', 'بيتًا', 'بيت');
-export const HEMISTICHS = noun('شطر واحد', 'شطران', 'أشطر', 'شطرًا', 'شطر');
 export const MINUTES = noun('دقيقة', 'دقيقتان', 'دقائق', 'دقيقة', 'دقيقة');

@@ -15,7 +15,6 @@ export interface VerseAddress {
 
 /** One verse of a poem, with what the Meter screen needs to judge it as the poem does. */
 export interface PoemVerse extends VerseText {
-  title: string;
   dialect: Mode;
   meter: string | null;
   form: string | null;
@@ -41,7 +40,6 @@ export async function readPoemVerse(
   const mark = currentMark(poem, verse);
   return {
     ...shownVerse(verse),
-    title: poem.title,
     dialect: poem.dialect,
     meter: poem.meter,
     form: settled?.form ?? null,

@@ -2,13 +2,12 @@ import { shownVerse } from './poem';
 import type { Poems } from './poems';
 import type { PoemSummary, VerseText } from './poemSchema';
 
-export interface VerseSource {
+interface VerseSource {
   source: 'poem' | 'favourites';
   poemId: string | null;
 }
 
-export interface CreditedVerse extends VerseText {
-  poemId: string;
+interface CreditedVerse extends VerseText {
   title: string;
   /** Empty if the poem names no poet. */
   poet: string;
@@ -39,7 +38,7 @@ export async function verseAt(
   for (const { id, title, poet, verseCount } of poemsOf(shelf, source).sort(oldestFirst)) {
     if (index < verseCount) {
       const verse = (await poems.read(id))?.verses[index];
-      return verse ? { ...shownVerse(verse), poemId: id, title, poet } : null;
+      return verse ? { ...shownVerse(verse), title, poet } : null;
     }
     index -= verseCount;
   }

@@ -4,7 +4,7 @@ export type Measure = (text: string) => number;
 /** No word is this long. A run that is gets broken like several, so that it can still wrap. */
 const WORD = /(?:\S\p{M}*){1,20}/gu;
 
-export const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
+const wordsOf = (text: string): string[] => text.match(WORD) ?? [];
 
 function fill(words: string[], widths: number[], space: number, limit: number): string[] {
   const lines: string[] = [];
