@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Pressable, ScrollView, StyleSheet, useColorScheme, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '../components/ui/Icon';
 import { RightToLeft } from '../components/ui/RightToLeft';
@@ -8,7 +8,7 @@ import { COMMON } from '../constants/strings/common';
 import { COMMANDS, counted } from '../constants/strings/numbers';
 import { formatPrice } from '../constants/strings/store';
 import { COLUMN, RADIUS, ROW, SPACE } from '../constants/theme';
-import { SchemeContext } from '../contexts/ThemeContext';
+import { SchemeContext, useDeviceScheme } from '../contexts/ThemeContext';
 import { useObserved } from '../hooks/useObserved';
 import { themedStyles } from '../hooks/useTheme';
 import type { SheetAnswer } from './billing.fake';
@@ -66,7 +66,7 @@ function PaymentSheet({ pack, answer }: SheetRequest) {
 /** Draws the fake store's sheet over the app and in the system's theme, as a real store would. */
 export function PaymentSheetHost({ children }: PropsWithChildren) {
   const request = useObserved(sheetRequest);
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useDeviceScheme();
   return (
     <>
       {children}

@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { OUTCOME } from '../../constants/strings/store';
 import { useServices } from '../../contexts/ServicesContext';
+import { useGoBack } from '../../hooks/useGoBack';
 import type { PurchaseState } from '../../services/purchases/purchases';
 import { Button } from '../ui/Button';
 import { Medallion } from '../ui/Medallion';
@@ -15,11 +15,10 @@ interface Props extends Pick<PurchaseState, 'credited' | 'unpaid' | 'interruptio
 }
 
 export function PurchaseSuccess({ credited, unpaid, interruption, onOrder }: Props) {
-  const router = useRouter();
+  const leave = useGoBack();
   const { haptics } = useServices();
   useEffect(() => haptics.success(), [haptics]);
 
-  const leave = () => (router.canGoBack() ? router.back() : router.replace('/'));
   return (
     <Announcement
       emblem={<Medallion icon="check" size={72} color="sound" ground="soundTint" />}

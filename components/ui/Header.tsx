@@ -1,15 +1,14 @@
-import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COMMON } from '../../constants/strings/common';
 import { ROW, SPACE, TOUCH_TARGET } from '../../constants/theme';
+import { useGoBack } from '../../hooks/useGoBack';
 import { GlyphButton } from './GlyphButton';
 import { Text } from './Text';
 
 export function Header({ title, end }: { title: string; end?: ReactNode }) {
-  const router = useRouter();
-  const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+  const goBack = useGoBack();
   return (
     <View style={styles.header}>
       <View style={styles.side}>

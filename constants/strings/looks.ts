@@ -1,5 +1,5 @@
 import type { Arrangement, Direction, FaceId, FrameId, OrnamentId } from '../lookIds';
-import { arabicDigits } from './numbers';
+import { percent } from './numbers';
 
 export const LOOKS = {
   tools: 'أدوات التنسيق',
@@ -11,7 +11,7 @@ export const LOOKS = {
     ornament: 'الزخرفة',
   },
   sampleWord: 'قَصِيد',
-  percent: (share: number) => `${arabicDigits(Math.round(share * 100))}٪`,
+  percent,
   unreadableTitle: 'تعذّرت قراءة اختياراتك',
   unreadableHint: 'لم يُحذف شيء منها. أعد المحاولة بعد قليل.',
   faceFailed: 'تعذّر تحميل هذا الخط. اختر خطًّا آخر.',

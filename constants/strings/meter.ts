@@ -1,6 +1,6 @@
 import { MAX_HEMISTICH_LENGTH, type HemistichProblem } from '../../engine/text/hemistich';
 import * as marks from '../../engine/text/marks';
-import { arabicDigits } from './numbers';
+import { arabicDigits, percent } from './numbers';
 
 export const HALF_NAMES = { sadr: 'الصدر', ajuz: 'العجز' };
 
@@ -23,8 +23,6 @@ export const MARK_NAMES = {
   [marks.DAMMATAN]: 'تنوين الضم',
   [marks.KASRATAN]: 'تنوين الكسر',
 };
-
-const percent = (fraction: number) => `${arabicDigits(Math.round(fraction * 100))}٪`;
 
 export const METER = {
   title: 'وزن الشعر',

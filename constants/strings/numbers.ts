@@ -4,6 +4,8 @@ export function arabicDigits(value: number | string): string {
   return String(value).replace(/\d/g, (digit) => ARABIC_DIGITS[Number(digit)]);
 }
 
+export const percent = (share: number) => `${arabicDigits(Math.round(share * 100))}٪`;
+
 /** Arabic-Indic and Persian digits as 0-9. Both blocks start at a multiple of sixteen. */
 export function westernDigits(text: string): string {
   return text.replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16));
