@@ -12,6 +12,8 @@ const FOR_MANY_BREAKS = { kept: 40, breaking: 5 };
 /** A verse with one break seldom costs more than this above its likeliest reading. */
 const ONE_BREAK_COST = { line: 15, verse: 21, rhymed: 23 };
 const PLAUSIBLE_TADWIR_COST = 7;
+/** A break has to win by this much more to take a verse out of the meter in which it is sound. */
+const RENAMING_COST = 1.5;
 
 export function soundPaths(lattice: Lattice, forms: PricedForm[]): Path[] {
   return align(lattice, forms, WITHOUT_BREAKS);
@@ -29,6 +31,11 @@ function formsForOneBreak(lattice: Lattice, forms: PricedForm[], sound: Path[]):
   );
 }
 
+function mayOverrule({ graph, cost, arcs }: Path, sound: Path | undefined): boolean {
+  if (!sound || graph.meter === sound.graph.meter) return true;
+  return cost + RENAMING_COST * arcs.filter(({ breakKind }) => breakKind).length < sound.cost;
+}
+
 /** Each form's best path, with breaks wherever they cost less than a sound reading. */
 export function judge(mode: Mode, lattice: Lattice, forms: PricedForm[]): Path[] {
   const sound = soundPaths(lattice, forms);
@@ -42,7 +49,7 @@ export function judge(mode: Mode, lattice: Lattice, forms: PricedForm[]): Path[]
   if (!broken.length && !sound.length)
     broken = align(lattice, forms, { bound: Infinity, ...FOR_MANY_BREAKS });
 
-  const paths = [...sound, ...broken]
+  const paths = [...sound, ...broken.filter((path) => mayOverrule(path, sound[0]))]
     .sort(byCost)
     .filter(({ graph }, index, all) => all.findIndex((path) => path.graph === graph) === index);
   const [best] = paths;

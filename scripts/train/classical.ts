@@ -4,12 +4,13 @@ import type { Path } from '../../engine/meter/aligner';
 import { CLASSICAL_MODE } from '../../engine/meter/classical/mode';
 import { createMatcher, type Match, type Matcher } from '../../engine/meter/matcher';
 import { choosePath } from '../../engine/meter/verdict';
-import { packWeights } from '../../engine/meter/weights';
+import { openWeights, packWeights } from '../../engine/meter/weights';
 import { parseWord } from '../../engine/meter/words';
 import { cleanHemistich } from '../../engine/text/hemistich';
 import { stripMarks } from '../../engine/text/marks';
 import { readTable } from '../dataFiles';
 import { isWellVowelled, readClassicalCorpus, type Verse } from './classicalCorpus';
+import { calibrate } from './meter/calibrate';
 import { createLearner, type Learner, type Retype } from './meter/learner';
 import { seededRandom, shuffled, type Random } from './meter/random';
 
@@ -18,6 +19,8 @@ const SIZES = { memory: 4_000_000, embeddings: 1_200_000, vowels: 1_050_000, jun
 const TRUSTED_COST = 17;
 const LABEL_WEIGHT = 4;
 const BATCH = 20_000;
+const SADRS_PER_METER = 4000;
+const SADRS_SHARE = 0.35;
 const LOOSE_SPELLINGS = [
   [/[أإآ]/g, 'ا'],
   [/ة$/, 'ه'],
@@ -94,6 +97,16 @@ function learnWords(learner: Learner, dataDir: string, random: Random): void {
   }
 }
 
+/** Unvowelled ṣadrs, in equal numbers from each common meter and fewer from the rare ones. */
+function evenSadrs(verses: Verse[]): Omit<Verse, 'ajuz'>[] {
+  return CLASSICAL_MODE.meters.flatMap(({ id }) => {
+    const own = verses.filter(({ meter }) => meter === id);
+    return own
+      .slice(0, Math.min(SADRS_PER_METER, SADRS_SHARE * own.length))
+      .map(({ sadr }) => ({ sadr: stripMarks(sadr), meter: id }));
+  });
+}
+
 export function trainClassical(dataDir: string): void {
   const random = seededRandom(7);
   const verses = shuffled(readClassicalCorpus(dataDir).training, random);
@@ -105,5 +118,7 @@ export function trainClassical(dataDir: string): void {
   );
   learnWords(learner, dataDir, random);
   learnFrom(learner, verses, random);
-  writeFileSync('assets/engine/classical.bin', packWeights(learner.weights()));
+  const learned = openWeights(packWeights(learner.weights()));
+  const weights = calibrate(CLASSICAL_MODE, learned, shuffled(evenSadrs(verses), seededRandom(8)));
+  writeFileSync('assets/engine/classical.bin', packWeights(weights));
 }
