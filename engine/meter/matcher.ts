@@ -29,7 +29,6 @@ export interface Matcher {
   match(request: ScanRequest): Match;
 }
 
-const RARE_COST = 2.5;
 const NO_TADWIR = { pause: 0, whole: Infinity, split: Infinity };
 
 function candidates(forms: PricedForm[], request: ScanRequest): PricedForm[] {
@@ -45,14 +44,13 @@ function candidates(forms: PricedForm[], request: ScanRequest): PricedForm[] {
 }
 
 /** The reader that judges a verse. */
-export function strictly(read: Reader, { libertyCost }: Mode, verse: Word[]): Reader {
+function strictly(read: Reader, { libertyCost }: Mode, verse: Word[]): Reader {
   if (!libertyCost) return read;
   return (place) =>
-    read(place).map((reading) =>
-      reading.cost > RARE_COST
-        ? { ...reading, cost: reading.cost + libertyCost(reading, verse) }
-        : reading,
-    );
+    read(place).map((reading) => ({
+      ...reading,
+      cost: reading.cost + libertyCost(reading, verse),
+    }));
 }
 
 export function createMatcher(mode: Mode, weights: Weights): Matcher {

@@ -52,7 +52,7 @@ export interface Mode {
   readingBeam: number;
   /** A word is shown as unusually read when its reading costs more than this. */
   unusualCost: number;
-  /** What is added to a rare reading's cost when a verse is judged, though not in training. */
+  /** What is added to a reading's cost when a verse is judged, though not in training. */
   libertyCost?: (reading: Reading, verse: Word[]) => number;
   breakCosts: BreakCosts;
   /** The most strain (see `strainOf`) that a sound verse may have, and a broken one. */

@@ -1,13 +1,15 @@
 import type { Path } from './aligner';
-import { createMatcher } from './matcher';
+import { createMatcher, type Match } from './matcher';
 import type { Mode } from './mode';
 import type { Reading } from './reader';
 import { reportHemistichs, toPattern } from './report';
+import { withShortArud } from './shortArud';
+import { isNatural, strainOf } from './strain';
 import type { MeterMatch, Scanner, ScanRequest, VerseScan, WordReadingOption } from './types';
 import { choosePath, equalPaths, hasTadwir, hasTasri, recognisedHalves } from './verdict';
 import { vowelsOf } from './vowels';
 import type { Weights } from './weights';
-import { parseWord } from './words';
+import { markingOf, parseWord } from './words';
 import { fullyMarkedLetters } from './writing';
 
 const MAX_OTHER_READINGS = 5;
@@ -31,9 +33,22 @@ function rhymePartner({ arcs }: Path, reading: Reading): Reading | undefined {
 export function createScanner(mode: Mode, weights: Weights): Scanner {
   const matcher = createMatcher(mode, weights);
 
+  /** A few mistyped marks can hide a verse's meter, which its bare letters then still show. */
+  function meterOfLetters({ sadr, ajuz, paths: [typed], freeCost }: Match): string | undefined {
+    const isClear = strainOf(typed) <= mode.soundLimit || isNatural(typed, freeCost);
+    if (isClear || !markingOf([...sadr, ...ajuz])) return undefined;
+    const [first, second] = [sadr, ajuz].map((words) => words.map(({ bare }) => bare).join(' '));
+    const sound = matcher.matchSound({ sadr: first, ajuz: second }).paths;
+    return sound.length && strainOf(sound[0]) <= mode.soundLimit
+      ? choosePath(sound).graph.meter.id
+      : undefined;
+  }
+
   function scan(request: ScanRequest): VerseScan {
     const match = matcher.match(request);
-    const path = choosePath(match.paths);
+    const hidden = request.meter ? undefined : meterOfLetters(match);
+    if (hidden) return scan({ ...request, meter: hidden });
+    const path = withShortArud(choosePath(match.paths));
     const reports = reportHemistichs(
       match,
       path,

@@ -4,7 +4,7 @@ const NATURAL_COST = 1.5;
 /** Some meters vary far more freely than others, so the feet's cost counts only in part. */
 const FEET_SHARE = 0.5;
 /** A hemistich alone bears all the cost of its form and of a slip, so it counts as more than one. */
-const LONE_HEMISTICH_SHARE = 1.5;
+const LONE_HEMISTICH_SHARE = 1.35;
 
 const wordsCost = ({ arcs }: Path) => arcs.reduce((sum, { cost }) => sum + cost, 0);
 

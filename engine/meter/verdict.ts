@@ -46,12 +46,10 @@ export function equalPaths(paths: Path[], chosen: Path): Path[] {
     .slice(1);
 }
 
-function isMendable({ breaks, feet }: HemistichReport): boolean {
-  const surplus = feet.reduce(
-    (sum, foot) => sum + foot.pattern.length - foot.expectedPattern.length,
-    0,
-  );
-  return breaks.length <= MAX_BREAKS && Math.abs(surplus) <= LONGEST_WORD;
+function isMendable({ breaks, feet, pattern }: HemistichReport): boolean {
+  const expected = feet.reduce((sum, { expectedPattern }) => sum + expectedPattern.length, 0);
+  const gap = Math.abs(pattern.length - expected);
+  return breaks.length <= MAX_BREAKS && gap <= LONGEST_WORD && gap <= pattern.length;
 }
 
 /** Where "broken" ends and "not recognised" begins. docs/prosody.md gives the rule in words. */

@@ -2,7 +2,7 @@ import { letterCode } from './features';
 import { hashText, mix } from './hash';
 import type { Reading } from './reader';
 import { classify, toCosts } from './softmax';
-import type { Sound } from './sounds';
+import { SILENT, STILL, type Sound } from './sounds';
 import type { Table } from './weights';
 import { NO_VOWEL, VOWEL_MARKS } from './words';
 
@@ -60,6 +60,14 @@ export function vowelFeatures({ place, sounds }: Reading, index: number): number
   ].map((value, kind) => mix(kind + 1, value));
 }
 
+/** Its fatḥa is too seldom typed to be learned. The لْت of التقى is no article. */
+function opensWithArticle({ place: { word }, sounds }: Reading): boolean {
+  return (
+    word.bare.startsWith('ال') &&
+    (sounds[1] === SILENT || (sounds[1] === STILL && word.bare[2] !== 'ت'))
+  );
+}
+
 function vowelCosts(table: Table, reading: Reading, index: number): number[] {
   const { vowel } = reading.place.word.letters[index];
   if (vowel === NO_VOWEL) return classify(table, vowelFeatures(reading, index), VOWEL_MARKS.length);
@@ -75,7 +83,8 @@ export function vowelsOf(table: Table, reading: Reading, rhymesWith?: Reading): 
   return letters.map(({ vowel, char, hasDaggerAlif }, index) => {
     if (!bearsVowel(reading.sounds[index])) return { quality: NO_VOWEL, isSure: false };
     if (vowel !== NO_VOWEL) return { quality: vowel, isSure: true };
-    if (char === 'آ' || hasDaggerAlif) return { quality: 0, isSure: true };
+    if (char === 'آ' || hasDaggerAlif || (!index && opensWithArticle(reading)))
+      return { quality: 0, isSure: true };
     let costs = vowelCosts(table, reading, index);
     if (rhymesWith && index === letters.length - 1) {
       const theirs = vowelCosts(table, rhymesWith, rhymesWith.sounds.length - 1);

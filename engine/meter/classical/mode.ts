@@ -21,7 +21,7 @@ export const CLASSICAL_MODE: Mode = {
     swappedWords: 6.1,
     perBeat: 0.4,
   },
-  soundLimit: 6.9,
+  soundLimit: 6.6,
   recognitionLimit: 10,
   allowsTadwir: true,
 };

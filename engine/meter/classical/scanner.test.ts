@@ -76,6 +76,10 @@ describe('naming the meter', () => {
     expect(found.hemistichs.map(({ isRecognised }) => isRecognised)).toEqual([false, false]);
   });
 
+  it('does not recognise a single word', () => {
+    expect(scan('مرحبا').meter).toBeNull();
+  });
+
   it('recognises only the sound hemistich beside a fragment', () => {
     const found = scan(`${SADR} * ثم`);
     expect(found.meter.id).toBe('tawil');
@@ -117,6 +121,15 @@ describe('the feet', () => {
     });
   });
 
+  it('leaves the last vowel of a mutaqārib ṣadr short', () => {
+    const [sadr] = scan('وجاء الربيع يزور الديار * يبشرنا بالصباح الجديد').hemistichs;
+    expect(sadr.feet[3]).toMatchObject({
+      pattern: '//0/',
+      isBroken: false,
+      variations: [{ id: 'qabd' }],
+    });
+  });
+
   it('lets the ʿarūḍ follow the ḍarb only in taṣrīʿ', () => {
     const sadr = 'أَرَاكَ عَصِيَّ الدَّمْعِ شِيمَتُكَ الصَّبْرُ'; // Abū Firās
     const opening = scan(`${sadr} * أَمَا لِلْهَوَى نَهْيٌ عَلَيْكَ وَلَا أَمْرُ`);
@@ -155,6 +168,15 @@ describe('breaks', () => {
     const found = scan(`${SADR} * ${ajuz}`);
     expect(found.meter.id).toBe('tawil');
     expect(breaksOf(found).map((each) => each.kind)).toEqual([expect.stringContaining(kind)]);
+  });
+
+  it('names the meter by the letters when several marks are wrong', () => {
+    const found = scan('على قَدَرِ أهل العَزَمِ تأتي العزائم * وتأتي على قَدَرِ الكرام المكارم');
+    expect(found.meter.id).toBe('tawil');
+    expect(found.hemistichs.map(({ brokenWordIndexes }) => brokenWordIndexes)).toEqual([
+      [1, 3],
+      [2],
+    ]);
   });
 
   it('respects a typed mark that breaks the line', () => {
