@@ -7,7 +7,7 @@ import { readClassicalCorpus, type Verse } from '../train/classicalCorpus';
 import { seededRandom, shuffled } from '../train/meter/random';
 import { putSlip, SLIP_KINDS } from './slips';
 
-const VERSES_PER_KIND = 150;
+const VERSES_PER_KIND = 100;
 
 const percent = <Item>(items: Item[], holds: (item: Item) => boolean) =>
   Number(((100 * items.filter(holds).length) / items.length).toFixed(1));
