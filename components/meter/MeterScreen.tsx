@@ -6,7 +6,6 @@ import { SPACE } from '../../constants/theme';
 import { useEngines } from '../../contexts/EnginesContext';
 import { usePreload } from '../../hooks/usePreload';
 import { useResultScroll } from '../../hooks/useResultScroll';
-import type { ScanOutcome } from '../../services/scanning/scanVerse';
 import type { Half } from '../../services/scanning/typedVerse';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -18,7 +17,7 @@ import { SaveToPoem } from './SaveToPoem';
 import { ScanForm } from './ScanForm';
 import { ScanResult } from './ScanResult';
 import { usePoemLink } from './usePoemLink';
-import { useScanSession } from './useScanSession';
+import { useScanSession, type ShownScan } from './useScanSession';
 
 export function MeterScreen() {
   const session = useScanSession();
@@ -29,7 +28,7 @@ export function MeterScreen() {
   const canUndo = replaced !== null && form[replaced.half] === replaced.now;
   usePreload(useEngines().scanners[form.mode]);
 
-  function onScanned(outcome: ScanOutcome) {
+  function onScanned(outcome: ShownScan) {
     poemLink?.noteScan(outcome);
     showResult();
   }

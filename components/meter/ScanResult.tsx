@@ -1,16 +1,17 @@
 import { METER } from '../../constants/strings/meter';
 import type { ScanQuery } from '../../services/scanning/scanSchema';
-import { withSpelling, type ScanOutcome } from '../../services/scanning/scanVerse';
+import { withSpelling } from '../../services/scanning/scanVerse';
 import { filledHalves, type Half } from '../../services/scanning/typedVerse';
 import { Suggestions } from '../repairs/Suggestions';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 import { HemistichCard } from './HemistichCard';
 import { OtherModeOffer } from './OtherModeOffer';
+import type { ShownScan } from './useScanSession';
 import { VerseNotes } from './VerseNotes';
 
 interface Props {
-  outcome: ScanOutcome & { isPaid: boolean };
+  outcome: ShownScan;
   /** Judges the same verse again, free, in another mode, meter or reading. */
   onRejudge(query: ScanQuery): void;
   /** Fills a field with a suggestion. */

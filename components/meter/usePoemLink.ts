@@ -11,9 +11,8 @@ import {
   type PoemVerse,
   type VerseAddress,
 } from '../../services/poems/poemVerse';
-import type { ScanOutcome } from '../../services/scanning/scanVerse';
 import { checkVerse, HALVES, type TypedVerse } from '../../services/scanning/typedVerse';
-import type { ScanSession } from './useScanSession';
+import type { ScanSession, ShownScan } from './useScanSession';
 
 /** Ties the screen to the poem's verse that it was opened with, if any. */
 export function usePoemLink(session: ScanSession) {
@@ -45,19 +44,19 @@ export function usePoemLink(session: ScanSession) {
   const verse = { sadr: session.form.sadr, ajuz: session.form.ajuz };
   const isChanged = HALVES.some((half) => verse[half] !== link.verse[half]);
 
-  const write = (outcome: ScanOutcome | null, onWritten?: () => void) =>
+  const write = (outcome: ShownScan | null, onWritten?: () => void) =>
     writePoemVerse(
       poems,
       link.address,
       verse,
-      outcome ? { dialect: outcome.query.mode, scan: outcome.scan } : undefined,
+      outcome?.isPaid ? { dialect: outcome.query.mode, scan: outcome.scan } : undefined,
     ).then(onWritten, () => toast(COMMON.saveFailed));
 
   return {
     canWriteBack: isChanged && session.isValid,
     /** Tells the poem that its verse has been paid for, so that it is never charged again. */
-    noteScan(outcome: ScanOutcome) {
-      if (!isChanged) void write(outcome);
+    noteScan(outcome: ShownScan) {
+      if (outcome.isPaid && !isChanged) void write(outcome);
     },
     writeBack: () =>
       write(session.isCurrent ? session.shown : null, () => {

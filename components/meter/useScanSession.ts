@@ -25,6 +25,10 @@ import {
   type VerseProblems,
 } from '../../services/scanning/typedVerse';
 
+export interface ShownScan extends ScanOutcome {
+  isPaid: boolean;
+}
+
 const identifyScan = ({ query }: RecentScan) => stripMarks(`${query.sadr}|${query.ajuz}`);
 
 /** The Meter screen's form, the result under it, and what each change to them costs. */
@@ -36,7 +40,7 @@ export function useScanSession() {
   const { recents, remember } = useRecents('scans', identifyScan);
   const [form, setForm] = useState<ScanQuery>({ sadr: '', ajuz: '', mode: 'classical' });
   const [problems, setProblems] = useState<VerseProblems>({});
-  const [shown, setShown] = useState<(ScanOutcome & { isPaid: boolean }) | null>(null);
+  const [shown, setShown] = useState<ShownScan | null>(null);
 
   const typed = spreadVerse(form);
   const check = checkVerse(typed);
@@ -49,23 +53,24 @@ export function useScanSession() {
     setProblems({});
   }
 
-  function show(outcome: ScanOutcome, isPaid: boolean) {
-    setShown({ ...outcome, isPaid });
+  function show(outcome: ShownScan) {
+    setShown(outcome);
     if (outcome.scan.meter) void remember(toRecent(outcome));
   }
 
-  async function scan(onScanned?: (outcome: ScanOutcome) => void) {
+  async function scan(onScanned: (outcome: ShownScan) => void) {
     haptics.tap();
     edit(typed);
     if (!query) return setProblems(check.problems);
     const outcome = await pay(cost, async () => {
       const result = await scanVerse(engines, query);
-      return { result, charge: recognisedCount(result.scan) };
+      const charge = recognisedCount(result.scan);
+      return { result: { ...result, isPaid: charge > 0 }, charge };
     });
     if (!outcome) return;
-    show(outcome, outcome.scan.meter !== null);
+    show(outcome);
     if (outcome.scan.hemistichs.some(({ confidence }) => confidence < 1)) haptics.warning();
-    onScanned?.(outcome);
+    onScanned(outcome);
   }
 
   function offerUndo(next: ScanQuery) {
@@ -82,7 +87,7 @@ export function useScanSession() {
         offerUndo(known);
         setForm((last) => ({ ...known, ...refillVerse(last, known) }));
         setProblems({});
-        show(outcome, isPaid);
+        show({ ...outcome, isPaid });
       },
       () => toast(COMMON.actionFailed),
     );

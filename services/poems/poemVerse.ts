@@ -1,6 +1,6 @@
 import type { Mode } from '../../constants/meters';
 import type { VerseScan } from '../../engine/meter/types';
-import { recognisedHalves, verdictOf } from '../../engine/poem/verdict';
+import { verdictOf } from '../../engine/poem/verdict';
 import { cleanHemistich } from '../../engine/text/hemistich';
 import { cleanVerse, currentMark, currentSettlement } from './marks';
 import { addVerses, changeVerse, isWritten, shownVerse } from './poem';
@@ -52,7 +52,6 @@ function markOf(poem: Poem, { dialect, scan }: PaidScan): Mark | null {
   const [sadr, ajuz = null] = scan.hemistichs.map(({ text }) => text);
   const text = cleanVerse({ sadr, ajuz });
   if (typeof text === 'string') return null;
-  const verdict = verdictOf(scan);
   // A meter can be pinned by several ids, so its form's name is what tells it from others.
   const isInSettledForm =
     poem.settled?.dialect === dialect &&
@@ -60,8 +59,9 @@ function markOf(poem: Poem, { dialect, scan }: PaidScan): Mark | null {
     poem.settled.formName === scan.nearest.formName;
   return {
     of: text.fingerprint,
-    paid: recognisedHalves(verdict),
-    verdict: isInSettledForm ? verdict : null,
+    // A paid verse is free in every meter, so it is paid whole whichever one it was left in.
+    paid: text.halfCount,
+    verdict: isInSettledForm ? verdictOf(scan) : null,
   };
 }
 

@@ -162,6 +162,14 @@ describe('a verse on the Meter screen', () => {
     expect(reviewPoem(await poems.read('a')).places[finding]).toContain(2);
   });
 
+  test('stays paid when it is saved while pinned to a meter that it misses', async () => {
+    const poems = launchPoems();
+    const [verse] = MUTANABBI.verses;
+    const saved = { verse, meter: null, ...paid({ ...verse, meter: 'mudari' }) };
+    expect(saved.scan.meter).toBeNull();
+    expect(planScan(await poems.read(await saveVerse(poems, null, saved))).cost).toBe(0);
+  });
+
   test('starts a poem in its meter, and is not charged for again there', async () => {
     const poems = launchPoems();
     const id = await saveVerse(poems, null, { verse: FIX, meter: 'tawil', ...paid(FIX) });
