@@ -1,7 +1,7 @@
 /** Bytes as shipped, or floats in the same units while they are being learned. */
 export type Table = Int8Array | Float32Array;
 
-export const TABLE_NAMES = [
+const TABLE_NAMES = [
   'memory',
   'embeddings',
   'outputs',

@@ -1,7 +1,7 @@
 import { cleanText, isArabic } from './clean';
 import { stripMarks } from './marks';
 
-export const MIN_HEMISTICH_LENGTH = 2;
+const MIN_HEMISTICH_LENGTH = 2;
 export const MAX_HEMISTICH_LENGTH = 80;
 
 /** No amount of marks and tatweel stretches a verse this far, so longer text is not even read. */
