@@ -87,13 +87,33 @@ test('another meter, another reading and a recent scan are free', async ({ page 
 test('vernacular verse scanned as classical is offered the switch, free', async ({ page }) => {
   await openMeter(page);
   await scan(page, ...NABATI);
-  const offer = button(page, 'زِنه عامّيًا');
+  const offer = button(page, 'انتقل إلى العامّي');
   await expect(offer).toBeVisible();
   const balance = await button(page, 'رصيدك').textContent();
   await offer.click();
   await expect(page.getByRole('radio', { name: 'عامّي' })).toBeChecked();
   await expect(result(page)).toContainText(/المسحوب.*موزون/);
   await expect(button(page, 'رصيدك')).toHaveText(balance);
+});
+
+test('leaving asks about unscanned text, and a recent verse typed again is free', async ({
+  page,
+}) => {
+  await openMeter(page);
+  await field(page, 'الصدر').fill(SOUND_SADR);
+  await button(page, 'رجوع').click();
+  await button(page, 'إلغاء').click();
+  await scanButton(page).click();
+  await expect(button(page, 'الطويل · موزون')).toBeVisible();
+  await field(page, 'الصدر').fill(SOUND_AJUZ);
+  await button(page, 'رجوع').click();
+  await button(page, 'اتركه واخرج').click();
+
+  await button(page, 'وزن الشعر').click();
+  await field(page, 'الصدر').fill(SOUND_SADR);
+  await button(page, /^زِن الشطر.*مجانًا/).click();
+  await expect(result(page)).toContainText('الطويل');
+  await expectBalance(page, 79);
 });
 
 test('vowel keys write at the caret', async ({ page }) => {

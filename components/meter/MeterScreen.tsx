@@ -8,10 +8,12 @@ import { usePreload } from '../../hooks/usePreload';
 import { useResultScroll } from '../../hooks/useResultScroll';
 import type { Half } from '../../services/scanning/typedVerse';
 import { Button } from '../ui/Button';
+import { LeaveGuard } from '../ui/LeaveGuard';
 import { Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { BalanceBadge } from '../wallet/BalanceBadge';
 import { Invitation } from './Invitation';
+import { OtherModeOffer } from './OtherModeOffer';
 import { RecentScans } from './RecentScans';
 import { SaveToPoem } from './SaveToPoem';
 import { ScanForm } from './ScanForm';
@@ -60,12 +62,16 @@ export function MeterScreen() {
       {poemLink?.canWriteBack && (
         <Button icon="check" label={METER.writeBack} onPress={poemLink.writeBack} />
       )}
+      {shown && session.isCurrent && (
+        <OtherModeOffer query={shown.query} onAccept={session.switchMode} />
+      )}
       {shown && <ScanResult outcome={shown} onRejudge={session.reopen} onReplace={replace} />}
       {shown && session.isCurrent && !poemLink && <SaveToPoem verse={form} outcome={shown} />}
       {!shown && !poemLink && !form.sadr && !form.ajuz && <Invitation onTry={session.edit} />}
       {!poemLink && recents.length > 0 && (
         <RecentScans scans={recents} onOpen={(query) => session.reopen(query).then(showForm)} />
       )}
+      <LeaveGuard when={poemLink?.canWriteBack ?? (session.isValid && !session.isRecent)} />
     </Screen>
   );
 }

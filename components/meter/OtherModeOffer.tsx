@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 
+import type { Mode } from '../../constants/meters';
 import { METER } from '../../constants/strings/meter';
 import { useEngines } from '../../contexts/EnginesContext';
 import type { ScanQuery } from '../../services/scanning/scanSchema';
-import { inFitterMode } from '../../services/scanning/scanVerse';
+import { fitterMode } from '../../services/scanning/scanVerse';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
@@ -12,31 +13,31 @@ const AFTER_VERDICT_MS = 100;
 
 interface Props {
   query: ScanQuery;
-  onAccept(query: ScanQuery): void;
+  onAccept(mode: Mode): void;
 }
 
 export function OtherModeOffer({ query, onAccept }: Props) {
   const engines = useEngines();
-  const [offer, setOffer] = useState<{ from: ScanQuery; to: ScanQuery } | null>(null);
+  const [offer, setOffer] = useState<{ from: ScanQuery; mode: Mode } | null>(null);
 
   useEffect(() => {
     const timer = setTimeout(async () => {
-      const to = await inFitterMode(engines, query).catch(() => null);
-      if (to) setOffer({ from: query, to });
+      const mode = await fitterMode(engines, query).catch(() => null);
+      if (mode) setOffer({ from: query, mode });
     }, AFTER_VERDICT_MS);
     return () => clearTimeout(timer);
   }, [engines, query]);
 
   if (offer?.from !== query) return null;
 
-  const { mode } = offer.to;
+  const { mode } = offer;
   return (
     <Notice icon="repeat" message={METER.otherMode[mode]}>
       <Button
         compact
-        label={METER.switchMode[mode]}
+        label={METER.goToMode[mode]}
         detail={METER.free}
-        onPress={() => onAccept(offer.to)}
+        onPress={() => onAccept(mode)}
       />
     </Notice>
   );

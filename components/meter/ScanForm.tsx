@@ -23,7 +23,7 @@ export function ScanForm({ session, onScan }: { session: ScanSession; onScan(): 
       <Button
         tone="primary"
         label={cost === 1 ? METER.scanHemistich : METER.scanVerse}
-        detail={counted(cost, COMMANDS)}
+        detail={session.isRecent && !session.isCurrent ? METER.free : counted(cost, COMMANDS)}
         busy={session.isBusy}
         disabled={session.isCurrent}
         onPress={onScan}

@@ -1,30 +1,25 @@
 import { METER } from '../../constants/strings/meter';
 import type { ScanQuery } from '../../services/scanning/scanSchema';
-import { withSpelling } from '../../services/scanning/scanVerse';
+import { withSpelling, type ScanOutcome } from '../../services/scanning/scanVerse';
 import { filledHalves, type Half } from '../../services/scanning/typedVerse';
 import { Suggestions } from '../repairs/Suggestions';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 import { HemistichCard } from './HemistichCard';
-import { OtherModeOffer } from './OtherModeOffer';
-import type { ShownScan } from './useScanSession';
 import { VerseNotes } from './VerseNotes';
 
 interface Props {
-  outcome: ShownScan;
-  /** Judges the same verse again, free, in another mode, meter or reading. */
+  outcome: ScanOutcome;
+  /** Judges the same verse again, free, in another meter or reading. */
   onRejudge(query: ScanQuery): void;
   /** Fills a field with a suggestion. */
   onReplace(half: Half, text: string): void;
 }
 
 export function ScanResult({ outcome, onRejudge, onReplace }: Props) {
-  const { query, scan, isPaid } = outcome;
-  // Any verse goes unrecognised, and so unpaid, in a meter pinned for that purpose.
-  const maySwitchFree = isPaid || !query.meter;
+  const { query, scan } = outcome;
   return (
     <>
-      {maySwitchFree && <OtherModeOffer query={query} onAccept={onRejudge} />}
       {filledHalves(query).map((half, index) => (
         <HemistichCard
           key={half}

@@ -20,6 +20,7 @@ import {
 import {
   checkVerse,
   filledHalves,
+  HALVES,
   refillVerse,
   spreadVerse,
   type VerseProblems,
@@ -46,6 +47,9 @@ export function useScanSession() {
   const check = checkVerse(typed);
   const query = check.verse && { ...form, ...check.verse };
   const isCurrent = Boolean(shown && query && isSameQuery(shown.query, query));
+  const isRecent = recents.some((recent) =>
+    HALVES.every((half) => recent.query[half] === query?.[half]),
+  );
   const cost = Math.max(1, filledHalves(query ?? typed).length);
 
   function edit(change: Partial<ScanQuery>) {
@@ -62,7 +66,7 @@ export function useScanSession() {
     haptics.tap();
     edit(typed);
     if (!query) return setProblems(check.problems);
-    const outcome = await pay(cost, async () => {
+    const outcome = await pay(isRecent ? 0 : cost, async () => {
       const result = await scanVerse(engines, query);
       const charge = recognisedCount(result.scan);
       return { result: { ...result, isPaid: charge > 0 }, charge };
@@ -107,6 +111,7 @@ export function useScanSession() {
     cost,
     isValid: query !== null,
     isCurrent,
+    isRecent,
     isBusy,
     hasFailed,
     edit,

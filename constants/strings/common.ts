@@ -25,3 +25,9 @@ export const SHELL = {
 };
 
 export const MODE_NAMES = { classical: 'فصيح', vernacular: 'عامّي' };
+
+export const LEAVING = {
+  title: 'أتترك ما كتبت؟',
+  message: 'لم يُحفظ هذا النص، وسيضيع إن خرجت.',
+  confirmLabel: 'اتركه واخرج',
+};

@@ -72,6 +72,7 @@ export const METER = {
   alsoFits: 'يستقيم على غير هذا البحر أيضًا، والتبديل مجاني:',
   otherMode: { classical: 'يبدو أن هذا شعر فصيح.', vernacular: 'يبدو أن هذا شعر عامّي.' },
   switchMode: { classical: 'زِنه فصيحًا', vernacular: 'زِنه عامّيًا' },
+  goToMode: { classical: 'انتقل إلى الفصيح', vernacular: 'انتقل إلى العامّي' },
   free: 'مجانًا',
   saveToPoem: 'احفظ في قصيدة',
   writeBack: 'اعتمد التعديل في القصيدة',

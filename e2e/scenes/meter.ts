@@ -32,11 +32,11 @@ export const scenes = {
     scanned(page, 'اجتمعت اللجنة الاقتصادية لمناقشة الاستثمارات والميزانيات الجديدة للمستشفيات'),
   async 'other-mode'(page) {
     await scanned(page, ...NABATI);
-    await expect(button(page, 'زِنه عامّيًا')).toBeVisible();
+    await expect(button(page, 'انتقل إلى العامّي')).toBeVisible();
   },
   async vernacular(page) {
     await scenes['other-mode'](page);
-    await button(page, 'زِنه عامّيًا').click();
+    await button(page, 'انتقل إلى العامّي').click();
     await expect(result(page)).toContainText('المسحوب');
   },
   async qarradi(page) {

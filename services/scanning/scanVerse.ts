@@ -20,13 +20,13 @@ export async function scanVerse(engines: Engines, query: ScanQuery): Promise<Sca
   return { query, scan: scanner.scan(toRequest(query)) };
 }
 
-/** The same verse in the other mode, if that is plainly where it belongs. */
-export async function inFitterMode(engines: Engines, { sadr, ajuz, mode }: ScanQuery) {
+/** The other mode, if that is plainly where the verse belongs. */
+export async function fitterMode(engines: Engines, { sadr, ajuz, mode }: ScanQuery) {
   const classical = await scanVerse(engines, { sadr, ajuz, mode: 'classical' });
   const vernacular = await scanVerse(engines, { sadr, ajuz, mode: 'vernacular' });
   const other = mode === 'classical' ? vernacular : classical;
   const scans = { classical: classical.scan, vernacular: vernacular.scan };
-  return belongsToOtherMode(mode, scans) ? other.query : null;
+  return belongsToOtherMode(mode, scans) ? other.query.mode : null;
 }
 
 const QUERY_FIELDS = ['sadr', 'ajuz', 'mode', 'meter', 'form'] as const;
