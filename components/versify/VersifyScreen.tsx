@@ -1,15 +1,15 @@
-import { useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { dayName } from '../../constants/strings/dates';
 import { VERSIFY } from '../../constants/strings/rewording';
 import { SPACE } from '../../constants/theme';
+import { useResultScroll } from '../../hooks/useResultScroll';
 import { Chip } from '../ui/Chip';
 import { Cluster } from '../ui/Cluster';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { ListRow, RowGroup } from '../ui/ListRow';
-import { Screen, type ScreenScroller } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
 import { ACTION_ICONS } from '../wallet/actionIcons';
 import { BalanceBadge } from '../wallet/BalanceBadge';
@@ -17,27 +17,15 @@ import { ProseForm } from './ProseForm';
 import { useVersifying } from './useVersifying';
 import { Versions } from './Versions';
 
-/** The verse starts no lower than this share of the window. */
-const RESULT_TOP = 0.35;
-
 export function VersifyScreen() {
-  const scroller = useRef<ScreenScroller>(null);
-  const formHeight = useRef(0);
-  const { height } = useWindowDimensions();
-  const versifying = useVersifying(() =>
-    requestAnimationFrame(() =>
-      scroller.current?.scrollTo({ y: Math.max(0, formHeight.current - height * RESULT_TOP) }),
-    ),
-  );
+  const { scrollRef, onFormLayout, showResult } = useResultScroll();
+  const versifying = useVersifying(showResult);
   const { shown, commission } = versifying;
   const others = versifying.recents.filter(({ id }) => id !== shown?.id);
 
   return (
-    <Screen title={VERSIFY.title} headerEnd={<BalanceBadge />} scrollRef={scroller}>
-      <View
-        style={styles.form}
-        onLayout={({ nativeEvent }) => (formHeight.current = nativeEvent.layout.height)}
-      >
+    <Screen title={VERSIFY.title} headerEnd={<BalanceBadge />} scrollRef={scrollRef}>
+      <View style={styles.form} onLayout={onFormLayout}>
         <ProseForm versifying={versifying} />
       </View>
       {shown && <Versions key={shown.id} versions={shown.versions} />}

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { useEngines } from '../../contexts/EnginesContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -36,7 +35,6 @@ export function useVersifying(onShown: () => void) {
   }
 
   function show(generation: Generation) {
-    Keyboard.dismiss();
     setProblem(null);
     setShown(generation);
     onShown();

@@ -62,7 +62,12 @@ export function insertionsAt(all: ParsedWord[], index: number, closesLine: boole
   const opensClause = !all.slice(0, index).some(({ clause }) => clause.id === word.clause.id);
   const isAnswer = before?.clause.outer?.id === word.clause.id;
   if (!before) insertions.push(...OPENINGS);
-  else if (isAnswer && opensClause)
+  else if (
+    opensClause &&
+    (isAnswer ||
+      (word.sense.reading.features.tense === 'imperative' &&
+        before.clause.verb?.reading.features.mood !== 'jussive'))
+  )
     insertions.push(...(word.sense.reading.features.tense === 'past' ? [] : ANSWERING_FA));
   else if (opensClause && (tone.isMain || word.sense.job === 'condition') && !isAnswer)
     insertions.push(...CONJUNCTIONS);

@@ -71,7 +71,9 @@ const isPatched = ({ doubt, changes }: Candidate) =>
   changes.some(({ kind }) => kind === 'added');
 
 const standing = (candidate: Candidate) =>
-  candidate.cost + (isPatched(candidate) ? PATCHING_COST : 0);
+  candidate.cost +
+  COST_PER_FURTHER_CHANGE * candidate.changes.length +
+  (isPatched(candidate) ? PATCHING_COST : 0);
 const bestFirst = (a: Candidate, b: Candidate) =>
   Number(isOneMark(b)) - Number(isOneMark(a)) || standing(a) - standing(b);
 
@@ -109,6 +111,7 @@ function doubtOf(draft: Draft, changes: Change[]): number {
   );
   if (doubtful.filter(({ lost }) => lost).length > (changes.length < MOST_CHANGES ? 1 : 0))
     return Infinity;
+  if (doubtful.length && changes.some(({ kind }) => kind === 'form')) return Infinity;
   return ((changes.length + 2) / 3) * Math.max(0, ...doubtful.map(({ doubt }) => doubt ?? 0));
 }
 
@@ -171,6 +174,13 @@ function hasOddPair({ line: { words }, language: { affinity, profile } }: RankJo
   );
 }
 
+const isSame = (a: Change, b: Change) => a.kind === b.kind && a.from === b.from && a.to === b.to;
+
+/** Whether a wording makes all of another's changes, and more that the meter did not need. */
+const goesBeyond = ({ changes }: Candidate, other: Candidate) =>
+  changes.length > other.changes.length &&
+  other.changes.every((one) => changes.some((own) => isSame(one, own)));
+
 export function* rank(drafts: Draft[], job: RankJob): Work<Candidate[]> {
   const { strainOf } = job.leeway;
   const fluent = yield* within(0, 0.5, byFluency(drafts.slice(0, MOST_DRAFTS), job));
@@ -184,5 +194,8 @@ export function* rank(drafts: Draft[], job: RankJob): Work<Candidate[]> {
     );
     yield 0.5 + candidates.length / MOST_PARSED / 2;
   }
-  return candidates.filter(({ cost }) => cost <= WORST_COST).sort(bestFirst);
+  const good = candidates.filter(({ cost }) => cost <= WORST_COST);
+  return good
+    .filter((candidate) => !good.some((other) => goesBeyond(candidate, other)))
+    .sort(bestFirst);
 }

@@ -36,16 +36,11 @@ const LIMITS = {
 };
 
 const footPrice: FootPrice = (cost) => 0.7 * Math.max(0, cost - 1.5);
-const isSame = (a: Change, b: Change) => a.kind === b.kind && a.from === b.from && a.to === b.to;
 
-/** One that only adds to an earlier suggestion, or is a third of its kind, says nothing new. */
+/** A third suggestion of one kind, for the same words, says nothing new. */
 function isNovel({ changes }: Candidate, chosen: Suggestion[]): boolean {
   const kindOf = (all: Change[]) => all.map(({ kind, from }) => kind + from).join();
-  return (
-    !chosen.some((earlier) =>
-      earlier.changes.every((one) => changes.some((other) => isSame(one, other))),
-    ) && chosen.filter((earlier) => kindOf(earlier.changes) === kindOf(changes)).length < 2
-  );
+  return chosen.filter((earlier) => kindOf(earlier.changes) === kindOf(changes)).length < 2;
 }
 
 /** The rest of the verse keeps its rhythm, and so settles the form and the last foot. */

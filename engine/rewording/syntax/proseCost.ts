@@ -17,7 +17,7 @@ function verbCost({
   text,
 }: Reading): number {
   return (
-    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي)$/.test(stripMarks(text))
+    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي|لو)$/.test(stripMarks(text))
       ? 5
       : 0) +
     (mood === 'energetic' ? 6 : 0) +

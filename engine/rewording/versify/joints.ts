@@ -4,7 +4,7 @@ import { gluedTerm, type Wording } from '../search/graph';
 import type { ParsedWord } from '../syntax/parse';
 import { conjunctionOf, listed, withoutConjunction } from '../wording/paraphrase';
 import type { Run } from '../syntax/phrases';
-import { OPENING_STAMP, toWording } from './wordings';
+import { toWording } from './wordings';
 
 const opensRun = ({ index, clause }: ParsedWord, words: ParsedWord[]) =>
   clause.id !== words[index - 1]?.clause.id;
@@ -54,10 +54,13 @@ export function joints(
     const and: Wording = {
       ...conjunction('وَ'),
       cost: first.index ? 0.4 : first.role === 'calling' || !tone.isStatement ? 2.5 : 1.3,
-      stamp: first.index ? 0 : OPENING_STAMP,
+
       changes: [{ kind: 'added', from: '', to: 'و' }],
     };
-    return mayJoin ? [{ cost: 0, midlineCost: 4 }, and] : [{ cost: 0 }];
+    const heralds = listed('added', 0, first.index ? '' : 'أَلَا 2');
+    return mayJoin
+      ? [{ cost: 0, midlineCost: 4 }, and, ...heralds.map((each) => toWording(each, []))]
+      : [{ cost: 0 }];
   }
   const text = conjunctionOf(first);
   const from = stripMarks(text);

@@ -6,7 +6,6 @@ import { nounShapes } from './nounShapes';
 import { inCase, reshaped, type Place, type Shape } from './reshape';
 
 const INNA = listed('added', 0, 'إِنَّ 0.9');
-const OPENING_INNA = listed('added', 0, 'إِنَّ 0.9, أَلَا إِنَّ 2');
 const INNAMA = listed('added', 0, 'إِنَّمَا 1.8');
 const STRESSING_LAM = listed('added', 0, 'لَ+ 0.8');
 const NEGATED_BA = listed('added', 0, 'بِ+ 0.6');
@@ -51,9 +50,11 @@ function topicShapes({ phrase: { words }, before, run, language }: Place): Shape
     isStatement &&
     !hasLead;
   if (!opens || !words.some(({ sense }) => sense.isDefinite)) return [];
-  const particles = run.words[0].index ? INNA : OPENING_INNA;
   return [
-    ...inCase(words, { case: 'accusative' }, language).map((shape) => ({ ...shape, particles })),
+    ...inCase(words, { case: 'accusative' }, language).map((shape) => ({
+      ...shape,
+      particles: INNA,
+    })),
     ...(verb ? [] : [{ words, particles: INNAMA }]),
   ];
 }

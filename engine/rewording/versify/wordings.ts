@@ -29,12 +29,8 @@ const unclipped = (text: string) =>
     ),
   );
 
-/** A poem opens with و or with ألا, not both. */
-export const OPENING_STAMP = 1;
-
 /** An aside is not said twice, in any of its forms. Cheap particles may be. */
 function stampOf(added: string, cost: number): number {
-  if (added.startsWith('ألا')) return OPENING_STAMP;
   return cost < 2 ? 0 : 2 << (hashText(added.replace(/^يا |^ب/, '').slice(0, 2)) % 29);
 }
 

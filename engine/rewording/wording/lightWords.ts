@@ -8,12 +8,8 @@ import { listed, type Paraphrase } from './paraphrase';
 const added = remembering((list: string) => listed('added', 0, list));
 
 /** Words that may open a clause, after its conjunction. */
-export function openers({ isMain, isStatement, hasLead, verb }: Tone): Paraphrase[] {
-  if (!isMain || hasLead) return [];
-  if (verb?.sense.reading.features.mood === 'jussive' && !isStatement)
-    return added(verb.index < 2 ? 'أَلَا 1.8' : '');
-  return added(isStatement ? 'حَقًّا 2.6, لَعَمْرِي 2.7, لَعَمْرُكَ 2.9' : '');
-}
+export const openers = ({ isMain, isStatement, hasLead }: Tone) =>
+  added(isMain && isStatement && !hasLead ? 'حَقًّا 2.6, لَعَمْرِي 2.7, لَعَمْرُكَ 2.9' : '');
 
 const STRESSED: Partial<Record<Agreement, string>> = {
   '1s': 'إِنِّي 1, إِنَّنِي 1, أَنَا 1.1',
