@@ -77,3 +77,18 @@ test('with no commands left the Store opens', async ({ page }) => {
   await versify(page, PROSE);
   await expect(page).toHaveURL(/store/);
 });
+
+test('prose that was never made into verse is not lost without a question', async ({ page }) => {
+  await page.goto('/');
+  await button(page, 'نظم النثر').click();
+  await field(page, 'كلامك').fill(PROSE);
+  await button(page, 'رجوع').click();
+  await button(page, 'اتركه واخرج').click();
+  await expect(page).toHaveURL('/');
+  await button(page, 'نظم النثر').click();
+  await versify(page, PROSE);
+  await expectBalance(page, 79);
+  await expect(hemistichs(page).first()).toBeInViewport();
+  await button(page, 'رجوع').click();
+  await expect(page).toHaveURL('/');
+});

@@ -8,6 +8,7 @@ import { Chip } from '../ui/Chip';
 import { Cluster } from '../ui/Cluster';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
+import { LeaveGuard } from '../ui/LeaveGuard';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { Screen } from '../ui/Screen';
 import { Section } from '../ui/Section';
@@ -62,6 +63,7 @@ export function VersifyScreen() {
           </Cluster>
         </EmptyState>
       )}
+      <LeaveGuard when={versifying.hasUnkeptText} />
     </Screen>
   );
 }

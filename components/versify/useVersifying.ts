@@ -28,6 +28,7 @@ export function useVersifying(onShown: () => void) {
 
   const key = commissionKey(commission);
   const paidBefore = [shown, ...recents].find((each) => each && commissionKey(each) === key);
+  const hasUnkeptText = !paidBefore && commission.inputText.trim() !== '';
 
   function edit(changes: Partial<Commission>) {
     setCommission({ ...commission, ...changes });
@@ -44,7 +45,7 @@ export function useVersifying(onShown: () => void) {
     const { inputText, targetMeter } = generation;
     cancel();
     // Text that the user is still writing stays in the field.
-    if (paidBefore || !commission.inputText.trim()) setCommission({ inputText, targetMeter });
+    if (!hasUnkeptText) setCommission({ inputText, targetMeter });
     show(generation);
   }
 
@@ -82,6 +83,7 @@ export function useVersifying(onShown: () => void) {
     isCurrent,
     isBusy,
     hasFailed,
+    hasUnkeptText,
   };
   return { ...state, edit, versify, cancel, reopen };
 }

@@ -22,7 +22,7 @@ export interface Draft {
   earlier: Draft | undefined;
 }
 
-export interface Search {
+interface Search {
   graph: Node;
   starts: { point: Point; cost: number }[];
   /** No wording may cost this much. */

@@ -5,7 +5,7 @@ import { wordsOf } from '../lexicon/wordSet';
 import type { Token } from '../syntax/advance';
 import { standInSenses, type Sense } from '../syntax/senses';
 
-export interface Prose {
+interface Prose {
   tokens: Token[];
   /** Emoji and other signs, which have no place in a sentence. */
   signs: string[];
