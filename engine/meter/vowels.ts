@@ -1,3 +1,4 @@
+import { FATHA, KASRA } from '../text/marks';
 import { letterCode } from './features';
 import { hashText, mix } from './hash';
 import type { Reading } from './reader';
@@ -68,6 +69,18 @@ function opensWithArticle({ place: { word }, sounds }: Reading): boolean {
   );
 }
 
+function opensOnWasl({ place, sounds }: Reading, index: number): boolean {
+  return !index && place.opensLine && sounds.length > 3 && sounds[1] === STILL;
+}
+
+/** Typed vowels on a bare alif are those of waṣl, so they teach nothing about a missing hamza. */
+function untypedHamzaVowel(rest: string): Vowel {
+  return {
+    quality: VOWEL_MARKS.indexOf(/^ا(?:ل[ىي]|ذا?$)/.test(rest) ? KASRA : FATHA),
+    isSure: false,
+  };
+}
+
 function vowelCosts(table: Table, reading: Reading, index: number): number[] {
   const { vowel } = reading.place.word.letters[index];
   if (vowel === NO_VOWEL) return classify(table, vowelFeatures(reading, index), VOWEL_MARKS.length);
@@ -85,6 +98,7 @@ export function vowelsOf(table: Table, reading: Reading, rhymesWith?: Reading): 
     if (vowel !== NO_VOWEL) return { quality: vowel, isSure: true };
     if (char === 'آ' || hasDaggerAlif || (!index && opensWithArticle(reading)))
       return { quality: 0, isSure: true };
+    if (char === 'ا' && !opensOnWasl(reading, index)) return untypedHamzaVowel(bare.slice(index));
     let costs = vowelCosts(table, reading, index);
     if (rhymesWith && index === letters.length - 1) {
       const theirs = vowelCosts(table, rhymesWith, rhymesWith.sounds.length - 1);

@@ -1,6 +1,6 @@
 import type { Reading } from '../reader';
 import { stretchesSadr } from '../shortArud';
-import { DOUBLED_LINKED, LINKED, MOVING, SILENT, STILL } from '../sounds';
+import { DOUBLED_LINKED, DOUBLED_LONG, LINKED, MOVING, SILENT, STILL } from '../sounds';
 import { NO_VOWEL, type Word } from '../words';
 
 const RARE_COST = 2.5;
@@ -25,6 +25,7 @@ function letterCost({ place, sounds }: Reading, index: number, verse: Word[]): n
     return verse.some((word) => /[أإآ]/.test(word.bare)) ? BOLD_LIBERTY_COST : 0;
   }
   if (sound === SILENT && 'أإ'.includes(char)) return droppedHamzaCost(place.before);
+  if (sound === DOUBLED_LONG && index === bare.length - 1) return BOLD_LIBERTY_COST;
   const movesArticle = sound === MOVING && char === 'ل' && sounds[index - 1] === SILENT;
   const dropsEnding =
     sound === STILL &&

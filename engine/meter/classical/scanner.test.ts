@@ -211,6 +211,11 @@ describe('text as people type it', () => {
     expect(patternsOf(scan(verse))).toEqual(patternsOf(scan(clean)));
   });
 
+  it('seats a missing hamza without guessing its vowel', () => {
+    const { words } = scan('وقال اذا ما اراد المسير').hemistichs[0];
+    expect([words[1].marked.slice(0, 2), words[3].marked.slice(0, 2)]).toEqual(['إذ', 'أر']);
+  });
+
   it('reads ه for ة, and tanwīn before or on its alif', () => {
     const expected = patternsOf(scan('من راقب الناس مات غمًا * وفاز باللذة الجسور')); // Salm al-Khāsir
     expect(patternsOf(scan('من راقب الناس مات غماً * وفاز باللذه الجسور'))).toEqual(expected);
