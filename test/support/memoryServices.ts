@@ -10,7 +10,7 @@ export function memoryStorage(rows = new Map()) {
   };
 }
 
-function memoryVault(values = new Map()) {
+export function memoryVault(values = new Map()) {
   return {
     values,
     read: async (key) => values.get(key) ?? null,
