@@ -16,6 +16,8 @@ export interface Swap {
 export interface Synonyms {
   swapsOf(reading: Reading, isAdjective: boolean): Swap[];
   conjugate(past: string, form: Form): Reading | undefined;
+  /** An adjective, from its masculine, as it describes a definite noun. */
+  qualify(adjective: string, features: Features): Reading | undefined;
   /** A verb's active participle, where the corpora show one. */
   participleOf(verb: Reading, features: Features): Reading | undefined;
   /** The same word with some of its form changed, if it has that form. */
@@ -26,7 +28,7 @@ const OTHER_FORM_COST = 0.9;
 const SYNONYM_COST = 1.7;
 const COST_PER_RANK = 0.2;
 /** For a word whose commonest sense is another. */
-const SIDE_SENSE_COST = 0.9;
+const SIDE_SENSE_COST = 1.2;
 /** A word rarer than this, in nats, is felt as far-fetched. */
 const FAMILIAR_COST = 10;
 const UNLISTED_PLURAL_COST = 2.8;
@@ -186,5 +188,15 @@ export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Sy
   const conjugate = (past: string, form: Form) =>
     verbs(past).map((lexeme) => ownForm(lexeme, form))[0];
 
-  return { swapsOf, reinflect, participleOf, conjugate };
+  const qualify = (adjective: string, features: Features) =>
+    nouns(adjective)
+      .slice(0, 1)
+      .flatMap((lexeme) =>
+        morphology.inflect(
+          { ...lexeme, traits: Trait.adjective },
+          { proclitics: ['al'], enclitics: [], features },
+        ),
+      )[0];
+
+  return { swapsOf, reinflect, participleOf, conjugate, qualify };
 }

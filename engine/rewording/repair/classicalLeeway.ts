@@ -9,6 +9,7 @@ import { paraphrasesOf } from '../wording/rules';
 import { within } from '../work';
 import { areBound, insertionsAt, withInna, withOtherArticle, withThumma } from './insertions';
 import type { Leeway, Line, WordLeeway } from './leeway';
+import { asPreposition, completed } from './slips';
 import { createStrain, tokenOf } from './strain';
 
 const IS_LIGHT =
@@ -102,7 +103,12 @@ function leewayOf(word: ParsedWord, words: ParsedWord[], language: Language): Wo
     ? []
     : [sense, ...senses.filter(({ cost }) => cost < senses[0].cost + UNLIKELY_READING)];
   return {
-    paraphrases: [...rewordings, dropping(word, words[word.index + 1])],
+    paraphrases: [
+      ...rewordings,
+      ...asPreposition(spot),
+      ...completed(spot),
+      dropping(word, words[word.index + 1]),
+    ],
     unjoiningCost: doubt > 4 ? Infinity : 0.8 + doubt / 2,
     needsConjunction:
       (role === 'conjunct' || (role === 'topic' && word.index > 0)) &&
@@ -132,7 +138,7 @@ export function* classicalLeeway(line: Line, language: Language): Work<Leeway> {
   return {
     words: leeways,
     insertions: Array.from({ length: words.length + 1 }, (_, at) =>
-      insertionsAt(all, offset + at, at === words.length),
+      insertionsAt(all, offset + at, { opensLine: !at, closesLine: at === words.length }),
     ),
     movingCost: (first, middle, end) =>
       movingCost(runs, offset + first, offset + middle, offset + end),

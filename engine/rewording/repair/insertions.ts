@@ -2,7 +2,13 @@
 import type { ParsedWord } from '../syntax/parse';
 import { toneOf } from '../syntax/tone';
 import { isPlainNoun } from '../syntax/wordClasses';
-import { asides, beforeVerb, stressedSubjects, supposedSubjects } from '../wording/lightWords';
+import {
+  asides,
+  beforeVerb,
+  openers,
+  stressedSubjects,
+  supposedSubjects,
+} from '../wording/lightWords';
 import {
   conjunctionOf,
   listed,
@@ -20,12 +26,17 @@ const OPENINGS = listed(
 const ANSWERING_FA = listed('added', 0, 'فَ+ 0.6');
 const CONJUNCTIONS = listed('added', 0, 'وَ+ 1.1, فَ+ 2.2');
 /** Particles that a poet may have forgotten to type. */
-const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 2.8, فِي 2.8').map((each) => ({
+const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 2.8, فِي 2.8, عَلَى 3.4').map((each) => ({
   ...each,
-  doubt: each.isGlued ? 0.2 : 2.2,
+  doubt: each.isGlued ? 0.2 : each.cost - 0.6,
 }));
 /** Dearer asides are a last resort that a poet's own line does not need. */
 const DEAREST_ASIDE = 4.6;
+
+interface Edges {
+  opensLine: boolean;
+  closesLine: boolean;
+}
 
 const toneAt = ({ clause }: ParsedWord, all: ParsedWord[]) =>
   toneOf(
@@ -37,25 +48,31 @@ const toneAt = ({ clause }: ParsedWord, all: ParsedWord[]) =>
 export const areBound = (before: ParsedWord | undefined, word: ParsedWord | undefined) =>
   !!before &&
   (before.leansOnNext ||
+    /^[وف]?(?:في|على|إلى|عن)$/.test(before.text) ||
     (before.role === 'lead' && before.sense.job !== 'noun' && !before.sense.pronoun) ||
     ['adjective', 'apposition', 'governed'].includes(word?.role ?? ''));
 
-export function insertionsAt(all: ParsedWord[], index: number, closesLine: boolean): Paraphrase[] {
+export function insertionsAt(
+  all: ParsedWord[],
+  index: number,
+  { opensLine, closesLine }: Edges,
+): Paraphrase[] {
   const [before, word]: (ParsedWord | undefined)[] = [all[index - 1], all[index]];
   const isVerb = word?.role === 'verb' && !closesLine;
   const isJoined =
     !word || closesLine || !!word.sense.conjunction || word.sense.job === 'conjunction';
   const forgotten =
-    isJoined || (before?.leansOnNext && before.sense.job !== 'noun')
+    isJoined || (before?.leansOnNext && !['noun', 'except'].includes(before.sense.job))
       ? []
       : FORGOTTEN.filter(
           ({ isGlued }) => isGlued || (word.sense.job === 'noun' && !word.sense.hasPreposition),
         );
   if (areBound(before, word))
     return [...forgotten, ...(isVerb ? supposedSubjects(before, word) : [])];
-  const insertions = before
-    ? asides(toneAt(before, all)).filter(({ cost }) => cost < DEAREST_ASIDE)
-    : [];
+  const insertions =
+    before && !opensLine && (closesLine || word?.sense.job !== 'except')
+      ? asides(toneAt(before, all)).filter(({ cost }) => cost < DEAREST_ASIDE)
+      : [];
 
   if (isJoined) return insertions;
   const tone = toneAt(word, all);
@@ -72,6 +89,7 @@ export function insertionsAt(all: ParsedWord[], index: number, closesLine: boole
   else if (opensClause && (tone.isMain || word.sense.job === 'condition') && !isAnswer)
     insertions.push(...CONJUNCTIONS);
   else insertions.push(...forgotten);
+  if (before && opensLine && opensClause && !isAnswer) insertions.push(...openers(tone));
   if (isVerb && !isAnswer) insertions.push(...beforeVerb(tone, opensClause, before));
   if (opensClause && !isAnswer && (isVerb || word.role === 'preverb'))
     insertions.push(...stressedSubjects(tone));

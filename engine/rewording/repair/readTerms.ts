@@ -23,7 +23,7 @@ export interface TermReader {
 }
 
 /** A reading that costs this much more than a word's likeliest would force the fit. */
-const FORCED_READING = 3.6;
+const FORCED_READING = 4.6;
 const LIKELY_READING = 3;
 const OTHER_VOWELLING_COST = 0.4;
 const UNKNOWN_VOWELLING_COST = 3;

@@ -1,6 +1,14 @@
 /** The one search: the cheapest wordings of a text that walk a meter to the end of a hemistich. */
 import type { Work } from '../types';
-import { ANY_WORD, inOrder, openingOf, type Node, type Saying, type Step } from './graph';
+import {
+  ANY_ASIDE,
+  ANY_WORD,
+  inOrder,
+  openingOf,
+  type Node,
+  type Saying,
+  type Step,
+} from './graph';
 import { costAhead, type Outlook } from './outlook';
 import { walk, type Landing, type Point } from './track';
 
@@ -64,11 +72,14 @@ function fitsOf(drafts: Draft[], saying: Saying): Fit[] {
   return fits;
 }
 
-/** An aside reads as padding when it has been said before, or comes hard upon another. */
+/** An added word reads as padding when it is said again, is a second aside, or follows another. */
 function paddingCost(draft: Draft, stamp: number): number {
   let last: Draft | undefined = draft;
   while (last && (!last.saying || last.step?.wording.isGlued)) last = last.earlier;
-  return REPEATING_COST * (Number(!!(draft.stamps & stamp)) + Number(!!last?.step?.wording.stamp));
+  const shared = draft.stamps & stamp;
+  const faults =
+    (shared & ANY_ASIDE) + Number(shared > ANY_ASIDE) + Number(!!last?.step?.wording.stamp);
+  return REPEATING_COST * faults;
 }
 
 const stateOf = ({ point, next }: Draft) => (point.id << 2) | next;

@@ -7,6 +7,9 @@ export const Next = { moving: 1, still: 2, caesura: 4, rhyme: 8 } as const;
 export const ANY_WORD = Next.moving | Next.still;
 export const ANY_PAUSE = Next.caesura | Next.rhyme;
 
+/** The bit of `Wording.stamp` that all asides share. */
+export const ANY_ASIDE = 1;
+
 /** One way to sound a term. */
 export interface Saying {
   text: string;
@@ -36,7 +39,7 @@ export interface Wording {
   lost?: number;
   /** Among its words, the one that is still the user's own. */
   kept?: number;
-  /** A bit that it shares with the wordings that should not be used in the same poem. */
+  /** Bits that it shares with the wordings that should not be used in the same poem. */
   stamp?: number;
   /** How much better, in nats, a line has to read for it. */
   doubt?: number;

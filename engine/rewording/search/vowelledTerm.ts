@@ -80,6 +80,9 @@ function waysWithStillEnd(text: string, beats: string, ending: Ending): Way[] {
   }
   if (/ْا?$/.test(text)) {
     const helper = text.endsWith('ا') ? DAMMA : /^(?:[وف]َ)?مِنْ$/.test(text) ? FATHA : KASRA;
+    // A verb's still ending takes a kasra in the rhyme: لم يفعلِ، تولّتِ.
+    if (!text.endsWith('ا') && (ending.pronoun === 'none' || /َّ?تْ$/.test(text)))
+      ways.push([withVowel(KASRA), `${moved}0`, Next.rhyme, 1.5]);
     return [...ways, [withVowel(helper), moved, Next.still, 0]];
   }
   const isI = /^(?:[وف]َ)?أَنَا$/.test(text);

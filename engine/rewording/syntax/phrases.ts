@@ -18,6 +18,8 @@ export interface Run {
   opensClause: boolean;
   /** The next run hangs on its last phrase, as a relative clause does. */
   isHeld: boolean;
+  /** A clause with أنْ or أنّ completes its verb. */
+  isFollowedUp: boolean;
 }
 
 const INNER_ROLES: Role[] = ['governed', 'adjective', 'apposition', 'conjunct'];
@@ -74,6 +76,7 @@ export function runsOf(all: ParsedWord[]): Run[] {
         words,
         tone,
         opensClause: words[0] === clause[0],
+        isFollowedUp: isOuter && next.clause.link === 'complement',
         isHeld:
           last.leansOnNext ||
           (next?.sense.job === 'fusedRelative' && last.sense.job === 'noun') ||
@@ -115,6 +118,14 @@ export function overtakingCost(
     passed.role === 'verb' && /^(?:مَا|لَيْس)$/.test(passed.words[0].sense.reading.lemma);
   if (opensNegated && mover.role !== 'subject' && mover.role !== 'calling') return Infinity;
   if (passed.role === 'calling') return 0.4;
+  // The لك of شكرًا لك means nothing away from its greeting.
+  if (
+    !tone.verb &&
+    passed.words[0] === words[1] &&
+    words[0].role === 'lead' &&
+    words[0].sense.job === 'noun'
+  )
+    return mover.role === 'calling' ? 2 : Infinity;
   switch (`${mover.role} ${passed.role}`) {
     case 'subject verb':
       return (isFree || opener === 'إِذَا') && isDefinite(mover) ? 0.8 : Infinity;
@@ -139,7 +150,8 @@ export function overtakingCost(
           : Infinity;
     case 'adjunct topic':
     case 'calling topic':
-      return hasInna && tone.verb ? Infinity : 1.3;
+      if (hasInna && tone.verb) return Infinity;
+      return passed.words[0].sense.job === 'pronoun' ? 4.4 : 1.3;
     case 'object verb': {
       const isClear = tone.verb?.sense.agreement[0] !== '3' || (tone.hasTopic && showsCase(mover));
       return isFree && isClear && !tone.isNegative ? 3.4 : Infinity;

@@ -6,7 +6,9 @@ import { isLocative, isQuantifier } from './wordClasses';
 /** Model-written: of two words spelt alike, the one that daily life means, and the one it does not. */
 const isEveryday = wordSet(`
   جَدّ عِلْم حُلْم مَدْرَسَة رَجُل عُمْر سَنَة عَالَم مُعَلِّم حُبّ وَرْد عَمَل سَفَر أَمَل جَمَال مَرَّة حَال فَلَّاح بُنَيّ رِضَى`);
-const isBookish = wordSet('كَبَّر حَدَّث سَبَّح أَبِيّ سُنَّة عُمَر أَعَاش مَع');
+const isBookish = wordSet('كَبَّر حَدَّث سَبَّح أَبِيّ سُنَّة أَعَاش مَع');
+/** Standing alone these are names, and with an article or an owner they are common nouns. */
+const isNameWhenBare = wordSet('عُمَر حَلَب قَطَر عَدَن جُدَّة تَبُوك عَائِشَة نُورَة');
 
 const isMostlyPassive = wordSet('وَلَد تَوَفَّى');
 
@@ -17,7 +19,7 @@ function verbCost({
   text,
 }: Reading): number {
   return (
-    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي|لو)$/.test(stripMarks(text))
+    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي|لو|لم|فضل)$/.test(stripMarks(text))
       ? 5
       : 0) +
     (mood === 'energetic' ? 6 : 0) +
@@ -49,7 +51,9 @@ function nounCost({
 
 /** What sets today's prose apart from the verse and old books that priced the readings. */
 export function proseCost(reading: Reading): number {
-  const { proclitics, enclitics, lemma, wordClass } = reading;
+  const { proclitics, enclitics, lemma, wordClass, features } = reading;
+  if (wordClass === 'name' && isNameWhenBare(lemma))
+    return features.state === 'indefinite' && features.number === 'singular' ? -5 : 4;
   return (
     (isEveryday(lemma) ? -1.5 : isBookish(lemma) ? 4 : 0) +
     (proclitics.includes('question') ? 4 : 0) +

@@ -19,6 +19,9 @@ function subjectCost(
     cost += 3;
   if (classes.isTime(noun.reading.lemma) && verb.transitivity > 0.3 && !noun.isDefinite)
     cost += 2.5;
+  // A joined verb that can keep the old subject takes a thing after it as its object.
+  const keepsDoer = link === 'main' && antecedent?.agreement === verb.agreement;
+  if (keepsDoer && !objects && verb.transitivity > 0.8 && !noun.isPerson) cost += 2;
   if (objects > verb.reading.enclitics.length || hasPredicate) cost += 4;
   return cost + (verb.pronoun || noun.adjectiveCost < 2 ? 0 : thingAsDoerCost(noun, verb) / 2);
 }
@@ -110,6 +113,7 @@ function accusativeMoves(clause: Clause, noun: Sense): Move[] {
     const cost =
       (objects ? 0 : -Math.log(verb.transitivity) - verb.objectOdds(noun) / 2) +
       (noun.adjectiveCost ? 0 : 1) +
+      (isIndefinite && clause.isNegated && classes.isTime(lemma) ? 4 : 0) +
       (lacksSubject
         ? verb.pronoun && noun.isPerson
           ? 2.5
@@ -148,6 +152,13 @@ export function roleMoves(clause: Clause, noun: Sense, { sense: last }: State): 
       last?.case === 'genitive'
     )
       move.cost += last.isDefinite ? 1 : 3;
+    // A bare noun and then a definite one are a construct far more often than subject and object.
+    if (
+      move.role === 'object' &&
+      last === clause.subject &&
+      noun.reading.features.state === 'definite'
+    )
+      move.cost += last?.isDefinite || last?.isPerson || !last?.adjectiveCost ? 0 : 3;
     if (move.role === 'topic' && noun.job === 'whoever') move.cost += noun.isPerson ? -2.5 : 2;
     if (move.role === 'predicate' && noun.isOpen && /^تَفَ/.test(noun.reading.pattern))
       move.cost += 2;

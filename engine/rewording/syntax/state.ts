@@ -9,6 +9,7 @@ import {
   isGiving,
   isHumanAct,
   isQuantifier,
+  mayBeWhole,
   suitsThings,
 } from './wordClasses';
 
@@ -166,7 +167,8 @@ export function closingCost(clause: Clause): number {
         : 7;
   }
   const cost = hiddenSubjectCost(clause);
-  if (hasCopula(clause)) return cost + (hasPredicate ? 0 : hasAdjunct ? 0.7 : 3.5);
+  if (hasCopula(clause))
+    return cost + (hasPredicate ? 0 : hasAdjunct || mayBeWhole(verb.reading.lemma) ? 0.7 : 3.5);
   // The object of a relative clause's verb may be its unspoken antecedent.
   const isSatisfied = clause.objects || hasPredicate || clause.link === 'relative';
   if (clause.objects === 1 && verb.pronoun && isGiving(verb.reading.lemma)) return cost + 2.5;

@@ -54,6 +54,9 @@ function moodCost({ role, sense }: State, verb: Sense, clause: Clause, sibling?:
     particle === 'لَا' && person === 2 && clause.link === 'main' && !clause.topic && !clause.asks;
   if (forbids) return mood === 'jussive' ? -2 : mood === 'indicative' ? 1 : Infinity;
   if (mood === clause.mood) return (particle === 'مَا' ? 2 : 0) - (mood === 'indicative' ? 0 : 1.5);
+  // The ف of consequence after a prohibition: لا تهمل فتندمَ.
+  const follows = sibling?.isNegated && sibling.verb?.reading.features.mood === 'jussive';
+  if (follows && verb.conjunction === 'fa' && mood === 'subjunctive') return -3;
   // A command is answered in the jussive: اجتهد تنجحْ.
   const answers = sibling?.verb?.reading.features.tense === 'imperative' && !verb.conjunction;
   return answers && mood === 'jussive' && !particle ? -4 : Infinity;
@@ -65,8 +68,15 @@ function continuityCost(sibling: Clause | undefined, verb: Sense): number {
   if (!earlier) return 0;
   const [old, own] = [earlier.reading.features, verb.reading.features];
   const keepsTense = old.mood === 'jussive' ? own.mood === 'jussive' : old.tense === own.tense;
+  // فعلَتْ and فعلْتُ are spelt alike, and و seldom passes from her to the speaker unannounced.
+  const turnsToSpeaker =
+    earlier.agreement === '3fs' &&
+    verb.agreement === '1s' &&
+    verb.conjunction === 'wa' &&
+    own.tense === 'past';
   return (
     (earlier.agreement === verb.agreement ? -1.5 : 0) +
+    (turnsToSpeaker && (doerOf(sibling)?.isPerson || verb.transitivity > 0.3) ? 2 : 0) +
     (keepsTense ? (own.tense === 'imperative' && !sibling?.asks ? -2.2 : -0.5) : 0.5)
   );
 }
@@ -121,7 +131,8 @@ export function verbMoves(
     if (total === Infinity) return [];
     const objects = verb.reading.enclitics.length;
     const strayObject = objects && verb.transitivity < 0.02 ? 3 : 0;
-    const lateStart = clause.hasAdjunct && !clause.topic && !clause.asks ? 1.2 : 0;
+    const lateStart =
+      clause.hasAdjunct && !clause.topic && !clause.asks ? (clause.standsAlone ? 4 : 1.2) : 0;
     const isNegated =
       /^(?:لَا|مَا|لَم|لَن)$/.test(state.sense?.reading.lemma ?? '') || verb.reading.lemma === 'لَيْس';
     // A condition in the jussive puts its answer there too.

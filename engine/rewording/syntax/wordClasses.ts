@@ -64,6 +64,9 @@ export const isEitherGender = wordSet('طَرِيق سَبِيل سُوق حَا
 /** كان and her sisters. */
 export const isCopula = skeletonSet('كان ليس صار أصبح أمسى أضحى بات ظلّ زال دام بقي بدا');
 
+/** Those of them that often need no predicate: يبقى الأثر. */
+export const mayBeWhole = skeletonSet('بقي بدا');
+
 /** Verbs that a present verb completes: بدأ يكتب. */
 export const isAuxiliary = skeletonSet('بدأ أخذ راح كاد جعل عاد شرع مضى');
 
@@ -95,4 +98,5 @@ export const isHumanAct = skeletonSet(`
 /** What a thing, and not only a person, commonly does to something. */
 export const suitsThings = skeletonSet(`
   ملأ جعل أضاء أنار غطّى حمل أسعد أحزن أتعب أعجب رفع بنى هدم قتل علّم زاد جمع فرّق شفى غيّر فتح منح
-  أعطى ذكّر حرّك سقى روى أيقظ أشبه غسل قطع أراح جلب صنع أخذ أصاب غمر زيّن داوى آلم`);
+  أعطى ذكّر حرّك سقى روى أيقظ أشبه غسل قطع أراح جلب صنع أخذ أصاب غمر زيّن داوى آلم
+  كسر كسّر اقتلع أحرق أغرق أطفأ أسقط بلّل هزّ ترك أغلق دمّر حجب أخفى منع أفسد نشر لمس ضرب أنقذ`);

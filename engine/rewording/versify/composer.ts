@@ -19,7 +19,8 @@ import { stemsOf, WORDS_PER_ADDED } from './wordings';
 const MOST_VERSIONS = 3;
 const MOST_SEARCHES = 6;
 const SHARE_REPLACEABLE = 0.4;
-const MOST_LEFT_OUT = 0.65;
+/** A version that lacks more of the words than this no longer says what the text says. */
+const MOST_LEFT_OUT = 0.4;
 const LONG_TEXT = 24;
 /** Those that lose the least of a text come first. A long text has time for only the first few. */
 const METERS_BY_PLIANCY = wordsOf(`
@@ -51,13 +52,26 @@ function shun(draft: Draft): void {
   }
 }
 
+/** A synonym may be the very word that was added to echo it. No later search adds that word. */
+function barsStutter(draft: Draft): boolean {
+  const wordings = historyOf(draft).flatMap(({ step }) => step?.wording ?? []);
+  const changes = wordings.flatMap((wording) => wording.changes ?? []);
+  const swapped = changes.filter(({ kind }) => kind === 'synonym').map(({ to }) => `و${to}`);
+  const echo = wordings.find((wording) =>
+    wording.changes?.some(({ kind, to }) => kind === 'added' && swapped.includes(to)),
+  );
+  if (echo) echo.cost = Infinity;
+  return !!echo;
+}
+
 export function createComposer(scanner: Scanner) {
   const track = createTrack(CLASSICAL_METERS, 'rhymed', scanner.weights, footPrice);
   const endHemistich = createVerseJudge(track);
 
   const isSound = remembering((verse: string) => {
-    const [meter, sadr, ajuz] = verse.split('|');
-    return scanner.scan({ sadr, ajuz, meter }).hemistichs.every(({ breaks }) => !breaks.length);
+    const [meter, sadr, ajuz, form] = verse.split('|');
+    const { hemistichs } = scanner.scan({ sadr, ajuz, meter, form });
+    return hemistichs.every(({ breaks }) => !breaks.length);
   });
 
   const startsOf = remembering((meter: string) =>
@@ -97,7 +111,7 @@ export function createComposer(scanner: Scanner) {
       ...(words.length > LONG_TEXT ? { beam: 30, width: 30 } : { beam: 80, width: 140 }),
       mostAdded: words.length / WORDS_PER_ADDED,
       mostLost: Math.floor(SHARE_REPLACEABLE * stemsOf(words).length),
-      excessCost: 12,
+      excessCost: 20,
       listsAll: false,
       outlook,
       endHemistich,
@@ -129,10 +143,10 @@ export function createComposer(scanner: Scanner) {
   function* passesScanner(draft: Draft, { meter, hemistichs }: Version): Work<boolean> {
     const lines = hemistichs.map(({ words }) => textOf(words));
     let passes = true;
-    for (const [index, { step }] of hemistichEnds(draft).entries()) {
+    for (const [index, { step, earlier }] of hemistichEnds(draft).entries()) {
       const fitsVerse =
         hemistichs[index].half !== 'ajuz' ||
-        isSound(`${meter}|${lines[index - 1]}|${lines[index]}`);
+        isSound(`${meter}|${lines[index - 1]}|${lines[index]}|${earlier?.point.graph.form.id}`);
       if (step && !(fitsVerse && isSound(`${meter}|${lines[index]}`)))
         [passes, step.pauseCost] = [false, Infinity];
       yield index / lines.length;
@@ -150,6 +164,7 @@ export function createComposer(scanner: Scanner) {
         break;
       const [start, end] = [round, round + 1].map((done) => 1 - 0.5 * 0.6 ** done);
       const draft = yield* within(start, end, draftIn(graph, words, prospects[0], bound));
+      if (draft && barsStutter(draft)) continue;
       const version = draft && versionOf(draft);
       if (version && !(yield* within(end, end, passesScanner(draft, version)))) continue;
       if (!draft || meter === 'auto') prospects.shift();

@@ -32,6 +32,14 @@ export function detachConjunction(word: ParsedWord, words: ParsedWord[]): Parsed
   };
 }
 
+const HERALDS = listed('added', 0, 'أَلَا 2');
+/** A poem may open by calling a companion, which reads better than a call in mid-sentence. */
+const CALLS = listed(
+  'added',
+  0,
+  'يَا صَاحِ 2.2, يَا صَاحِبِي 2.2, خَلِيلَيَّ 2.4, أَيَا صَاحِ 2.6, أَيَا صَاحِبِي 2.6, صَاحِ 3, يَا صَدِيقِي 2.6',
+);
+
 const conjunction = (text: string): Wording => ({ term: gluedTerm(text), cost: 0, isGlued: true });
 
 /** The ways to join a run to the one before it. `first` is its first word as the user wrote it. */
@@ -49,7 +57,7 @@ export function joints(
       !isAnswer &&
       !first.sense.conjunction &&
       first.sense.job !== 'conjunction' &&
-      !['هَل', 'لَكِنَّ'].includes(first.sense.reading.lemma) &&
+      !['هَل', 'لَكِنَّ', 'لَيْتَ'].includes(first.sense.reading.lemma) &&
       (tone.isMain || first.pause !== 'comma');
     const and: Wording = {
       ...conjunction('وَ'),
@@ -57,9 +65,9 @@ export function joints(
 
       changes: [{ kind: 'added', from: '', to: 'و' }],
     };
-    const heralds = listed('added', 0, first.index ? '' : 'أَلَا 2');
+    const heralds = first.index ? [] : tone.hasListener ? HERALDS : [...HERALDS, ...CALLS];
     return mayJoin
-      ? [{ cost: 0, midlineCost: 4 }, and, ...heralds.map((each) => toWording(each, []))]
+      ? [{ cost: 0, midlineCost: 8 }, and, ...heralds.map((each) => toWording(each, []))]
       : [{ cost: 0 }];
   }
   const text = conjunctionOf(first);
@@ -68,17 +76,18 @@ export function joints(
   const earlier = words[first.index - 1]?.clause;
   const isPast = (verb?: ParsedWord['sense']) => verb?.reading.features.tense === 'past';
   if (!tone.isMain || earlier?.outer?.id === first.clause.id) return wordings;
-  if (first.sense.job !== 'pronoun')
+  const tellsState = first.sense.job === 'pronoun' || (!tone.verb && isPast(earlier?.verb));
+  if (!tellsState)
     wordings.push({
-      cost: opensSentence ? 0.8 : 2.8,
-      midlineCost: 5,
+      cost: opensSentence ? 0.8 : 4.5,
+      midlineCost: 14,
       changes: [{ kind: 'dropped', from, to: '' }],
     });
   const isSequel = isPast(tone.verb?.sense) && isPast(earlier?.verb) && first.role !== 'preverb';
   const others = [
-    isSequel && 'ثُمَّ 1.3',
+    isSequel && 'ثُمَّ 1.3, وَمِنْ ثَمَّ 3, وَبَعْدَئِذٍ 3.6, وَبَعْدَهَا 3.6',
     isSequel && from === 'ف' && 'لِذَا 2.4, لِذَاكَ 2.4, فَلِذَا 2.6',
-    tone.isParallel && tone.isStatement && 'كَمَا 2',
+    tone.isParallel && tone.isStatement && !tone.isNegative && 'كَمَا 2',
   ].flatMap((list) => listed('form', 0, list || ''));
   return wordings.concat(
     others.map((other) => ({

@@ -38,7 +38,7 @@ function swappedPair({ phrase: { words }, language }: Place): Shape[] {
 }
 
 /** What happens to a thing, or is felt, can be told with the article or without: شعرت بأمانٍ. */
-function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
+function otherDefiniteness({ phrase, run, language }: Place): Shape[] {
   const { words, role } = phrase;
   const at = words.findLastIndex((word) => word.role !== 'adjective' && word.role !== 'conjunct');
   const [noun, governor] = [words[at], words[at - 1]?.sense];
@@ -57,9 +57,7 @@ function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
   const isFree =
     isPraise ||
     role === 'object' ||
-    (role === 'subject'
-      ? before.some((each) => each.role === 'verb')
-      : noun.role === 'governed' || noun.sense.hasPreposition);
+    (role !== 'subject' && (noun.role === 'governed' || noun.sense.hasPreposition));
   const isHeld = !isPraise && run.isHeld && phrase === run.phrases[run.phrases.length - 1];
   const definesHead =
     governor?.isOpen && (role === 'topic' || isQuantifier(governor.reading.lemma));
@@ -80,7 +78,7 @@ function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
     governor?.reading.lemma !== 'رُبَّ' &&
     !run.tone.isNegative;
   if (state !== 'definite' && !becomesDefinite) return [];
-  const isManner = isAbstract(noun.sense.reading.lemma) && !governor?.isOpen && role !== 'subject';
+  const isManner = isAbstract(noun.sense.reading.lemma) && !governor?.isOpen;
   const article: Proclitic[] = becomesDefinite ? ['al'] : [];
   const formOf = (word: ParsedWord): Partial<Form> | false =>
     changed.includes(word) && {
@@ -89,7 +87,7 @@ function otherDefiniteness({ phrase, before, run, language }: Place): Shape[] {
     };
   return priced(
     reshaped(words, formOf, language),
-    isManner || (number === 'plural' && role !== 'subject' && !noun.sense.isPerson) ? 2.6 : 7,
+    isManner ? 2.6 : number === 'plural' && !noun.sense.isPerson ? 8 : 12,
   );
 }
 
@@ -98,7 +96,8 @@ function leadingAdjective({ phrase: { words, role }, language }: Place): Shape[]
   if (
     adjective?.role !== 'adjective' ||
     !mayLead(adjective.sense.reading.lemma) ||
-    noun.sense.isPerson
+    noun.sense.isPerson ||
+    !(noun.sense.isDefinite || isAbstract(noun.sense.reading.lemma))
   )
     return [];
   if ((role !== 'object' && role !== 'adjunct') || ['adjective', 'apposition'].includes(noun.role))

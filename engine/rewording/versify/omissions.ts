@@ -8,9 +8,9 @@ import type { ChangeKind } from '../types';
 import type { Paraphrase } from '../wording/paraphrase';
 import type { Phrase, Run } from '../syntax/phrases';
 
-const ADJECTIVE_COST = 11;
-const PHRASE_COST = 11;
-const CLAUSE_COST = 12;
+const ADJECTIVE_COST = 26;
+const PHRASE_COST = 28;
+const CLAUSE_COST = 30;
 const COST_PER_WORD = 6;
 
 const isUnread = ({ sense }: ParsedWord) => !sense.reading.text;
@@ -25,10 +25,10 @@ export function omissions(word: ParsedWord, all: ParsedWord[]): Paraphrase[] {
   const next: ParsedWord | undefined = all[word.index + 1];
   if (isEmphasis(word)) {
     if (word.role !== 'preverb')
-      return next?.sense.reading.lemma === 'مِن' ? [] : without('leftOut', 4);
-    return next?.sense.reading.features.tense === 'past'
-      ? without('dropped', word.index ? 2 : 0.8)
-      : [];
+      return next?.sense.reading.lemma === 'مِن' ? [] : without('leftOut', 7);
+    // فقد gives a reason, and ف alone a result.
+    const cost = word.senses[0].conjunction === 'fa' ? 9 : word.index ? 2 : 0.8;
+    return next?.sense.reading.features.tense === 'past' ? without('dropped', cost) : [];
   }
   const { job, agreement } = word.sense;
   const isSeparator = job === 'pronoun' && word.role === 'lead';
@@ -60,20 +60,29 @@ const sizeCost = (words: ParsedWord[]) =>
   COST_PER_WORD *
   words.filter(({ sense }) => sense.reading.wordClass !== 'particle' || sense.pronoun).length;
 
-export function sparePhraseCost(phrase: Phrase, { phrases, isHeld, tone: { verb } }: Run): number {
+export function sparePhraseCost(
+  phrase: Phrase,
+  { phrases, isHeld, isFollowedUp, tone: { verb } }: Run,
+): number {
   if (isHeld && phrase === phrases[phrases.length - 1]) return Infinity;
   const isComplete =
     (verb && !isCopula(verb.sense.reading.lemma)) ||
     phrases.some(({ role }) => role === 'predicate');
   const isSpare = phrase.role === 'calling' || (phrase.role === 'adjunct' && isComplete);
   const completesVerb =
+    !phrase.words.some(isUnread) &&
+    !phrase.words[0].text.startsWith('ل') &&
+    !isFollowedUp &&
     phrase.words[0].index === (verb?.index ?? NaN) + 1 &&
     !verb?.clause.objects &&
     phrases.every(({ role }) => role !== 'object');
-  return isSpare ? PHRASE_COST * (completesVerb ? 1.7 : 1) + sizeCost(phrase.words) : Infinity;
+  return isSpare && !completesVerb ? PHRASE_COST + sizeCost(phrase.words) : Infinity;
 }
 
-/** The stretches of words that make a clause with all that hangs on it, and that nothing needs. */
+/**
+ * The stretches of words that make a clause with all that hangs on it, and that nothing needs. The
+ * opening clause is what the rest speaks of, so it stays.
+ */
 export function spareClauses(all: ParsedWord[]): { first: number; end: number; cost: number }[] {
   const members = groupBy(all, (word) => {
     const ids: number[] = [];
@@ -83,6 +92,7 @@ export function spareClauses(all: ParsedWord[]): { first: number; end: number; c
   });
   return [...members.values()]
     .filter(([first]) => !all[first.index - 1]?.leansOnNext || first.pause !== 'none')
+    .filter((words) => words[0].index > 0 || words.some(isUnread))
     .map((words) => ({
       first: words[0].index,
       end: words[words.length - 1].index + 1,

@@ -13,6 +13,15 @@ const SEPARATORS: Record<string, Paraphrase[]> = {
   '3ms': listed('added', 0, 'هُوَ 1.1'),
   '3fs': listed('added', 0, 'هِيَ 1.1'),
 };
+/** A pronoun may announce the topic: هي الدنيا، ها هو الفجر لاح. */
+const HERALDING: typeof SEPARATORS = {
+  '3ms': listed('added', 0, 'هُوَ 2'),
+  '3fs': listed('added', 0, 'هِيَ 2'),
+};
+const BEHOLD: typeof SEPARATORS = {
+  '3ms': listed('added', 0, 'هَا هُوَ 2'),
+  '3fs': listed('added', 0, 'هَا هِيَ 2'),
+};
 
 /** Model-written: verbs that take their goal with إلى or without it. */
 const reachesDirectly = skeletonSet('دخل وصل جاء أتى احتاج اشتاق');
@@ -50,12 +59,16 @@ function topicShapes({ phrase: { words }, before, run, language }: Place): Shape
     isStatement &&
     !hasLead;
   if (!opens || !words.some(({ sense }) => sense.isDefinite)) return [];
+  const { job, agreement, isPerson } = words[0].sense;
+  const presenters =
+    job === 'noun' && (verb || !isPerson) && (verb ? BEHOLD : HERALDING)[agreement];
   return [
     ...inCase(words, { case: 'accusative' }, language).map((shape) => ({
       ...shape,
       particles: INNA,
     })),
     ...(verb ? [] : [{ words, particles: INNAMA }]),
+    ...(presenters ? [{ words, particles: presenters }] : []),
   ];
 }
 

@@ -19,11 +19,11 @@ const UNRHYMED_COST = 4;
 const LIKELY_RHYME_COST = 2;
 const OTHER_DARB_COST = 2.5;
 /** The cost of stopping on a ṣadr's last word as on a rhyme, where the ʿajuz does not answer it. */
-const UNANSWERED_PAUSE_COST = 1.8;
+const UNANSWERED_PAUSE_COST = 4;
 export const LONE_HEMISTICH_COST = 1.5;
-/** Sooner than lose a part of the text, a hemistich stands alone, or the meter changes its form. */
-const UNPAIRED_COST = 6;
-const OTHER_FORM_COST = 5;
+/** Only to save a part of the text does a hemistich stand alone, or the meter change its form. */
+const UNPAIRED_COST = 9;
+const OTHER_FORM_COST = 15;
 /**
  * The cost of ending a hemistich after a word, by how closely the next one belongs to it. No verse
  * ends on a particle.
@@ -34,12 +34,12 @@ export const Pause = {
   phrase: 0.7,
   word: 1.4,
   genitive: 2.4,
-  particle: 4,
+  particle: 7,
 };
 
 /** For each hemistich: short and rare forms fit more easily, and sound less like verse. */
 const formCost = remembering(({ meter, form }: FormGraph) => {
-  const ease = meter.id === 'rajaz' || meter.id === 'mutadarik' ? 0.5 : 0;
+  const ease = { rajaz: 0.5, mutadarik: 0.5, mudari: 1.5, muqtadab: 1.5 }[meter.id] ?? 0;
   return ease + ({ majzu: 0.5, manhuk: 2.5 }[form.id] ?? 0);
 });
 
@@ -52,6 +52,8 @@ export const footPrice: FootPrice = (cost, foot, { meter, form }) => {
   // Mutadārik runs on فاعلن or, as khabab, on فعْلن. The ear does not take the two together.
   if (meter.id === 'mutadarik' && form.id !== 'khabab' && has(foot, 'tashith')) return Infinity;
   if (has(foot, 'kharm') || cost > RAREST_FOOT) return Infinity;
+  // Four moving letters in a row pass only in rajaz and its kin.
+  if (has(foot, 'khabl') && meter.id === 'basit') return Infinity;
   const isHarsh =
     has(foot, 'shakl', 'waqs', 'khazl', 'aql') || (has(foot, 'naqs') && form.id !== 'majzu');
   if (foot.position === form.hashw.length && !isHarsh) return Math.max(0, cost - 2.5) / 2;

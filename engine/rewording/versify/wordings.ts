@@ -2,14 +2,15 @@
 import { hashText } from '../../meter/hash';
 import { foldSpelling } from '../../text/fold';
 import { stripMarks, SUKUN } from '../../text/marks';
-import { gluedTerm, lazyTerm, type Wording } from '../search/graph';
+import { ANY_ASIDE, gluedTerm, lazyTerm, type Wording } from '../search/graph';
 import { vowelledTerm } from '../search/vowelledTerm';
 import type { Token } from '../syntax/advance';
 import type { ChangeKind } from '../types';
 import { changeOf, type Paraphrase } from '../wording/paraphrase';
 
 const SHORTEST_STEM = 3;
-const ASIDE_SURCHARGE = 1;
+const ASIDE_SURCHARGE = 3;
+const LOST_STEM_COST = 0.6;
 /** It takes this many of the user's words to earn an added one, so losing one uses up its share. */
 export const WORDS_PER_ADDED = 3;
 
@@ -42,6 +43,8 @@ export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
   );
   const growth = (isGlued || !text ? 0 : text.split(' ').length) - span;
   const folded = foldSpelling(text);
+  const lost = stemsOf(replaced).filter((stem) => !folded.includes(stem)).length;
+  const isAside = kind === 'added' && !span && cost > 2;
   return {
     term: isGlued
       ? gluedTerm(text)
@@ -51,13 +54,13 @@ export function toWording(paraphrase: Paraphrase, replaced: Token[]): Wording {
           : unclipped(text)
         : undefined,
     // Prose has other ways to fit than a finished line has, so an aside weighs more here.
-    cost: kind === 'added' && !span && cost > 2 ? cost + ASIDE_SURCHARGE : cost,
+    cost: cost + (isAside ? ASIDE_SURCHARGE : 0) + LOST_STEM_COST * lost,
     isGlued,
     kept,
     changes: foldSpelling(change.from) === folded ? [] : [change],
     added: growth > 0 ? growth : -growth / WORDS_PER_ADDED,
-    lost: stemsOf(replaced).filter((stem) => !folded.includes(stem)).length,
-    stamp: kind === 'added' ? stampOf(change.to, cost) : 0,
+    lost,
+    stamp: kind === 'added' ? stampOf(change.to, cost) | (isAside ? ANY_ASIDE : 0) : 0,
   };
 }
 

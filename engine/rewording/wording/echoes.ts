@@ -13,7 +13,7 @@ const IS_REPEATED = /^(?:كثيرا|طويلا|أبدا|جدا|شكرا|قليل
 const REPEATING_COST = 2.8;
 
 const POINTERS: Record<string, Partial<Record<Agreement, string>>> = {
-  near: { '3ms': 'هَذَا 1.8, ذَا 3.2', '3fs': 'هَذِي 1.8, هَذِهِ 1.8' },
+  near: { '3ms': 'هَذَا 1.8, ذَا 4.5', '3fs': 'هَذِي 1.8, هَذِهِ 1.8' },
   far: { '3ms': 'ذَاكَ 2.2, ذَلِكَ 2.2', '3fs': 'تِلْكَ 2.2' },
 };
 
@@ -94,14 +94,29 @@ export const pointedAt: Rule = ({ word, words }) => {
     ['subject', 'topic', 'object', 'governed'].includes(word.role) &&
     words[word.index - 1]?.sense.job !== 'calling';
   if (job !== 'noun' || !isHead || !isPlainNoun(reading) || isCollective(reading.lemma)) return [];
+  if (reading.features.number === 'plural' && reading.lexeme.baseId < 0) return [];
   const isNarrated = words.some(
     ({ clause, sense }) => clause.id === word.clause.id && sense.reading.features.tense === 'past',
   );
   const pointers = POINTERS[isNarrated ? 'far' : 'near'][agreement] ?? '';
-  if (pronoun) return isPerson || pronoun === '3ms' ? [] : beside(reading, pointers, 0, 2);
+  if (pronoun) return isPerson || pronoun === '3ms' ? [] : beside(reading, pointers, 0, 5);
   if (reading.proclitics.join() !== 'al') return [];
   const isAround = isPointedAt(reading.lemma) || isPlace(reading.lemma);
-  return beside(reading, pointers, 1, isAround ? 0 : 2);
+  // A genitive such as that of صلاة العصر only tells a kind, and cannot be pointed at.
+  if (!isAround && words[word.index - 1]?.sense.isOpen) return [];
+  return beside(reading, pointers, 1, isAround ? 0.4 : 2.6);
+};
+
+/** A definite plural after a preposition already means all of them. */
+export const allOf: Rule = ({ word: { sense, role, index, clause }, words }) => {
+  const { number, state } = sense.reading.features;
+  const fits =
+    role === 'governed' &&
+    words[index - 1]?.sense.job === 'preposition' &&
+    number === 'plural' &&
+    state === 'definite' &&
+    !clause.isNegated;
+  return fits ? beside(sense.reading, 'كُلِّ 4, جَمِيعِ 4.2, سَائِرِ 5', 1) : [];
 };
 
 const STRESSING: Partial<Record<Agreement, string>> = {

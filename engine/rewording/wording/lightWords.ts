@@ -12,8 +12,8 @@ export const openers = ({ isMain, isStatement, hasLead }: Tone) =>
   added(isMain && isStatement && !hasLead ? 'حَقًّا 2.6, لَعَمْرِي 2.7, لَعَمْرُكَ 2.9' : '');
 
 const STRESSED: Partial<Record<Agreement, string>> = {
-  '1s': 'إِنِّي 1, إِنَّنِي 1, أَنَا 1.1',
-  '1p': 'إِنَّا 1.1, إِنَّنَا 1.1, نَحْنُ 1.1',
+  '1s': 'إِنِّي 1, إِنَّنِي 1, أَنَا 1.1, هَا أَنَا 2',
+  '1p': 'إِنَّا 1.1, إِنَّنَا 1.1, نَحْنُ 1.1, هَا نَحْنُ 2',
   '2ms': 'أَنْتَ 1.4, إِنَّكَ 1.4',
   '2fs': 'أَنْتِ 1.4, إِنَّكِ 1.4',
 };
@@ -34,7 +34,7 @@ export function stressedSubjects({
 export function supposedSubjects(before: ParsedWord | undefined, verb: ParsedWord): Paraphrase[] {
   const follows = before?.sense.job === 'condition' && /^(?:إذا|إن)$/.test(lemmaOf(before));
   return added((follows && STRESSED[verb.sense.agreement]) || '').filter(
-    ({ text }) => !text.startsWith('إِ'),
+    ({ text }) => !/^(?:إِ|هَا)/.test(text),
   );
 }
 
@@ -82,26 +82,34 @@ export function asides(tone: Tone): Paraphrase[] {
     verb,
   } = tone;
   const tense = verb?.sense.reading.features.tense;
+  const isPast = tense === 'past' || verb?.sense.reading.features.mood === 'jussive';
   const asserts = isStatement && isMain;
   const isTimeless =
     asserts && !hasTime && !namesGod && !(verb && /^(?:زال|ليس)$/.test(lemmaOf(verb)));
   return [
-    !hasListener && 'يَا صَاحِ 3, صَاحِ 4, صَاحِبِي 4.2, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا فَتَى 3.6',
+    !hasListener && 'يَا صَاحِ 3, صَاحِ 4.4, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا أَخِي 3.6',
     callsAMan && 'يَا صَاحِ 4.5, يَا صَاحِبِي 4.5, صَدِيقِي 4.8',
-    !hasTime && isPersonal && tense !== 'past' && 'الْآنَ 5, الْيَوْمَ 5.2',
+    !hasTime && isPersonal && !isPast && 'الْآنَ 5, الْيَوْمَ 5.2',
     asserts && !namesGod && 'وَاللَّهِ 2.8, وَرَبِّي 3',
-    !asserts && 'لَعَمْرِي 4.4, لَعَمْرُكَ 4.5, وَاللَّهِ 4.5',
+    isStatement && !isMain && 'لَعَمْرِي 4.4, لَعَمْرُكَ 4.5, وَاللَّهِ 4.5',
     tone.isParallel && 'أَيْضًا 2.4, كَذَاكَ 2.6, كَذَلِكَ 2.6',
-    isStatement && 'حَقًّا 2.2, بِحَقٍّ 2.8, حَقِيقَةً 4.2',
+    isStatement && 'حَقًّا 2.6, يَقِينًا 5',
     tone.isOfMany && !isNegative && 'جَمِيعًا 2.6',
-    asserts && 'لَعَمْرِي 2.5, لَعَمْرُكَ 2.9, قَسَمًا 3.5, أَجَلْ 4.4',
-    asserts && verb?.sense.agreement[0] !== '1' && 'لَا شَكَّ 3, بِلَا شَكٍّ 3.2, دُونَ شَكٍّ 3.2',
+    asserts && 'لَعَمْرِي 2.5, لَعَمْرُكَ 2.9',
+    asserts && !isPast && verb?.sense.agreement[0] !== '1' && 'لَا شَكَّ 3, بِلَا شَكٍّ 3.2, دُونَ شَكٍّ 3.2',
     isTimeless &&
       tense === 'past' &&
       isSequel &&
-      'عِنْدَهَا 2.2, حِينَهَا 2.2, إِذْ ذَاكَ 2.3, حِينَئِذٍ 2.3, حِينَذَاكَ 2.4',
-    isTimeless && tense === 'past' && !isSequel && !isNegative && 'يَوْمًا 3, ذَاتَ يَوْمٍ 3.2',
-    isTimeless && tense === 'present' && !isNegative && 'دَوْمًا 3.4, دَائِمًا 3.5, أَبَدًا 3.8',
+      'عِنْدَهَا 2.2, حِينَهَا 2.2, إِذْ ذَاكَ 2.3, حِينَئِذٍ 2.3, حِينَذَاكَ 2.4, هُنَالِكَ 4.6',
+    isTimeless &&
+      tense === 'past' &&
+      !isSequel &&
+      !isNegative &&
+      'يَوْمًا 2.4, ذَاتَ يَوْمٍ 2.4, مَرَّةً 4.6, ذَاتَ مَرَّةٍ 4.6',
+    isTimeless &&
+      tense === 'present' &&
+      !isNegative &&
+      'دَوْمًا 2.8, دَائِمًا 2.8, أَبَدًا 3.8, عَلَى الدَّوَامِ 3.4',
     isMain && !hasTime && isNegative && tense === 'present' && 'أَبَدًا 2.2, يَوْمًا 2.6',
     !isStatement &&
       isMain &&

@@ -31,7 +31,7 @@ const isShared = wordSet(
 /** With the article, these name their whole kind in either number. */
 const isGeneric = wordSet(`
   مَطَر رِيح دَمْع مَوْج رَمْل ثَلْج غَيْم سَحَاب حُزْن هَمّ شَوْق أَلَم فَرَح حِقْد أَمَل حُلْم وَرْد زَهْر طَيْر شَجَر مَاء
-  نُور سَمَك ثَمَر عُشْب نَجْم غُصْن وَرَق خَيْر مَال عِلْم`);
+  نُور سَمَك ثَمَر عُشْب نَجْم غُصْن وَرَق مَال عِلْم`);
 
 export const shortened: Rule = ({ word: { sense } }) => {
   const { lemma, text, features } = sense.reading;
@@ -103,7 +103,7 @@ export const ownOrDefinite: Rule = (spot) => {
       return owned(OWNERS[owner], 1.1);
     const isTruth = word.role === 'topic' && word.clause.link === 'main' && !word.sense.isPerson;
     return isShared(lemma)
-      ? [...owned('na', 1.8), ...owned('i', 3.6)]
+      ? owned('na', 2.4)
       : isTruth && (isOwn(lemma) || reading.lexeme.traits & Trait.verbalNoun)
         ? owned('na', 4)
         : [];
@@ -112,10 +112,10 @@ export const ownOrDefinite: Rule = (spot) => {
   const isUnderstood = (pronoun === owner && isOwn(lemma)) || (isMine && isInner(lemma));
   return [
     ...(pronoun && (isUnderstood || (isMine && !word.sense.isPerson))
-      ? owned(undefined, isUnderstood ? 1.7 : 3.5)
+      ? owned(undefined, isUnderstood ? 1.7 : 7)
       : []),
     ...(isMine && isShared(lemma)
-      ? owned(pronoun === '1s' ? 'na' : 'i', pronoun === '1s' ? 2 : 3.5)
+      ? owned(pronoun === '1s' ? 'na' : 'i', pronoun === '1s' ? 3.5 : 5)
       : []),
   ];
 };

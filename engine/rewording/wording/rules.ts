@@ -1,16 +1,17 @@
 import { byCost } from '../../meter/reader';
-import { doubled, pointedAt, stressedPronoun } from './echoes';
+import { allOf, doubled, pointedAt, stressedPronoun } from './echoes';
+import { withEpithet } from './epithets';
 import { namesOfGod, otherNumber, otherVowelling, ownOrDefinite, shortened } from './nounForms';
 import type { Rule } from './paraphrase';
 import { freedPrepositions, otherParticles } from './particles';
 import { setPhrases, synonyms } from './swaps';
-import { otherNegations, otherTenses, participles } from './verbForms';
+import { circumstances, otherNegations, otherTenses, participles } from './verbForms';
 
 const RULES = [
   ...[synonyms, setPhrases, otherParticles, freedPrepositions],
-  ...[otherTenses, otherNegations, participles],
+  ...[otherTenses, otherNegations, participles, circumstances],
   ...[shortened, otherVowelling, ownOrDefinite, otherNumber, namesOfGod],
-  ...[doubled, pointedAt, stressedPronoun],
+  ...[doubled, withEpithet, pointedAt, allOf, stressedPronoun],
 ];
 
 /** Every other way to say a fuṣḥā word, or the few words that start with it, cheapest first. */

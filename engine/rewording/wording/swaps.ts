@@ -3,7 +3,7 @@ import { stripMarks } from '../../text/marks';
 import type { Reading } from '../../words/types';
 import { profileOf } from '../lexicon/fluency';
 import type { Swap } from '../lexicon/synonyms';
-import { keyOf } from '../lexicon/wordSet';
+import { keyOf, wordSet } from '../lexicon/wordSet';
 import type { ParsedWord } from '../syntax/parse';
 import { isEitherGender, isLocative, isQuantifier, isTime } from '../syntax/wordClasses';
 import { remembering } from '../work';
@@ -14,6 +14,8 @@ const LONGEST_PHRASE = 3;
 const SET_PHRASE_COST = 1.1;
 const REFERRING_DISTANCE = 9;
 const IS_NUMBER = /^(?:ثلاث|أربع|خمس|ست|سبع|ثماني|تسع|عشر|أحد|إحدى)ة?$/;
+
+const isSuperlative = wordSet('خَيْر شَرّ');
 
 const profile = remembering((reading: Reading) => profileOf(reading.text, reading));
 
@@ -53,7 +55,7 @@ export function withSwaps(spot: Spot, reading: Reading | undefined): Swap[] {
   const isGrammatical =
     wordClass === 'verb'
       ? /^(?:كان|ليس|زال|دام)$/.test(stripMarks(lemma))
-      : isLocative(lemma) || isQuantifier(lemma);
+      : isLocative(lemma) || isQuantifier(lemma) || (word.sense.isOpen && isSuperlative(lemma));
   // خالد and سعيد are names where an adjective would need the article.
   const mayBeName =
     word.sense.adjectiveCost < 2 &&
@@ -63,9 +65,11 @@ export function withSwaps(spot: Spot, reading: Reading | undefined): Swap[] {
     isGrammatical || mayBeName || word.sense.isStandIn
       ? []
       : language.swapsOf(reading, describes(word));
+  const neighbours = [-1, 1].map((offset) => spot.words[word.index + offset]?.sense.reading.lemma);
   return [
     { reading, cost: 0 },
     ...swaps
+      .filter((swap) => !neighbours.includes(swap.reading.lemma))
       .filter(
         ({ suitsPeople }) => suitsPeople === undefined || suitsPeople === describesPerson(spot),
       )

@@ -30,6 +30,13 @@ const NOT_BEING: ByAgreement = {
   '3ms': 'لَيْسَ',
   '3fs': 'لَيْسَتْ',
 };
+const WHILE: ByAgreement = {
+  '1s': 'وَأَنَا',
+  '1p': 'وَنَحْنُ',
+  '3ms': 'وَهْوَ',
+  '3fs': 'وَهْيَ',
+  '3mp': 'وَهُمْ',
+};
 const BEWARE: ByAgreement = { '2ms': 'إِيَّاكَ أَنْ', '2fs': 'إِيَّاكِ أَنْ', '2mp': 'إِيَّاكُمْ أَنْ' };
 
 /** The verb at the end of a span, or a synonym, in another form and after each of some words. */
@@ -61,9 +68,7 @@ export const otherTenses: Rule = (spot) => {
   if (word.role !== 'verb' || words[word.index - 1]?.role === 'preverb') return [];
   const opens = word.clause.link === 'main' && words[word.index - 1]?.clause.id !== word.clause.id;
   if (reading.proclitics.includes('future'))
-    return recast(spot, 1, 'سَوْفَ 0.3, لَسَوْفَ 1.5, 1.8', {}).filter(
-      ({ mustOpen }) => opens || !mustOpen,
-    );
+    return recast(spot, 1, 'سَوْفَ 0.3, لَسَوْفَ 1.5, 4', {}).filter(({ mustOpen }) => opens || !mustOpen);
   if (reading.proclitics.includes('purpose'))
     return recast(spot, 1, 'كَيْ 0.4, لِكَيْ 0.4, حَتَّى 0.7', {});
   if (reading.features.tense === 'imperative')
@@ -94,6 +99,22 @@ export const otherTenses: Rule = (spot) => {
   const isNarrated =
     reading.features.tense === 'past' && word.clause.link === 'main' && isActivity(reading.lemma);
   return isNarrated ? recast(spot, 1, leadFor(WENT_ON, agreement, 1.8), { features }) : [];
+};
+
+/** A verb that tells its doer's state may take the wāw of circumstance: جلس وهو ينتظر. */
+export const circumstances: Rule = (spot) => {
+  const { role, clause, sense, index, isJoined } = spot.word;
+  const { link, outer, antecedent } = clause;
+  const fits =
+    role === 'verb' &&
+    link === 'describing' &&
+    !isJoined &&
+    spot.words[index - 1]?.clause.id === outer?.id &&
+    sense.reading.features.mood === 'indicative' &&
+    !!outer?.verb &&
+    antecedent === doerOf(outer) &&
+    antecedent?.reading.features.state !== 'indefinite';
+  return fits ? recast(spot, 1, leadFor(WHILE, sense.agreement, 1), {}) : [];
 };
 
 /** A present verb that tells a state can be its participle: كنت ماشيًا، الأطفال نائمون. */

@@ -7,7 +7,7 @@ import {
   Trait,
 } from '../types';
 import type { Inflection, Joined } from './inflection';
-import { isWeak } from './sounds';
+import { isWeak, letterAt, toSounds } from './sounds';
 import type { Stem } from './stems';
 
 const CASES: Case[] = ['nominative', 'accusative', 'genitive'];
@@ -67,13 +67,22 @@ export function hasSlot(lexeme: Lexeme, slot: number): boolean {
 const LONGEST_PLURAL = /aA.i(y?.|y)$/;
 const FEMININE_ALIF = /[34](iy)?a(A'?|Y)$/;
 
-function isDiptote({ pattern, traits }: Lexeme): boolean {
+/** Model-written: names whose pattern does not show that they refuse tanwīn. Most are places. */
+const DIPTOTE_NAMES = new Set(
+  `مِصْر عُثْمَان حَسَّان غَسَّان كَنْعَان عُمَان عَمَّان خَيْبَر سَقَر رَفَح مِكْنَاس عَكَّار عَجْلُون شِبَام جُبَيْل
+  حَمْدُون خَلْدُون سَعْدُون شَمْعُون`
+    .split(/\s+/)
+    .map(toSounds),
+);
+const inLetters = (sounds: string) => sounds.replace(/./g, (_, at) => letterAt(sounds, at));
+
+function isDiptote({ pattern, traits }: Lexeme, { sounds }: Stem): boolean {
   if (traits & Trait.nisba) return false;
   if (traits & Trait.diptote) return true;
   if (!pattern) return false;
   const { kind, template } = pattern;
   const isDiptoteName = traits & (Trait.ta | Trait.feminine) || /aAn$|^1u2a3$|^y/.test(template);
-  if (traits & Trait.name && isDiptoteName) return true;
+  if (traits & Trait.name && (isDiptoteName || DIPTOTE_NAMES.has(inLetters(sounds)))) return true;
   if (traits & Trait.ta) return false;
   if (kind === 'elative' || FEMININE_ALIF.test(template)) return true;
   if (kind === 'plural') return LONGEST_PLURAL.test(template);
@@ -112,7 +121,8 @@ function openMiddle({ root, traits }: Lexeme, { sounds, template }: Stem): strin
 
 export function decline(lexeme: Lexeme, stem: Stem, inflection: Inflection): Joined | undefined {
   const { slot, features, isLicence } = inflection;
-  const refusesTanwin = slot <= NounSlot.ta && features.state === 'indefinite' && isDiptote(lexeme);
+  const refusesTanwin =
+    slot <= NounSlot.ta && features.state === 'indefinite' && isDiptote(lexeme, stem);
   if (!hasSlot(lexeme, slot) || (isLicence && (!refusesTanwin || stem.weakEnd))) return undefined;
   const ending =
     refusesTanwin && !isLicence
