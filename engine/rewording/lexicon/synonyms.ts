@@ -101,11 +101,14 @@ export function createSynonyms(morphology: Morphology, thesaurus: Thesaurus): Sy
           },
         ),
       );
+    // A noun keeps its own gender even where it is an adjective by origin: مكتوب for رسالة.
+    const isOwnGender = setClass === 'noun' && reading.lemma.endsWith('ة');
+    const features: Features = { ...reading.features, ...(isOwnGender && { gender: 'masculine' }) };
     return first(nouns(forms[0]), (lexeme) =>
       morphology
         .inflect(
           setClass === 'adj' ? { ...lexeme, traits: lexeme.traits | Trait.adjective } : lexeme,
-          reading,
+          { ...reading, features },
         )
         .find((made) => setClass === 'noun' || made.features.gender === gender),
     );

@@ -8,7 +8,7 @@ import { withoutConjunction, type Paraphrase } from '../wording/paraphrase';
 import { paraphrasesOf } from '../wording/rules';
 import { within } from '../work';
 import { areBound, insertionsAt, withInna, withOtherArticle, withThumma } from './insertions';
-import type { Leeway, Line, WordLeeway } from './leeway';
+import { ESSENTIAL_WORD_COST, type Leeway, type Line, type WordLeeway } from './leeway';
 import { asPreposition, completed } from './slips';
 import { createStrain, tokenOf } from './strain';
 
@@ -55,7 +55,7 @@ function dropping(word: ParsedWord, next: ParsedWord | undefined): Paraphrase {
     ['adjective', 'conjunct', 'state', 'adjunct'].includes(role) && !areBound(word, next);
   if (isSpare && (role === 'conjunct' || !sense.conjunction))
     return at(role === 'adjective' || sense.job !== 'noun' ? 3.6 : 4.6);
-  return sense.reading.wordClass === 'particle' ? at(3.4, 1) : at(6, sense.isStandIn ? 4 : 1.2);
+  return sense.reading.wordClass === 'particle' ? at(3.4, 1) : at(ESSENTIAL_WORD_COST, sense.isStandIn ? 4 : 1.2);
 }
 
 function movingCost(runs: Run[], first: number, middle: number, end: number): number {
@@ -138,7 +138,7 @@ export function* classicalLeeway(line: Line, language: Language): Work<Leeway> {
   return {
     words: leeways,
     insertions: Array.from({ length: words.length + 1 }, (_, at) =>
-      insertionsAt(all, offset + at, { opensLine: !at, closesLine: at === words.length }),
+      insertionsAt(all, offset + at, { place: at, closesLine: at === words.length }),
     ),
     movingCost: (first, middle, end) =>
       movingCost(runs, offset + first, offset + middle, offset + end),

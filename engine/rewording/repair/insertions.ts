@@ -33,8 +33,9 @@ const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 2.8, فِي 2.8, عَ�
 /** Dearer asides are a last resort that a poet's own line does not need. */
 const DEAREST_ASIDE = 4.6;
 
-interface Edges {
-  opensLine: boolean;
+interface Gap {
+  /** How many words of its hemistich come before it. */
+  place: number;
   closesLine: boolean;
 }
 
@@ -55,14 +56,17 @@ export const areBound = (before: ParsedWord | undefined, word: ParsedWord | unde
 export function insertionsAt(
   all: ParsedWord[],
   index: number,
-  { opensLine, closesLine }: Edges,
+  { place, closesLine }: Gap,
 ): Paraphrase[] {
   const [before, word]: (ParsedWord | undefined)[] = [all[index - 1], all[index]];
+  const opensLine = !place;
+  // A preposition after إلا needs a word in the line to hang on.
+  const mayPart = before?.sense.job === 'noun' || (before?.sense.job === 'except' && place > 1);
   const isVerb = word?.role === 'verb' && !closesLine;
   const isJoined =
     !word || closesLine || !!word.sense.conjunction || word.sense.job === 'conjunction';
   const forgotten =
-    isJoined || (before?.leansOnNext && !['noun', 'except'].includes(before.sense.job))
+    isJoined || (before?.leansOnNext && !mayPart)
       ? []
       : FORGOTTEN.filter(
           ({ isGlued }) => isGlued || (word.sense.job === 'noun' && !word.sense.hasPreposition),
@@ -78,6 +82,9 @@ export function insertionsAt(
   const tone = toneAt(word, all);
   const opensClause = !all.slice(0, index).some(({ clause }) => clause.id === word.clause.id);
   const isAnswer = before?.clause.outer?.id === word.clause.id;
+  // A conjunction would cut a clause such as عندما… from the one that it dates.
+  if (word.sense.job === 'condition' && !opensLine && before && word.clause.outer?.id === before.clause.id)
+    return insertions;
   if (!before) insertions.push(...OPENINGS);
   else if (
     opensClause &&

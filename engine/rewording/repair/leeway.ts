@@ -1,5 +1,8 @@
 import type { Paraphrase } from '../wording/paraphrase';
 
+/** The cost of dropping a noun or verb that its sentence needs. */
+export const ESSENTIAL_WORD_COST = 6;
+
 /** What grammar and register let a repair do to a word. */
 export interface WordLeeway {
   paraphrases: Paraphrase[];

@@ -14,7 +14,7 @@ import {
 } from '../search/transcript';
 import type { Change, Work } from '../types';
 import { within } from '../work';
-import type { Leeway, Line } from './leeway';
+import { ESSENTIAL_WORD_COST, type Leeway, type Line } from './leeway';
 
 export interface Candidate {
   words: WrittenWord[];
@@ -43,7 +43,7 @@ const MOST_UNAVOIDABLE = 3;
 const PATCHING_COST = 3;
 const MOST_CHANGES = 3;
 /** Beyond this a wording is no longer the poet's line. */
-const WORST_COST = 11.5;
+const WORST_COST = 13;
 
 function fluencyOf(text: string, { before, after }: Line, { affinity, profile }: Language): number {
   const profiles = text.split(' ').map(profile);
@@ -112,7 +112,14 @@ function doubtOf(draft: Draft, changes: Change[]): number {
   if (doubtful.filter(({ lost }) => lost).length > (changes.length < MOST_CHANGES ? 1 : 0))
     return Infinity;
   if (doubtful.length && changes.some(({ kind }) => kind === 'form')) return Infinity;
-  return ((changes.length + 2) / 3) * Math.max(0, ...doubtful.map(({ doubt }) => doubt ?? 0));
+  const guessesWord = doubtful.some((wording) => wording.changes?.[0].kind === 'synonym');
+  if (guessesWord && changes.length > 1) return Infinity;
+  const doubt = Math.max(0, ...doubtful.map((wording) => wording.doubt ?? 0));
+  // An aside in the place of a word that carried meaning says less than the broken line did.
+  const isHollowed =
+    doubtful.some(({ lost, cost }) => lost && cost >= ESSENTIAL_WORD_COST) &&
+    historyOf(draft).some(({ step }) => step?.wording.added && !step.wording.doubt);
+  return isHollowed ? Infinity : ((changes.length + 2) / 3) * doubt;
 }
 
 /** A doubtful change pays for as much of its doubt as the gain leaves unanswered. */

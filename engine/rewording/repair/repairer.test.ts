@@ -56,6 +56,12 @@ test('one wrong mark is mended first', () => {
   expect(first.changes).toEqual([{ kind: 'mark', from: 'العَزَمِ', to: 'العَزْمِ' }]);
 });
 
+test('no aside is offered before an exception', () => {
+  // A proverb in verse, whose poet is unknown
+  const [, list] = repairs({ sadr: 'لكل داء دواء يستطب به', ajuz: 'إلا الحمق أعيا من يداويها' });
+  expect(list.filter(({ text }) => !stripMarks(text).startsWith('إلا'))).toEqual([]);
+});
+
 test('a sound verse gets no suggestions', () => {
   expect(repairs({ sadr: SADR, ajuz: AJUZ })).toEqual([[], []]);
 });

@@ -6,7 +6,7 @@ import { listed, type Paraphrase, type Rule } from '../wording/paraphrase';
 const doubted = (paraphrases: Paraphrase[], doubt: number) =>
   paraphrases.map((each) => ({ ...each, doubt }));
 
-const PREPOSITIONS = doubted(listed('synonym', 1, 'مِنْ 6, فِي 6, عَلَى 6.4, إِلَى 6.6'), 2);
+const PREPOSITIONS = doubted(listed('synonym', 1, 'مِنْ 6, فِي 6, عَلَى 6.4'), 2);
 const WITH_PRONOUN: Partial<Record<string, string>> = {
   من: 'مِنْهُ 3.4, مِنْهَا 3.4, مِنْهُمْ 3.4',
   عن: 'عَنْهُ 3.4, عَنْهَا 3.4, عَنْهُمْ 3.4',

@@ -5,7 +5,7 @@ import type { Entry, Member, Thesaurus } from '../lexicon/thesaurus';
 import { wordsOf } from '../lexicon/wordSet';
 import type { Work } from '../types';
 import { listed, type Paraphrase } from '../wording/paraphrase';
-import type { Leeway, Line } from './leeway';
+import { ESSENTIAL_WORD_COST, type Leeway, type Line } from './leeway';
 
 const LEANS_ON_NEXT =
   /^[وف]?(?:في|من|عن|على|[إا]لى|مع|يا|ما|لا|لو|[إا]ن|[إا]ذا|اللي|كل|مثل|غير|بين|عند|بعد|قبل|فوق|تحت|دون|يوم|و|ف|ب|ل)$/;
@@ -100,7 +100,7 @@ function cutCost(before: string | undefined, word: string | undefined): number {
 function strainOf(words: string[]): number {
   const bare = words.map(stripMarks);
   const isStranded = (word: string, at: number) =>
-    /^(?:في|عن|على|يا)$/.test(word) &&
+    /^(?:في|عن|على|يا|ل|ب)$/.test(word) &&
     /^(?:وال|بال|لل|(?:و?لا|في|عن|على|قد|ثم|يا|ل[يكه])$)/.test(bare[at + 1] ?? 'لا');
   return 6 * bare.filter(isStranded).length;
 }
@@ -117,7 +117,7 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
           ? bare[at + 1] === 'يا'
             ? 1
             : 3.8
-          : 5.5;
+          : ESSENTIAL_WORD_COST;
     const spans = [1, 2, 3].filter((span) => at + span <= bare.length);
     const senses = /^[وف]../.test(word) ? sensesOf(word) : [];
     const isJoined = senses.length

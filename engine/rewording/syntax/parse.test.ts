@@ -28,6 +28,10 @@ test.each([
   ['wonder', 'مَا أَجْمَلَ الرَّبِيعَ'],
   ['a woman who is called', 'أُحِبُّكِ يَا أُمِّي'],
   ['ت as the speaker and as a feminine', 'شَرِبْتُ الْقَهْوَةَ وَغَابَتْ الشَّمْسُ'],
+  ['places and names that refuse tanwīn', 'سَافَرَ عُثْمَانُ مِنْ حَلَبَ إِلَى مِصْرَ'],
+  ['a second verb of the same subject', 'طَبَخَتْ جَدَّتِي الطَّعَامَ وَغَسَلَتْ الثِّيَابَ'],
+  ['the ف of consequence', 'لَا تُهْمِلْ دَرْسَكَ فَتَنْدَمَ'],
+  ['two answers to a command', 'تَعَالَ نَجْلِسْ وَنَشْرَبْ الشَّايَ'],
 ])('vowels %s', (_, vowelled) => {
   expect(vowel(stripMarks(vowelled))).toBe(vowelled.normalize('NFC'));
 });

@@ -1,4 +1,4 @@
-import { stripMarks } from '../../text/marks';
+import { DAMMA, stripMarks } from '../../text/marks';
 import { Trait, type Reading } from '../../words/types';
 import { wordSet } from '../lexicon/wordSet';
 import { isLocative, isQuantifier } from './wordClasses';
@@ -19,9 +19,11 @@ function verbCost({
   text,
 }: Reading): number {
   return (
-    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي|لو|لم|فضل)$/.test(stripMarks(text))
+    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي|لو|لم|لن|إن|أن|إذ|قد|هل)$/.test(stripMarks(text))
       ? 5
       : 0) +
+    // A verb in ى keeps a kasra or a fatḥa when it loses that letter: اشفِ.
+    (lemma.endsWith('ى') && !enclitics.length && text.endsWith(DAMMA) ? 8 : 0) +
     (mood === 'energetic' ? 6 : 0) +
     (voice === 'passive' ? (isMostlyPassive(lemma) ? -4 : 2) : 0) +
     (enclitics.length > 1 || (person === 1 && (enclitics[0] === 'ni' || enclitics[0] === 'na'))

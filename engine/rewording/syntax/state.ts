@@ -6,6 +6,7 @@ import {
   isCollective,
   isCopula,
   isEitherGender,
+  isErrand,
   isGiving,
   isHumanAct,
   isQuantifier,
@@ -145,7 +146,11 @@ function hiddenSubjectCost({
   if (asks && agreement[0] !== '3')
     return agreement === '1s' && reading.features.tense === 'past' ? 3 : 0;
   if (agreement[0] === '1' || reading.features.tense === 'imperative') return 0;
-  if (antecedent && !agreementCost(antecedent, agreement)) return thingAsDoerCost(antecedent, verb);
+  if (antecedent && !agreementCost(antecedent, agreement)) {
+    const isThing = antecedent.job === 'noun' && !antecedent.isPerson;
+    const mayBeSpeaker = agreement === '3fs' && reading.features.tense === 'past';
+    return isThing && mayBeSpeaker && isErrand(reading.lemma) ? 3 : thingAsDoerCost(antecedent, verb);
+  }
   // People tell a listener what to do more often than what he does.
   const isToldOfHimself =
     reading.features.mood === 'indicative' && !reading.proclitics.includes('future') && !pronoun;

@@ -56,7 +56,14 @@ function moodCost({ role, sense }: State, verb: Sense, clause: Clause, sibling?:
   if (mood === clause.mood) return (particle === 'مَا' ? 2 : 0) - (mood === 'indicative' ? 0 : 1.5);
   // The ف of consequence after a prohibition: لا تهمل فتندمَ.
   const follows = sibling?.isNegated && sibling.verb?.reading.features.mood === 'jussive';
-  if (follows && verb.conjunction === 'fa' && mood === 'subjunctive') return -3;
+  if (follows && verb.conjunction === 'fa' && mood === 'subjunctive') return -5;
+  const joinsAnswer =
+    verb.conjunction === 'wa' &&
+    !sibling?.isNegated &&
+    sibling?.verb?.agreement === verb.agreement &&
+    sibling.verb.reading.features.tense === 'present' &&
+    sibling.verb.reading.features.mood === 'jussive';
+  if (joinsAnswer && mood === 'jussive' && !particle) return -3;
   // A command is answered in the jussive: اجتهد تنجحْ.
   const answers = sibling?.verb?.reading.features.tense === 'imperative' && !verb.conjunction;
   return answers && mood === 'jussive' && !particle ? -4 : Infinity;

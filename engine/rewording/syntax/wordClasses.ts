@@ -75,7 +75,7 @@ export const isSaying = skeletonSet('قال سأل صاح نادى همس أجا
 export const isGiving = skeletonSet('أعطى منح وهب أهدى رزق');
 
 export const takesTwoObjects = skeletonSet(`
-  أعطى منح وهب أهدى علّم جعل ظنّ حسب وجد سمّى رزق سقى أطعم كسا زاد جزى سأل اعتبر أرى ألهم أسكن بلّغ`);
+  أعطى منح وهب أهدى علّم جعل ظنّ حسب وجد سمّى رزق سقى أطعم كسا زاد جزى سأل اعتبر أرى ألهم أسكن بلّغ ملأ`);
 
 export const isIntransitive = skeletonSet(`
   ذهب خرج جلس نام قام وقف سافر عاد رجع مشى جرى ركض طار غاب طلع أشرق غرب نزل هطل سقط مات ضحك ابتسم
@@ -94,6 +94,9 @@ export const isTransitive = skeletonSet(`
 export const isHumanAct = skeletonSet(`
   جلس سافر مشى ركض ضحك ابتسم بكى فرح حزن غضب تعب مرض اشتاق استيقظ صبر فكّر نظر استمع تحدّث اتّصل شعر
   بحث اجتهد سكت خاف ندم اعتذر صلّى سهر لعب حلم أسرع`);
+
+/** Things do these too, but seldom without being named as the subject. */
+export const isErrand = skeletonSet('خرج ذهب رجع عاد دخل قام نام وقف');
 
 /** What a thing, and not only a person, commonly does to something. */
 export const suitsThings = skeletonSet(`

@@ -47,6 +47,17 @@ test('at most one word in four is added', () => {
   }
 });
 
+test('a version keeps one form of its meter where it can', () => {
+  const [{ hemistichs }] = versify('مرت الغيوم فوق الجبل ولم تمطر', 'basit').versions;
+  expect(hemistichs.map(({ half }) => half)).toEqual(['sadr', 'ajuz']);
+  expect(hemistichs[0].formName).toBe(hemistichs[1].formName);
+});
+
+test('a meter that cannot hold the opening clause is a failure', () => {
+  const outcome = versify('تعب العامل من حر الشمس فنام تحت الشجرة', 'tawil');
+  expect(outcome).toEqual({ ok: false, cause: 'noFit' });
+});
+
 test('a text that is already verse comes back vowelled and unchanged', () => {
   // al-Mutanabbī
   const [version] = versify('الرأي قبل شجاعة الشجعان', 'kamil').versions;

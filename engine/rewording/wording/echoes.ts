@@ -43,6 +43,7 @@ export const doubled: Rule = (spot) => {
   const { tense } = reading.features;
   const isQuality = job === 'noun' && describes(word) && !isElative(word.sense);
   const isFeeling =
+    reading.lemma !== 'خَيْر' &&
     (isAbstract(reading.lemma) || (isPlace(reading.lemma) && !!word.sense.pronoun)) &&
     !['subject', 'topic', 'apposition'].includes(word.role);
   const isAct = job === 'verb' && word.sense.transitivity < 0.1 && word.sense.agreement[0] !== '3';

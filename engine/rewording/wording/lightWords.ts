@@ -110,6 +110,7 @@ export function asides(tone: Tone): Paraphrase[] {
       tense === 'present' &&
       !isNegative &&
       'دَوْمًا 2.8, دَائِمًا 2.8, أَبَدًا 3.8, عَلَى الدَّوَامِ 3.4',
+    verb?.clause.link === 'adverbial' && verb.clause.asks && !hasTime && 'يَوْمًا 2.1',
     isMain && !hasTime && isNegative && tense === 'present' && 'أَبَدًا 2.2, يَوْمًا 2.6',
     !isStatement &&
       isMain &&

@@ -105,7 +105,7 @@ export const ownOrDefinite: Rule = (spot) => {
     return isShared(lemma)
       ? owned('na', 2.4)
       : isTruth && (isOwn(lemma) || reading.lexeme.traits & Trait.verbalNoun)
-        ? owned('na', 4)
+        ? owned('na', 7)
         : [];
   }
   const isMine = pronoun === '1s' || pronoun === '1p';

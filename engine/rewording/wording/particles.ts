@@ -135,6 +135,17 @@ export const otherParticles: Rule = (spot) =>
     text: conjunctionOf(spot.word) + each.text,
   }));
 
+/** The second of two joined nouns need not repeat a one-letter preposition: بروحي ودمي. */
+export const sharedPreposition: Rule = ({ word: { sense, role, index }, words, language }) => {
+  const { reading, conjunction, hasPreposition } = sense;
+  const preposition = reading.proclitics[1];
+  const isRepeated = words[index - 1]?.sense.reading.proclitics.includes(preposition);
+  if (role !== 'conjunct' || sense.job !== 'noun' || !conjunction || !hasPreposition || !isRepeated) return [];
+  const proclitics = reading.proclitics.filter((each) => each !== preposition);
+  const made = language.reinflect(reading, { proclitics });
+  return made ? [{ ...spoken(made), kind: 'form', span: 1, cost: 0.4 }] : [];
+};
+
 /** A one-letter preposition, said as a word of its own. */
 export const freedPrepositions: Rule = ({ word, language }) => {
   const { reading } = word.sense;

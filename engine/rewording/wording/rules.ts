@@ -3,12 +3,12 @@ import { allOf, doubled, pointedAt, stressedPronoun } from './echoes';
 import { withEpithet } from './epithets';
 import { namesOfGod, otherNumber, otherVowelling, ownOrDefinite, shortened } from './nounForms';
 import type { Rule } from './paraphrase';
-import { freedPrepositions, otherParticles } from './particles';
+import { freedPrepositions, otherParticles, sharedPreposition } from './particles';
 import { setPhrases, synonyms } from './swaps';
 import { circumstances, otherNegations, otherTenses, participles } from './verbForms';
 
 const RULES = [
-  ...[synonyms, setPhrases, otherParticles, freedPrepositions],
+  ...[synonyms, setPhrases, otherParticles, freedPrepositions, sharedPreposition],
   ...[otherTenses, otherNegations, participles, circumstances],
   ...[shortened, otherVowelling, ownOrDefinite, otherNumber, namesOfGod],
   ...[doubled, withEpithet, pointedAt, allOf, stressedPronoun],

@@ -54,7 +54,7 @@ export function withSwaps(spot: Spot, reading: Reading | undefined): Swap[] {
   const isAdverb = ['adjunct', 'lead'].includes(word.role) && !word.sense.hasPreposition;
   const isGrammatical =
     wordClass === 'verb'
-      ? /^(?:كان|ليس|زال|دام)$/.test(stripMarks(lemma))
+      ? /^(?:كان|ليس|زال|دام|تعالى)$/.test(stripMarks(lemma))
       : isLocative(lemma) || isQuantifier(lemma) || (word.sense.isOpen && isSuperlative(lemma));
   // خالد and سعيد are names where an adjective would need the article.
   const mayBeName =

@@ -16,6 +16,8 @@ const isActivity = skeletonSet(`
 /** Model-written: states of mind, whose past and present say the same. */
 const isStateOfMind = skeletonSet('أحبّ اشتاق حنّ تمنّى رجا أراد عرف علم كره آمن حلم');
 
+const isNearing = skeletonSet('كاد');
+
 const WENT_ON: ByAgreement = {
   '1s': 'رُحْتُ',
   '1p': 'رُحْنَا',
@@ -71,6 +73,10 @@ export const otherTenses: Rule = (spot) => {
     return recast(spot, 1, 'سَوْفَ 0.3, لَسَوْفَ 1.5, 4', {}).filter(({ mustOpen }) => opens || !mustOpen);
   if (reading.proclitics.includes('purpose'))
     return recast(spot, 1, 'كَيْ 0.4, لِكَيْ 0.4, حَتَّى 0.7', {});
+  if (word.clause.link === 'complement' && isNearing(word.clause.outer?.verb?.reading.lemma ?? ''))
+    return reading.features.mood === 'indicative'
+      ? recast(spot, 1, 'أَنْ 0.8', { features: { mood: 'subjunctive' } })
+      : [];
   if (reading.features.tense === 'imperative')
     return word.sense.conjunction
       ? []
