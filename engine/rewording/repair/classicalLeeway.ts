@@ -30,7 +30,7 @@ function dropping(word: ParsedWord, next: ParsedWord | undefined): Paraphrase {
     doubt,
   });
   if (IS_LIGHT.test(bare) || text === next?.text) return at(1.4);
-  if (IS_NEGATION.test(bare)) return at(4.2, sense.job === 'verb' ? 4 : 1.2);
+  if (IS_NEGATION.test(bare)) return at(ESSENTIAL_WORD_COST, sense.job === 'verb' ? 4 : 1.2);
   const speaker =
     sense.job === 'pronoun'
       ? sense.agreement
@@ -55,7 +55,7 @@ function dropping(word: ParsedWord, next: ParsedWord | undefined): Paraphrase {
     ['adjective', 'conjunct', 'state', 'adjunct'].includes(role) && !areBound(word, next);
   if (isSpare && (role === 'conjunct' || !sense.conjunction))
     return at(role === 'adjective' || sense.job !== 'noun' ? 3.6 : 4.6);
-  return sense.reading.wordClass === 'particle' ? at(3.4, 1) : at(ESSENTIAL_WORD_COST, sense.isStandIn ? 4 : 1.2);
+  return sense.reading.wordClass === 'particle' ? at(3.4, 1) : at(6, sense.isStandIn ? 4 : 1.2);
 }
 
 function movingCost(runs: Run[], first: number, middle: number, end: number): number {

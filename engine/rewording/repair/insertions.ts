@@ -83,7 +83,12 @@ export function insertionsAt(
   const opensClause = !all.slice(0, index).some(({ clause }) => clause.id === word.clause.id);
   const isAnswer = before?.clause.outer?.id === word.clause.id;
   // A conjunction would cut a clause such as عندما… from the one that it dates.
-  if (word.sense.job === 'condition' && !opensLine && before && word.clause.outer?.id === before.clause.id)
+  if (
+    word.sense.job === 'condition' &&
+    !opensLine &&
+    before &&
+    word.clause.outer?.id === before.clause.id
+  )
     return insertions;
   if (!before) insertions.push(...OPENINGS);
   else if (

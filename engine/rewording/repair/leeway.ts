@@ -1,7 +1,7 @@
 import type { Paraphrase } from '../wording/paraphrase';
 
-/** The cost of dropping a noun or verb that its sentence needs. */
-export const ESSENTIAL_WORD_COST = 6;
+/** The least that it costs to drop a word that carries meaning, such as a negation or a noun. */
+export const ESSENTIAL_WORD_COST = 4.2;
 
 /** What grammar and register let a repair do to a word. */
 export interface WordLeeway {

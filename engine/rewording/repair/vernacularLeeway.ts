@@ -112,12 +112,12 @@ export function* vernacularLeeway(line: Line, { thesaurus, sensesOf }: Language)
     const dropping = IS_LIGHT.test(word)
       ? 1.6
       : IS_NEGATION.test(word)
-        ? 4.5
+        ? ESSENTIAL_WORD_COST
         : IS_PREPOSITION.test(word)
           ? bare[at + 1] === 'يا'
             ? 1
             : 3.8
-          : ESSENTIAL_WORD_COST;
+          : 5.5;
     const spans = [1, 2, 3].filter((span) => at + span <= bare.length);
     const senses = /^[وف]../.test(word) ? sensesOf(word) : [];
     const isJoined = senses.length

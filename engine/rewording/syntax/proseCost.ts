@@ -19,7 +19,9 @@ function verbCost({
   text,
 }: Reading): number {
   return (
-    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي|لو|لم|لن|إن|أن|إذ|قد|هل)$/.test(stripMarks(text))
+    (/^[وف]?(?:قبل|بعد|بين|حول|خلف|دون|قرب|كل|حال|عني|عنا|مني|لي|لو|لم|لن|إن|أن|إذ|قد|هل)$/.test(
+      stripMarks(text),
+    )
       ? 5
       : 0) +
     // A verb in ى keeps a kasra or a fatḥa when it loses that letter: اشفِ.

@@ -149,7 +149,9 @@ function hiddenSubjectCost({
   if (antecedent && !agreementCost(antecedent, agreement)) {
     const isThing = antecedent.job === 'noun' && !antecedent.isPerson;
     const mayBeSpeaker = agreement === '3fs' && reading.features.tense === 'past';
-    return isThing && mayBeSpeaker && isErrand(reading.lemma) ? 3 : thingAsDoerCost(antecedent, verb);
+    return isThing && mayBeSpeaker && isErrand(reading.lemma)
+      ? 3
+      : thingAsDoerCost(antecedent, verb);
   }
   // People tell a listener what to do more often than what he does.
   const isToldOfHimself =

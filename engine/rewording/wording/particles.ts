@@ -140,7 +140,8 @@ export const sharedPreposition: Rule = ({ word: { sense, role, index }, words, l
   const { reading, conjunction, hasPreposition } = sense;
   const preposition = reading.proclitics[1];
   const isRepeated = words[index - 1]?.sense.reading.proclitics.includes(preposition);
-  if (role !== 'conjunct' || sense.job !== 'noun' || !conjunction || !hasPreposition || !isRepeated) return [];
+  if (role !== 'conjunct' || sense.job !== 'noun' || !conjunction || !hasPreposition || !isRepeated)
+    return [];
   const proclitics = reading.proclitics.filter((each) => each !== preposition);
   const made = language.reinflect(reading, { proclitics });
   return made ? [{ ...spoken(made), kind: 'form', span: 1, cost: 0.4 }] : [];
