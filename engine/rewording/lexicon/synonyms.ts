@@ -31,7 +31,7 @@ const COST_PER_RANK = 0.2;
 const SIDE_SENSE_COST = 1.2;
 /** A word rarer than this, in nats, is felt as far-fetched. */
 const FAMILIAR_COST = 10;
-const UNLISTED_PLURAL_COST = 2.8;
+const UNLISTED_PLURAL_COST = 5.5;
 const RARE_PLURAL = 12.5;
 /** Model-written: nouns whose plurals differ in sense. */
 const hasPluralsBySense = wordSet(

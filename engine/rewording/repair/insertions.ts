@@ -32,6 +32,8 @@ const FORGOTTEN = listed('added', 0, 'وَ+ 1.6, مِنْ 2.8, فِي 2.8, عَ�
 }));
 /** Dearer asides are a last resort that a poet's own line does not need. */
 const DEAREST_ASIDE = 4.6;
+/** A call or an oath may open an ʿajuz. An adverb there would dangle from the ṣadr. */
+const MAY_OPEN_LINE = /^(?:يَا |صَاحِ|لَعَمْر)/;
 
 interface Gap {
   /** How many words of its hemistich come before it. */
@@ -74,8 +76,10 @@ export function insertionsAt(
   if (areBound(before, word))
     return [...forgotten, ...(isVerb ? supposedSubjects(before, word) : [])];
   const insertions =
-    before && !opensLine && (closesLine || word?.sense.job !== 'except')
-      ? asides(toneAt(before, all)).filter(({ cost }) => cost < DEAREST_ASIDE)
+    before && (closesLine || word?.sense.job !== 'except')
+      ? asides(toneAt(before, all)).filter(
+          ({ cost, text }) => cost < DEAREST_ASIDE && (!opensLine || MAY_OPEN_LINE.test(text)),
+        )
       : [];
 
   if (isJoined) return insertions;

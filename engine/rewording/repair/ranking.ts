@@ -117,8 +117,9 @@ function doubtOf(draft: Draft, changes: Change[]): number {
   const doubt = Math.max(0, ...doubtful.map((wording) => wording.doubt ?? 0));
   // An aside in the place of a word that carried meaning says less than the broken line did.
   const isHollowed =
-    doubtful.some(({ lost, cost }) => lost && cost >= ESSENTIAL_WORD_COST) &&
-    historyOf(draft).some(({ step }) => step?.wording.added && !step.wording.doubt);
+    historyOf(draft).some(
+      ({ step }) => step?.wording.lost && step.wording.cost >= ESSENTIAL_WORD_COST,
+    ) && historyOf(draft).some(({ step }) => step?.wording.added && !step.wording.doubt);
   return isHollowed ? Infinity : ((changes.length + 2) / 3) * doubt;
 }
 

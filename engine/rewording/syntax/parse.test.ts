@@ -32,6 +32,7 @@ test.each([
   ['a second verb of the same subject', 'طَبَخَتْ جَدَّتِي الطَّعَامَ وَغَسَلَتْ الثِّيَابَ'],
   ['the ف of consequence', 'لَا تُهْمِلْ دَرْسَكَ فَتَنْدَمَ'],
   ['two answers to a command', 'تَعَالَ نَجْلِسْ وَنَشْرَبْ الشَّايَ'],
+  ['a weak verb of the speaker', 'اشْتَرَيْتُ كِتَابًا'],
 ])('vowels %s', (_, vowelled) => {
   expect(vowel(stripMarks(vowelled))).toBe(vowelled.normalize('NFC'));
 });

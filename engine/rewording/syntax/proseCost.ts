@@ -25,7 +25,7 @@ function verbCost({
       ? 5
       : 0) +
     // A verb in ى keeps a kasra or a fatḥa when it loses that letter: اشفِ.
-    (lemma.endsWith('ى') && !enclitics.length && text.endsWith(DAMMA) ? 8 : 0) +
+    (tense !== 'past' && lemma.endsWith('ى') && !enclitics.length && text.endsWith(DAMMA) ? 8 : 0) +
     (mood === 'energetic' ? 6 : 0) +
     (voice === 'passive' ? (isMostlyPassive(lemma) ? -4 : 2) : 0) +
     (enclitics.length > 1 || (person === 1 && (enclitics[0] === 'ni' || enclitics[0] === 'na'))

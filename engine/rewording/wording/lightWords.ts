@@ -87,13 +87,13 @@ export function asides(tone: Tone): Paraphrase[] {
   const isTimeless =
     asserts && !hasTime && !namesGod && !(verb && /^(?:زال|ليس)$/.test(lemmaOf(verb)));
   return [
-    !hasListener && 'يَا صَاحِ 3, صَاحِ 4.4, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا أَخِي 3.6',
+    !hasListener && 'يَا صَاحِ 3, صَاحِ 4.4, يَا صَاحِبِي 3, يَا صَدِيقِي 3.3, يَا أَخِي 3.6, أَيَا صَاحِ 4.4',
     callsAMan && 'يَا صَاحِ 4.5, يَا صَاحِبِي 4.5, صَدِيقِي 4.8',
     !hasTime && isPersonal && !isPast && 'الْآنَ 5, الْيَوْمَ 5.2',
     asserts && !namesGod && 'وَاللَّهِ 2.8, وَرَبِّي 3',
     isStatement && !isMain && 'لَعَمْرِي 4.4, لَعَمْرُكَ 4.5, وَاللَّهِ 4.5',
     tone.isParallel && 'أَيْضًا 2.4, كَذَاكَ 2.6, كَذَلِكَ 2.6',
-    isStatement && 'حَقًّا 2.6, يَقِينًا 5',
+    isStatement && 'حَقًّا 2.6, يَقِينًا 4.5',
     tone.isOfMany && !isNegative && 'جَمِيعًا 2.6',
     asserts && 'لَعَمْرِي 2.5, لَعَمْرُكَ 2.9',
     asserts && !isPast && verb?.sense.agreement[0] !== '1' && 'لَا شَكَّ 3, بِلَا شَكٍّ 3.2, دُونَ شَكٍّ 3.2',

@@ -115,7 +115,7 @@ export const ownOrDefinite: Rule = (spot) => {
       ? owned(undefined, isUnderstood ? 1.7 : 7)
       : []),
     ...(isMine && isShared(lemma)
-      ? owned(pronoun === '1s' ? 'na' : 'i', pronoun === '1s' ? 3.5 : 5)
+      ? owned(pronoun === '1s' ? 'na' : 'i', pronoun === '1s' ? 3.5 : 9)
       : []),
   ];
 };

@@ -90,7 +90,9 @@ function alternatives({ word, words }: Spot): string {
       return own === 'لَيْسَ' &&
         word.clause.link === 'main' &&
         !word.clause.topic &&
-        words.some((other) => other.sense.job === 'except' && other.clause.id === word.clause.id)
+        (next.hasPreposition ||
+          next.job === 'preposition' ||
+          words.some((other) => other.sense.job === 'except' && other.clause.id === word.clause.id))
         ? 'مَا 0.6'
         : '';
     case 'مثل':

@@ -15,7 +15,8 @@ const SET_PHRASE_COST = 1.1;
 const REFERRING_DISTANCE = 9;
 const IS_NUMBER = /^(?:ثلاث|أربع|خمس|ست|سبع|ثماني|تسع|عشر|أحد|إحدى)ة?$/;
 
-const isSuperlative = wordSet('خَيْر شَرّ');
+/** Before a genitive these mean "best", "worst" and "owner". */
+const shiftsInConstruct = wordSet('خَيْر شَرّ صَاحِب');
 
 const profile = remembering((reading: Reading) => profileOf(reading.text, reading));
 
@@ -55,7 +56,9 @@ export function withSwaps(spot: Spot, reading: Reading | undefined): Swap[] {
   const isGrammatical =
     wordClass === 'verb'
       ? /^(?:كان|ليس|زال|دام|تعالى)$/.test(stripMarks(lemma))
-      : isLocative(lemma) || isQuantifier(lemma) || (word.sense.isOpen && isSuperlative(lemma));
+      : isLocative(lemma) ||
+        isQuantifier(lemma) ||
+        ((word.sense.isOpen || word.sense.pronoun?.[0] === '3') && shiftsInConstruct(lemma));
   // خالد and سعيد are names where an adjective would need the article.
   const mayBeName =
     word.sense.adjectiveCost < 2 &&
