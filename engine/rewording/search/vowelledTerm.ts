@@ -107,7 +107,8 @@ function sayingsOf(text: string, ending: Ending): Saying[] {
       ? waysWithVowel(text, beats, vowel, ending)
       : waysWithStillEnd(text, beats, ending);
   return ways.map(([spelling, rhythm, next, cost]) => ({
-    text: spelling,
+    // The long vowel of إله is heard but never written.
+    text: spelling.replace('إِلَاه', 'إِلَه'),
     beats: rhythm,
     next,
     cost,

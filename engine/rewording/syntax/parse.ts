@@ -34,12 +34,13 @@ function addressed(tokens: Token[]): Token[] {
   );
 }
 
-/** A writer who types hamzas does not leave one out, and no text opens with ف. */
+/** A writer who types hamzas does not leave one out, إلى is not إلا, and no text opens with ف. */
 function byHabit(tokens: Token[]): Token[] {
   const hamzasOf = (text: string) => text.replace(/[^أإؤئ]/g, '');
   const typesHamzas = tokens.some(({ text }) => /[أإ]/.test(text));
   const costOf = ({ reading, conjunction }: Sense, { text }: Token, index: number) =>
     (typesHamzas && hamzasOf(reading.text) !== hamzasOf(text) ? 4 : 0) +
+    (text.endsWith('ى') && reading.text.endsWith('ا') ? 6 : 0) +
     (!index && conjunction ? { wa: 1.5, fa: 4 }[conjunction] : 0);
   return repriced(tokens, costOf);
 }

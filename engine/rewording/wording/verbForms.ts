@@ -70,7 +70,7 @@ export const otherTenses: Rule = (spot) => {
   if (word.role !== 'verb' || words[word.index - 1]?.role === 'preverb') return [];
   const opens = word.clause.link === 'main' && words[word.index - 1]?.clause.id !== word.clause.id;
   if (reading.proclitics.includes('future'))
-    return recast(spot, 1, 'سَوْفَ 0.3, لَسَوْفَ 1.5, 4', {}).filter(({ mustOpen }) => opens || !mustOpen);
+    return recast(spot, 1, 'سَوْفَ 0.3, لَسَوْفَ 1.5, 7', {}).filter(({ mustOpen }) => opens || !mustOpen);
   if (reading.proclitics.includes('purpose'))
     return recast(spot, 1, 'كَيْ 0.4, لِكَيْ 0.4, حَتَّى 0.7', {});
   if (word.clause.link === 'complement' && isNearing(word.clause.outer?.verb?.reading.lemma ?? ''))
