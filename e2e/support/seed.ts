@@ -4,8 +4,11 @@ const encode = (value) => JSON.stringify({ format: 1, value });
 
 /** Writes raw text into the browser's stand-ins for AsyncStorage and secure storage. */
 export async function seedRaw(page, { storage = {}, vault = {} }) {
-  // Any file of the app's origin will do, so long as the app itself is not running.
-  await page.goto('/metadata.json');
+  // A page of the app's origin on which the app itself is not running.
+  await page.route('**/blank', (route) => route.fulfill({ contentType: 'text/html' }), {
+    times: 1,
+  });
+  await page.goto('/blank');
   await page.evaluate(async (json) => {
     const { storage, vault } = JSON.parse(json);
     Object.assign(localStorage, vault);
