@@ -1,8 +1,10 @@
 import { summarise } from '../../scripts/bench/timing';
 
-export async function slowCpuFourTimes(page) {
+export async function slowCpu(page) {
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await devtools.send('Emulation.setCPUThrottlingRate', {
+    rate: Number(process.env.CPU_SLOWDOWN ?? 4),
+  });
 }
 
 /**
