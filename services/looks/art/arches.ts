@@ -113,7 +113,12 @@ export function cartouche(page: Size): Frame {
         at(side * notch * 0.8, sweep * 0.9),
         at(side * notch * 0.2, sweep * 0.1),
       ];
-      return `${at(-half, -16)}Q${at(-notch, -16)} ${at(-notch, 0)}C${swell(-1).join(' ')} ${at(0, sweep - within * 0.3)}C${swell(1).reverse().join(' ')} ${at(notch, 0)}Q${at(notch, -16)} ${at(half, -16)}`;
+      return (
+        `${at(-half, -16)}Q${at(-notch, -16)} ${at(-notch, 0)}` +
+        `C${swell(-1).join(' ')} ${at(0, sweep - within * 0.3)}` +
+        `C${swell(1).reverse().join(' ')} ${at(notch, 0)}` +
+        `Q${at(notch, -16)} ${at(half, -16)}`
+      );
     };
     return `M${end(1)}L${end(-1)}Z`;
   });
